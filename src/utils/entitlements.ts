@@ -1,0 +1,26 @@
+export const PRODUCT_IDS = ['unlock_all', 'unlock_all_no_ads'] as const;
+
+export type ProductId = (typeof PRODUCT_IDS)[number];
+
+export type Purchase = { productId: ProductId; transactionId: string };
+
+export type EntitlementFlags = { unlockAll: boolean; noAds: boolean };
+
+export type Entitlement = Purchase & EntitlementFlags & { verifiedAt: string };
+
+export function createEntitlement({ productId, transactionId }: Purchase, now: Date): Entitlement {
+  return {
+    productId,
+    transactionId,
+    unlockAll: true,
+    noAds: productId === 'unlock_all_no_ads',
+    verifiedAt: now.toISOString(),
+  };
+}
+
+export function combineFlags(entitlements: readonly Entitlement[]): EntitlementFlags {
+  return {
+    unlockAll: entitlements.some((entitlement) => entitlement.unlockAll),
+    noAds: entitlements.some((entitlement) => entitlement.noAds),
+  };
+}
