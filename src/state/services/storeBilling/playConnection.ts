@@ -6,8 +6,8 @@ export const CONNECTION_TIMEOUT_MS = 15_000;
 export type PlayConnection = { ensureConnected(): Promise<PlayResponseCode> };
 
 /**
- * Callers share one attempt, because startConnection fails with DEVELOPER_ERROR while another is
- * in progress. After one success, Play Billing reconnects automatically.
+ * Callers share one attempt, because startConnection closes the previous connection. After one
+ * success, Play Billing reconnects automatically.
  */
 export function createPlayConnection(nativeModule: PlayStoreModule): PlayConnection {
   let hasConnected = false;
