@@ -26,6 +26,12 @@ describe('getProducts', () => {
 });
 
 describe('buyProduct', () => {
+  it('purchases the requested product', async () => {
+    const purchaseProduct = jest.fn().mockResolvedValue({ status: 'pending' });
+    await createAppStoreFixture({ purchaseProduct }).billing.buyProduct('unlock_all_no_ads');
+    expect(purchaseProduct).toHaveBeenCalledWith('unlock_all_no_ads');
+  });
+
   it('returns the id of a verified transaction', async () => {
     const { billing } = createAppStoreFixture();
     expect(await billing.buyProduct('unlock_all')).toEqual({

@@ -1,25 +1,42 @@
+import { AppState } from 'react-native';
+
 import { RESPONSE_CODE } from './playResponses';
 import type { PlayPurchasesResponse, PlayStoreModule } from '../../../../modules/store-billing';
 import type { ProductId } from '../../../utils/entitlements';
 
-/** Opens Play's purchase screen and returns the launch failure or the flow's first outcome. */
+/** The maximum wait for `onPurchasesUpdated` after the app returns to the foreground. */
+export const OUTCOME_TIMEOUT_MS = 3_000;
+
+/**
+ * Opens Play's purchase screen and returns the launch failure or the flow's first outcome.
+ * Returns null if the screen closed without an outcome: reopening a `singleTask` activity from
+ * the launcher destroys the screen, and Play may then emit no event, even after a payment.
+ */
 export async function runBillingFlow(
   nativeModule: PlayStoreModule,
   productId: ProductId,
-): Promise<PlayPurchasesResponse> {
-  let subscription: { remove(): void } | undefined;
-  // The outcome can arrive before launchBillingFlow resolves, so the listener is added first.
-  const outcome = new Promise<PlayPurchasesResponse>((resolve) => {
-    subscription = nativeModule.addListener('onPurchasesUpdated', (response) => {
-      if (!isForOtherProduct(response, productId)) resolve(response);
-    });
+): Promise<PlayPurchasesResponse | null> {
+  const subscriptions: { remove(): void }[] = [];
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // The outcome can arrive before launchBillingFlow resolves, so the listeners are added first.
+  const outcome = new Promise<PlayPurchasesResponse | null>((resolve) => {
+    subscriptions.push(
+      nativeModule.addListener('onPurchasesUpdated', (response) => {
+        if (!isForOtherProduct(response, productId)) resolve(response);
+      }),
+      AppState.addEventListener('change', (appState) => {
+        clearTimeout(timer);
+        if (appState === 'active') timer = setTimeout(() => resolve(null), OUTCOME_TIMEOUT_MS);
+      }),
+    );
   });
 
   try {
     const responseCode = await nativeModule.launchBillingFlow(productId);
     return responseCode === RESPONSE_CODE.OK ? await outcome : { responseCode, purchases: [] };
   } finally {
-    subscription?.remove();
+    clearTimeout(timer);
+    subscriptions.forEach((subscription) => subscription.remove());
   }
 }
 

@@ -54,15 +54,19 @@ export function parseOwnershipResponse(response: PlayPurchasesResponse): Ownersh
   return { status: 'success', purchases };
 }
 
+/** Returns `resultIfAbsent` when an OK `response` has no purchase of `productId`. */
 export function parsePurchaseResponse(
   response: PlayPurchasesResponse,
   productId: ProductId,
+  resultIfAbsent: PurchaseResult = STORE_ERROR,
 ): PurchaseResult {
   if (response.responseCode === RESPONSE_CODE.USER_CANCELED) return { status: 'cancelled' };
   if (response.responseCode !== RESPONSE_CODE.OK) return parseErrorCode(response.responseCode);
 
   const purchase = response.purchases.find(({ productIds }) => productIds.includes(productId));
-  switch (purchase?.purchaseState) {
+  if (!purchase) return resultIfAbsent;
+
+  switch (purchase.purchaseState) {
     case PURCHASE_STATE.PURCHASED:
       return { status: 'success', transactionId: purchase.purchaseToken };
     case PURCHASE_STATE.PENDING:

@@ -39,6 +39,9 @@ export function createPlayStoreClient(nativeModule: PlayStoreModule): StoreClien
       const flowResponse = await runBillingFlow(nativeModule, productId).finally(() => {
         activeFlowProductId = null;
       });
+      if (flowResponse === null) {
+        return parsePurchaseResponse(await queryPurchases(), productId, { status: 'cancelled' });
+      }
       const response = isPurchaseOmitted(flowResponse) ? await queryPurchases() : flowResponse;
       return parsePurchaseResponse(response, productId);
     },
@@ -55,7 +58,10 @@ export function createPlayStoreClient(nativeModule: PlayStoreModule): StoreClien
 
       // The query can miss an owned purchase, and Play refunds one left unacknowledged for three
       // days, so a missing purchase is acknowledged too.
-      await nativeModule.acknowledgePurchase(transactionId);
+      const responseCode = await nativeModule.acknowledgePurchase(transactionId);
+      if (responseCode !== RESPONSE_CODE.OK) {
+        console.warn(`Store billing: acknowledgePurchase returned responseCode ${responseCode}.`);
+      }
     },
 
     // Play has no revocation event: a refunded purchase is only absent from later queries.
