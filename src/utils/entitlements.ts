@@ -24,3 +24,8 @@ export function combineFlags(entitlements: readonly Entitlement[]): EntitlementF
     noAds: entitlements.some((entitlement) => entitlement.noAds),
   };
 }
+
+/** True when a change of entitlements locks the paid chapters again. */
+export function isRelock(previous: readonly Entitlement[], next: readonly Entitlement[]): boolean {
+  return combineFlags(previous).unlockAll && !combineFlags(next).unlockAll;
+}

@@ -1,0 +1,16 @@
+export const LANGUAGE_SETTINGS = ['system', 'en', 'ja'] as const;
+
+export type LanguageSetting = (typeof LANGUAGE_SETTINGS)[number];
+
+export type Language = Exclude<LanguageSetting, 'system'>;
+
+export function getSupportedLanguage(languageCode: string | null): Language {
+  return languageCode === 'ja' ? 'ja' : 'en';
+}
+
+export function resolveLanguage(
+  languageSetting: LanguageSetting,
+  deviceLanguageCode: string | null,
+): Language {
+  return languageSetting === 'system' ? getSupportedLanguage(deviceLanguageCode) : languageSetting;
+}

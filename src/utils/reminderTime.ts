@@ -1,0 +1,22 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import { addLocalDays, getLocalDay, listLocalDays, type LocalDay } from './localDay';
+
+/** iOS holds at most 64 pending notifications. */
+const SCHEDULED_DAY_COUNT = 30;
+
+export function getFireDate(localDay: LocalDay, reminderTime: string): Date {
+  return parseISO(`${localDay}T${reminderTime}`);
+}
+
+export function formatReminderTime(date: Date): string {
+  return lightFormat(date, 'HH:mm');
+}
+
+/** Starts today if `reminderTime` is still ahead, else tomorrow. */
+export function listFireDays(now: Date, reminderTime: string): LocalDay[] {
+  const today = getLocalDay(now);
+  const firstDay = getFireDate(today, reminderTime) > now ? today : addLocalDays(today, 1);
+  return listLocalDays(firstDay, SCHEDULED_DAY_COUNT);
+}

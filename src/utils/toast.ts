@@ -1,0 +1,5 @@
+export type ToastMessage = {
+  text: string;
+  tone: 'success' | 'info' | 'error';
+  action?: { label: string; onPress: () => void };
+};
