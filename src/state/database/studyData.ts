@@ -1,0 +1,44 @@
+import { replaceAnswerLog, selectAnswerLog } from './answerLog';
+import { replaceBookmarks, selectBookmarks } from './bookmarks';
+import type { SqlConnection } from './connection';
+import { replaceExamResults, selectExamResults } from './examResults';
+import { replaceMemos, selectMemos } from './memos';
+import { replaceMockExam } from './mockExam';
+import { replaceReviewStates, selectReviewStates } from './reviewStates';
+import { replaceSettings, selectSettings } from './settings';
+import { replaceStreak, selectStreak } from './streak';
+import { replaceStudySet } from './studySet';
+import type { StudyData } from '../../utils/backupSchema';
+
+export async function readStudyData(
+  connection: SqlConnection,
+  onProgress?: (ratio: number) => void,
+): Promise<StudyData> {
+  return {
+    examDate: (await selectSettings(connection)).examDate,
+    streak: await selectStreak(connection),
+    reviewStates: await selectReviewStates(connection),
+    memos: await selectMemos(connection),
+    bookmarks: await selectBookmarks(connection),
+    examResults: await selectExamResults(connection),
+    answerLog: await selectAnswerLog(connection, onProgress),
+  };
+}
+
+/** Replaces all study data, and discards the unfinished set and exam. Needs a transaction. */
+export async function writeStudyData(
+  connection: SqlConnection,
+  studyData: StudyData,
+  onProgress?: (ratio: number) => void,
+): Promise<void> {
+  const settings = await selectSettings(connection);
+  await replaceSettings(connection, { ...settings, examDate: studyData.examDate });
+  await replaceStudySet(connection, null);
+  await replaceMockExam(connection, null);
+  await replaceStreak(connection, studyData.streak);
+  await replaceReviewStates(connection, studyData.reviewStates);
+  await replaceMemos(connection, studyData.memos);
+  await replaceBookmarks(connection, studyData.bookmarks);
+  await replaceExamResults(connection, studyData.examResults);
+  await replaceAnswerLog(connection, studyData.answerLog, onProgress);
+}
