@@ -1,0 +1,86 @@
+import { commitChange } from './commitChange';
+import { writeAnswers } from './writeAnswers';
+import { createAnswer } from '../../utils/answer';
+import {
+  createMockExam,
+  isExamLocked,
+  scoreItems,
+  type ExamItem,
+  type ExamResult,
+  type ExamType,
+  type MockExam,
+} from '../../utils/mockExam';
+import { insertExamResult } from '../database/examResults';
+import { replaceMockExam } from '../database/mockExam';
+import { getEntitlementFlags, getStudySnapshot } from '../selectors';
+import type { Stores } from '../stores';
+
+/** Replaces the unfinished exam. Resolves to false if `type` is locked or the write failed. */
+export async function startExam(stores: Stores, type: ExamType): Promise<boolean> {
+  if (isExamLocked(type, getEntitlementFlags(stores).unlockAll)) return false;
+  const { clock, random } = stores.services;
+  return commitChange(stores, async (connection) => {
+    const exam = createMockExam(type, getStudySnapshot(stores, clock.getNow()).bank, random);
+    await replaceMockExam(connection, exam);
+    return () => stores.exam.setState({ exam, elapsedMs: 0 });
+  });
+}
+
+export function updateExamItem(
+  stores: Stores,
+  itemIndex: number,
+  changes: Partial<Pick<ExamItem, 'chosenIndex' | 'isFlagged'>>,
+): Promise<void> {
+  return updateExam(stores, (exam) => ({
+    ...exam,
+    items: exam.items.map((item, index) => (index === itemIndex ? { ...item, ...changes } : item)),
+  }));
+}
+
+export function showExamItem(stores: Stores, itemIndex: number): Promise<void> {
+  return updateExam(stores, (exam) => ({ ...exam, currentIndex: itemIndex }));
+}
+
+/** Resolves to null if the exam was already submitted or the write failed. */
+export async function submitExam(stores: Stores): Promise<ExamResult | null> {
+  const now = stores.services.clock.getNow();
+  let committedResult: ExamResult | null = null;
+  await commitChange(stores, async (connection) => {
+    const { exam, elapsedMs, results } = stores.exam.getState();
+    if (!exam) return null;
+
+    const { bank, today } = getStudySnapshot(stores, now);
+    const answers = exam.items.flatMap(({ questionId, chosenIndex }) => {
+      const question = bank.questionsById.get(questionId);
+      return question && chosenIndex !== null
+        ? createAnswer(question, chosenIndex, 'exam', now)
+        : [];
+    });
+    const result: ExamResult = {
+      type: exam.type,
+      submittedAt: now.toISOString(),
+      durationMs: elapsedMs,
+      items: scoreItems(exam, bank),
+    };
+    const progress = await writeAnswers(connection, stores.progress.getState(), answers, today);
+    await insertExamResult(connection, result);
+    await replaceMockExam(connection, null);
+
+    return () => {
+      stores.progress.setState(progress);
+      stores.exam.setState({ exam: null, elapsedMs: 0, results: [...results, result] });
+      committedResult = result;
+    };
+  });
+  return committedResult;
+}
+
+async function updateExam(stores: Stores, changeExam: (exam: MockExam) => MockExam): Promise<void> {
+  await commitChange(stores, async (connection) => {
+    const { exam: previousExam, elapsedMs } = stores.exam.getState();
+    if (!previousExam) return null;
+    const exam = changeExam(previousExam);
+    await replaceMockExam(connection, exam, elapsedMs);
+    return () => stores.exam.setState({ exam });
+  });
+}

@@ -1,0 +1,41 @@
+import { commitChange } from './commitChange';
+import { showToast } from './toast';
+import type { StudyData } from '../../utils/backupSchema';
+import { writeStudyData } from '../database/studyData';
+import type { Stores } from '../stores';
+import { readStudyState } from '../studyState';
+
+/** Keeps the entitlements and the settings, the exam date included. */
+export async function resetProgress(stores: Stores): Promise<void> {
+  const isReset = await replaceStudyData(stores, {
+    examDate: stores.settings.getState().examDate,
+    streak: null,
+    reviewStates: [],
+    memos: [],
+    bookmarks: [],
+    examResults: [],
+    answerLog: [],
+  });
+  if (isReset) showToast(stores, { tone: 'success', text: stores.i18n.t('reset.done') });
+}
+
+/** Replaces all study data in one transaction, and discards the unfinished set and exam. */
+export function replaceStudyData(
+  stores: Stores,
+  studyData: StudyData,
+  onProgress?: (ratio: number) => void,
+): Promise<boolean> {
+  return commitChange(stores, async (connection) => {
+    await writeStudyData(connection, studyData, onProgress);
+    const studyState = await readStudyState(connection, stores.banks.en);
+
+    return () => {
+      stores.settings.setState({ examDate: studyData.examDate });
+      stores.progress.setState(studyState.progress);
+      stores.studySet.setState(studyState.studySet);
+      stores.exam.setState(studyState.exam);
+      stores.memos.setState(studyState.memos);
+      stores.bookmarks.setState(studyState.bookmarks);
+    };
+  });
+}

@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useScreenStore, useStores } from './storesContext';
+import { getUnlockedBank, type Bank } from '../utils/bank';
+import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
+import { getSupportedLanguage } from '../utils/language';
+import type { LocalDay } from '../utils/localDay';
+import { sumNumbers } from '../utils/math';
+import { getTimeLimitMs } from '../utils/mockExam';
+import type { Settings } from '../utils/settings';
+import { getCurrentStreak } from '../utils/streak';
+import type { StudySnapshot } from '../utils/studySource';
+
+export function useToday(): LocalDay {
+  return useScreenStore(useStores().calendar, (state) => state.today);
+}
+
+export function useSettings(): Settings {
+  return useScreenStore(useStores().settings, (settings) => settings);
+}
+
+export function useEntitlementFlags(): EntitlementFlags {
+  return combineFlags(useScreenStore(useStores().entitlements, (state) => state.entitlements));
+}
+
+/** Includes locked chapters: for titles and counts, never for a question's text. */
+export function useFullBank(): Bank {
+  const { i18n } = useTranslation();
+  return useStores().banks[getSupportedLanguage(i18n.language)];
+}
+
+export function useUnlockedBank(): Bank {
+  const fullBank = useFullBank();
+  const { unlockAll } = useEntitlementFlags();
+  return useMemo(() => getUnlockedBank(fullBank, unlockAll), [fullBank, unlockAll]);
+}
+
+export function useStudySnapshot(): StudySnapshot {
+  const reviewStates = useScreenStore(useStores().progress, (state) => state.reviewStates);
+  return { bank: useUnlockedBank(), reviewStates, today: useToday() };
+}
+
+export function useCurrentStreak(): number {
+  const streak = useScreenStore(useStores().progress, (state) => state.streak);
+  return getCurrentStreak(streak, useToday());
+}
+
+export function useAnswerCount(): number {
+  const countsByDay = useScreenStore(useStores().progress, (state) => state.answerCountsByDay);
+  return sumNumbers([...countsByDay.values()]);
+}
+
+/** Returns 0 when no exam is in progress. */
+export function useRemainingExamMs(): number {
+  return useScreenStore(useStores().exam, ({ exam, elapsedMs }) =>
+    exam ? getTimeLimitMs(exam.type) - elapsedMs : 0,
+  );
+}

@@ -1,0 +1,55 @@
+import { AppState } from 'react-native';
+
+import { applyPurchaseEvent, verifyOwnership } from './actions/entitlements';
+import { retryUnsavedMemos } from './actions/memos';
+import { refreshReminderPermission } from './actions/reminderPermission';
+import { applyLanguage } from './actions/settings';
+import { createReminderScheduler } from './reminderScheduler';
+import type { Stores } from './stores';
+import { getLocalDay, getMsUntilMidnight } from '../utils/localDay';
+
+/** Bounds how long a clock change can go unnoticed while the app is open. */
+const MAX_DAY_CHECK_INTERVAL_MS = 60_000;
+
+/** Keeps the stores in step with the clock, the app store and the system. Returns the cleanup. */
+export function startLifecycle(stores: Stores): () => void {
+  const { requestRebuild, stopScheduler } = createReminderScheduler(stores);
+  let dayTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function refreshToday(): void {
+    const now = stores.services.clock.getNow();
+    stores.calendar.setState({ today: getLocalDay(now) });
+    clearTimeout(dayTimer);
+    dayTimer = setTimeout(
+      refreshToday,
+      Math.min(getMsUntilMidnight(now), MAX_DAY_CHECK_INTERVAL_MS),
+    );
+  }
+
+  function refreshExternalState(): void {
+    refreshToday();
+    applyLanguage(stores);
+    requestRebuild();
+    refreshReminderPermission(stores).catch(console.error);
+    void verifyOwnership(stores);
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    retryUnsavedMemos(stores);
+    if (appState === 'active') refreshExternalState();
+  });
+  const unsubscribeFunctions = [
+    stores.services.billing.subscribeToPurchases((event) => void applyPurchaseEvent(stores, event)),
+    stores.progress.subscribe(requestRebuild),
+    stores.entitlements.subscribe(requestRebuild),
+    stores.settings.subscribe(requestRebuild),
+  ];
+  refreshExternalState();
+
+  return () => {
+    appStateSubscription.remove();
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    clearTimeout(dayTimer);
+    stopScheduler();
+  };
+}

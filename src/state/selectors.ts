@@ -1,0 +1,18 @@
+import type { Stores } from './stores';
+import { getUnlockedBank } from '../utils/bank';
+import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
+import { getLocalDay } from '../utils/localDay';
+import type { StudySnapshot } from '../utils/studySource';
+
+export function getEntitlementFlags(stores: Stores): EntitlementFlags {
+  return combineFlags(stores.entitlements.getState().entitlements);
+}
+
+/** For actions. Ids and answer keys are the same in both languages, so it uses the English bank. */
+export function getStudySnapshot(stores: Stores, now: Date): StudySnapshot {
+  return {
+    bank: getUnlockedBank(stores.banks.en, getEntitlementFlags(stores).unlockAll),
+    reviewStates: stores.progress.getState().reviewStates,
+    today: getLocalDay(now),
+  };
+}

@@ -1,0 +1,68 @@
+import type { i18n as I18n } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { bundledContent, loadBanks } from './bank';
+import { selectEntitlements } from './database/entitlements';
+import { selectSettings } from './database/settings';
+import type { Services } from './services/services';
+import { readStudyState, type StudyState } from './studyState';
+import type { Bank } from '../utils/bank';
+import type { Entitlement } from '../utils/entitlements';
+import type { Language } from '../utils/language';
+import { getLocalDay, type LocalDay } from '../utils/localDay';
+import type { Settings } from '../utils/settings';
+import type { ToastMessage } from '../utils/toast';
+import { prepareDatabase, type Database } from './database/database';
+
+type EntitlementState = { entitlements: Entitlement[]; isPurchasePending: boolean };
+
+/** The stores hold data only. The functions in actions/ take `Stores` and change them. */
+export type Stores = {
+  services: Services;
+  database: Database;
+  i18n: I18n;
+  banks: Record<Language, Bank>;
+  progress: StoreApi<StudyState['progress']>;
+  studySet: StoreApi<StudyState['studySet']>;
+  exam: StoreApi<StudyState['exam']>;
+  memos: StoreApi<StudyState['memos']>;
+  bookmarks: StoreApi<StudyState['bookmarks']>;
+  entitlements: StoreApi<EntitlementState>;
+  settings: StoreApi<Settings>;
+  calendar: StoreApi<{ today: LocalDay }>;
+  toast: StoreApi<{ toast: ToastMessage | null }>;
+};
+
+/** Opens and migrates the database, and loads it into new stores. A failure deletes nothing. */
+export async function createStores(services: Services, i18n: I18n): Promise<Stores> {
+  const connection = await services.openDatabase();
+  try {
+    const database = await prepareDatabase(connection);
+    const banks = loadBanks(bundledContent);
+    const studyState = await readStudyState(connection, banks.en);
+    const entitlements = await selectEntitlements(connection);
+    const settings = await selectSettings(connection);
+    return {
+      services,
+      database,
+      i18n,
+      banks,
+      progress: createStore(() => studyState.progress),
+      studySet: createStore(() => studyState.studySet),
+      exam: createStore(() => studyState.exam),
+      memos: createStore(() => studyState.memos),
+      bookmarks: createStore(() => studyState.bookmarks),
+      entitlements: createStore<EntitlementState>(() => ({
+        entitlements,
+        isPurchasePending: false,
+      })),
+      settings: createStore(() => settings),
+      calendar: createStore(() => ({ today: getLocalDay(services.clock.getNow()) })),
+      toast: createStore<{ toast: ToastMessage | null }>(() => ({ toast: null })),
+    };
+  } catch (error) {
+    // expo-sqlite reuses an open connection, so a retry needs this one closed.
+    await connection.closeAsync();
+    throw error;
+  }
+}

@@ -1,0 +1,55 @@
+import { selectAnswerCountsByDay } from './database/answerLog';
+import { selectBookmarks } from './database/bookmarks';
+import type { SqlConnection } from './database/connection';
+import { selectExamResults } from './database/examResults';
+import { selectMemos } from './database/memos';
+import { selectMockExam } from './database/mockExam';
+import { selectReviewStates } from './database/reviewStates';
+import { selectStreak } from './database/streak';
+import { selectStudySet } from './database/studySet';
+import type { Bank } from '../utils/bank';
+import type { Bookmark } from '../utils/bookmark';
+import type { LocalDay } from '../utils/localDay';
+import type { Memo } from '../utils/memo';
+import { restrictExamToBank, type ExamResult, type MockExam } from '../utils/mockExam';
+import { indexByQuestionId } from '../utils/questionMap';
+import type { ReviewStates } from '../utils/reviewState';
+import type { Streak } from '../utils/streak';
+import { restrictSetToBank, type StudySet } from '../utils/studySet';
+
+/** The state of each store that a reset or an import replaces. */
+export type StudyState = {
+  progress: {
+    reviewStates: ReviewStates;
+    streak: Streak | null;
+    answerCountsByDay: ReadonlyMap<LocalDay, number>;
+  };
+  studySet: { studySet: StudySet | null };
+  exam: { exam: MockExam | null; elapsedMs: number; results: ExamResult[] };
+  memos: {
+    memos: ReadonlyMap<string, Memo>;
+    /** Typed text whose write is in progress or has failed, by question id. */
+    unsavedTexts: ReadonlyMap<string, string>;
+  };
+  bookmarks: { bookmarks: ReadonlyMap<string, Bookmark> };
+};
+
+export async function readStudyState(connection: SqlConnection, bank: Bank): Promise<StudyState> {
+  const studySet = await selectStudySet(connection);
+  const { exam, elapsedMs } = await selectMockExam(connection);
+  return {
+    progress: {
+      reviewStates: indexByQuestionId(await selectReviewStates(connection)),
+      streak: await selectStreak(connection),
+      answerCountsByDay: await selectAnswerCountsByDay(connection),
+    },
+    studySet: { studySet: studySet && restrictSetToBank(studySet, bank) },
+    exam: {
+      exam: exam && restrictExamToBank(exam, bank),
+      elapsedMs,
+      results: await selectExamResults(connection),
+    },
+    memos: { memos: indexByQuestionId(await selectMemos(connection)), unsavedTexts: new Map() },
+    bookmarks: { bookmarks: indexByQuestionId(await selectBookmarks(connection)) },
+  };
+}
