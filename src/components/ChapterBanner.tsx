@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChapterArt } from './illustrations/ChapterArt';
+import { Text } from './primitives/Text';
+import { useTheme } from './theme/theme';
+import { getChapterColorName, radius, spacing } from './theme/tokens';
+import type { Chapter } from '../utils/bank';
+
+export function ChapterBanner({ chapter }: { chapter: Chapter }): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isCompact, isLargeText } = useTheme();
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[getChapterColorName(chapter.id)] }]}>
+      <View style={styles.text}>
+        <Text variant="caption" color="textMuted">
+          {t('chapter.number', { chapterId: chapter.id })}
+        </Text>
+        <Text role="heading" variant={isCompact ? 'title' : 'headline'}>
+          {chapter.title}
+        </Text>
+      </View>
+      {!isLargeText && <ChapterArt chapterId={chapter.id} size={isCompact ? 88 : 108} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.lg,
+    borderRadius: radius.hero,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChapterArt } from './illustrations/ChapterArt';
+import { Chip } from './primitives/Chip';
+import { Icon } from './primitives/Icon';
+import { LabeledProgressBar } from './primitives/LabeledProgressBar';
+import { ListRow } from './primitives/ListRow';
+import { Text } from './primitives/Text';
+import { useTheme } from './theme/theme';
+import type { Chapter } from '../utils/bank';
+import { calculateRatio } from '../utils/math';
+import type { QuestionCounts } from '../utils/reviewState';
+
+type ChapterRowProps = {
+  chapter: Chapter;
+  counts: QuestionCounts;
+  isLocked?: boolean;
+  onPress: () => void;
+};
+
+export function ChapterRow({
+  chapter,
+  counts,
+  isLocked = false,
+  onPress,
+}: ChapterRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { isCompact } = useTheme();
+  const { totalCount, reachedCount, dueCount } = counts;
+  const art = <ChapterArt chapterId={chapter.id} size={isCompact ? 44 : 56} />;
+  const title = <Text variant="bodyStrong">{chapter.title}</Text>;
+
+  if (isLocked) {
+    return (
+      <ListRow
+        aria-label={t('chapter.lockedLabel', { title: chapter.title })}
+        leading={art}
+        trailing={<Icon name="lock-closed" color="textMuted" size={18} />}
+        onPress={onPress}
+      >
+        {title}
+        <Text variant="caption" color="textMuted">
+          {t('chapter.summary', { chapterId: chapter.id, totalCount })}
+        </Text>
+      </ListRow>
+    );
+  }
+
+  const dueChip = dueCount > 0 && (
+    <View>
+      <Chip
+        label={t('chapter.dueChip', { dueCount })}
+        background="accentMuted"
+        foreground="accentText"
+      />
+    </View>
+  );
+  return (
+    <ListRow
+      aria-label={t('chapter.progressLabel', { title: chapter.title, ...counts })}
+      leading={art}
+      trailing={!isCompact && dueChip}
+      hasChevron={isCompact || dueCount === 0}
+      onPress={onPress}
+    >
+      {title}
+      <LabeledProgressBar
+        ratio={calculateRatio(reachedCount, totalCount)}
+        label={`${reachedCount}/${totalCount}`}
+      />
+      {isCompact && dueChip}
+    </ListRow>
+  );
+}

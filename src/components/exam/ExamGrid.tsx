@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MockExam } from '../../utils/mockExam';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { createStylesHook } from '../theme/theme';
+import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
+
+type ExamGridProps = { exam: MockExam; onSelect: (itemIndex: number) => void };
+
+export function ExamGrid({ exam, onSelect }: ExamGridProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {exam.items.map(({ questionId, chosenIndex, isFlagged }, itemIndex) => {
+        const isAnswered = chosenIndex !== null;
+        const questionNumber = itemIndex + 1;
+        const label = t(isAnswered ? 'exam.answeredCell' : 'exam.blankCell', { questionNumber });
+        return (
+          <Touchable
+            key={questionId}
+            aria-label={isFlagged ? t('exam.flaggedCell', { label }) : label}
+            onPress={() => onSelect(itemIndex)}
+            style={[
+              styles.cell,
+              isAnswered && styles.answered,
+              itemIndex === exam.currentIndex && styles.current,
+            ]}
+          >
+            <Text
+              variant="bodyStrong"
+              color={isAnswered ? 'onPrimary' : 'textMuted'}
+              maxFontSizeMultiplier={1.4}
+            >
+              {questionNumber}
+            </Text>
+            {isFlagged && (
+              <View style={styles.flag}>
+                <Icon name="flag" color="onAccent" size={11} />
+              </View>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: '18%',
+    height: MIN_TARGET_SIZE,
+    borderRadius: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  answered: { borderColor: colors.primary, backgroundColor: colors.primary },
+  current: { borderWidth: 3, borderColor: colors.accent },
+  flag: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    padding: spacing.xs,
+    borderRadius: radius.chip,
+    backgroundColor: colors.accent,
+  },
+}));

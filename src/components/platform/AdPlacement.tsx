@@ -1,0 +1,27 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { usePlatformComponents } from './platformComponents';
+
+const LOAD_TIMEOUT_MS = 3000;
+
+/** Takes no space until the ad has loaded, and gives up silently on a slow or failed one. */
+export function AdPlacement({ onOpenUnlock }: { onOpenUnlock: () => void }): ReactElement | null {
+  const { AdSlot } = usePlatformComponents();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const markLoaded = useCallback(() => setStatus('loaded'), []);
+  const markFailed = useCallback(() => setStatus('failed'), []);
+
+  useEffect(() => {
+    if (status !== 'loading') return;
+    const timer = setTimeout(markFailed, LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status, markFailed]);
+
+  if (status === 'failed') return null;
+  return (
+    <View style={{ display: status === 'loaded' ? 'flex' : 'none' }}>
+      <AdSlot onLoad={markLoaded} onError={markFailed} onOpenUnlock={onOpenUnlock} />
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Text } from './Text';
+import { createStylesHook, useTheme } from '../theme/theme';
+import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
+
+type DialogProps = {
+  title: string;
+  children: ReactNode;
+  actions?: ReactNode;
+  /** Called for a tap outside and the system's back action. Omit it while work is in progress. */
+  onDismiss?: () => void;
+};
+
+/** A sheet at the bottom of the screen, open for as long as it is rendered. */
+export function Dialog({ title, children, actions, onDismiss }: DialogProps): ReactElement {
+  const styles = useStyles();
+  const { isReducedMotion } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isReducedMotion ? 'none' : 'fade'}
+      onRequestClose={() => onDismiss?.()}
+    >
+      <View style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
+        <View
+          onAccessibilityEscape={onDismiss}
+          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+type ConfirmActionsProps = {
+  confirmLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+};
+
+export function ConfirmActions({
+  confirmLabel,
+  onConfirm,
+  onCancel,
+  cancelLabel,
+  isDestructive = false,
+}: ConfirmActionsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ButtonRow>
+      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={confirmLabel}
+        onPress={onConfirm}
+      />
+    </ButtonRow>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    backgroundColor: colors.surface,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.sm,
+  },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+}));

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { convertToPercent } from '../../utils/math';
+import { createStylesHook, useTheme } from '../theme/theme';
+import { MOTION_DURATION_MS, radius, type ColorName } from '../theme/tokens';
+
+type ProgressBarProps = { ratio: number; color?: ColorName; height?: number };
+
+/** Grows to fill a row. Hidden from screen readers: the text beside it gives the value. */
+export function ProgressBar({
+  ratio,
+  color = 'primary',
+  height = 6,
+}: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isReducedMotion } = useTheme();
+  return (
+    <View aria-hidden style={styles.track}>
+      <Animated.View
+        style={{
+          width: `${convertToPercent(ratio)}%`,
+          height,
+          borderRadius: radius.chip,
+          backgroundColor: colors[color],
+          transitionProperty: 'width',
+          transitionDuration: isReducedMotion ? 0 : MOTION_DURATION_MS,
+        }}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  track: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.chip,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

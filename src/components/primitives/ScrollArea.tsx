@@ -1,0 +1,86 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../theme/theme';
+import { spacing } from '../theme/tokens';
+
+/** The part of the bottom safe area that scrolling content must clear. Screen provides it. */
+export const BottomInsetContext = createContext(0);
+
+const RevealLayoutContext = createContext<((layout: LayoutRectangle) => void) | null>(null);
+
+export function useContentPadding(): ViewStyle {
+  const paddingBottom = spacing.lg + useContext(BottomInsetContext);
+  return { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom };
+}
+
+export function ScrollArea({ children }: { children: ReactNode }): ReactElement {
+  const { isReducedMotion } = useTheme();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState<number>();
+
+  const revealLayout = useCallback(
+    ({ y, height }: LayoutRectangle) => {
+      if (!viewportHeight) return;
+      // A target taller than the viewport is aligned by its top edge.
+      const targetOffset = Math.min(y - spacing.xs, y + height + spacing.md - viewportHeight);
+      if (targetOffset > scrollOffsetRef.current) {
+        scrollViewRef.current?.scrollTo({ y: targetOffset, animated: !isReducedMotion });
+      }
+    },
+    [viewportHeight, isReducedMotion],
+  );
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={[styles.content, useContentPadding()]}
+      keyboardShouldPersistTaps="handled"
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      onScroll={(event) => {
+        scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+      }}
+      scrollEventThrottle={100}
+    >
+      <RevealLayoutContext value={revealLayout}>{children}</RevealLayoutContext>
+    </ScrollView>
+  );
+}
+
+type ScrollTargetProps = {
+  isActive?: boolean;
+  /** How much of the content below the target is revealed with it. */
+  trailingHeight?: number;
+  children: ReactNode;
+};
+
+/**
+ * While active, scrolls itself into view when it or the viewport resizes, as the keyboard makes
+ * it do. It must be a direct child of the scrolling content, since its layout is parent-relative.
+ */
+export function ScrollTarget({
+  isActive = true,
+  trailingHeight = 0,
+  children,
+}: ScrollTargetProps): ReactElement {
+  const revealLayout = useContext(RevealLayoutContext);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+
+  useEffect(() => {
+    if (isActive && layout) revealLayout?.({ ...layout, height: layout.height + trailingHeight });
+  }, [isActive, layout, trailingHeight, revealLayout]);
+
+  return <View onLayout={(event) => setLayout(event.nativeEvent.layout)}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.md } });

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from '../theme/theme';
+
+export function Spinner(): ReactElement {
+  const { t } = useTranslation();
+  return <ActivityIndicator aria-label={t('common.loading')} color={useTheme().colors.textMuted} />;
+}

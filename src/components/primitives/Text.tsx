@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme } from '../theme/theme';
+import type { ColorName } from '../theme/tokens';
+import type { TextVariant } from '../theme/typography';
+
+export const MAX_FONT_SCALE = 2;
+/** Large type scales less, as the systems' own titles do, so that one word still fits a line. */
+const MAX_LARGE_TYPE_FONT_SCALE = 1.5;
+const LARGE_TYPE_VARIANTS: TextVariant[] = ['score', 'display', 'headline', 'title'];
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors, typography } = useTheme();
+  const isLargeType = LARGE_TYPE_VARIANTS.includes(variant);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isLargeType ? MAX_LARGE_TYPE_FONT_SCALE : MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

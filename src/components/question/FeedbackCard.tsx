@@ -1,0 +1,68 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { ChoiceNote } from './ChoiceNote';
+import { TermList } from './TermList';
+import type { Question } from '../../utils/bank';
+import { Card } from '../primitives/Card';
+import { FadeIn } from '../primitives/FadeIn';
+import { ScrollTarget } from '../primitives/ScrollArea';
+import { SplitLine } from '../primitives/SplitLine';
+import { Text } from '../primitives/Text';
+
+/** Shows that the memo card follows. */
+const MEMO_TITLE_HEIGHT = 44;
+
+type FeedbackCardProps = {
+  question: Question;
+  chosenIndex: number;
+  /** Says when the question is asked again. */
+  scheduleText: string;
+};
+
+export function FeedbackCard({
+  question,
+  chosenIndex,
+  scheduleText,
+}: FeedbackCardProps): ReactElement {
+  const { t } = useTranslation();
+  const isCorrect = chosenIndex === question.correctIndex;
+  const choiceNote = question.choiceNotes[chosenIndex];
+  const announcement = isCorrect
+    ? t('quiz.correct')
+    : t('quiz.wrongAnnouncement', { text: question.choices[question.correctIndex] });
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+    impactAsync(isCorrect ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Medium).catch(
+      console.warn,
+    );
+  }, [announcement, isCorrect]);
+
+  return (
+    <ScrollTarget trailingHeight={MEMO_TITLE_HEIGHT}>
+      <FadeIn>
+        <Card>
+          <SplitLine>
+            <Text role="heading" variant="heading" color={isCorrect ? 'success' : 'danger'}>
+              {isCorrect ? t('quiz.correct') : t('quiz.wrong')}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {scheduleText}
+            </Text>
+          </SplitLine>
+          <Text>{question.explanation}</Text>
+          {choiceNote ? (
+            <ChoiceNote
+              title={t('quiz.whyNot', { text: question.choices[chosenIndex] })}
+              note={choiceNote}
+            />
+          ) : null}
+          <TermList terms={question.terms} />
+        </Card>
+      </FadeIn>
+    </ScrollTarget>
+  );
+}

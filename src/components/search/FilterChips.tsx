@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SEARCH_FILTERS, type SearchFilter } from '../../utils/questionSearch';
+import { ChipButton } from '../primitives/Chip';
+import { spacing } from '../theme/tokens';
+
+type FilterChipsProps = { selectedFilter: SearchFilter; onSelect: (filter: SearchFilter) => void };
+
+export const FilterChips = memo(function FilterChips({
+  selectedFilter,
+  onSelect,
+}: FilterChipsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('search.filterLabel')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {SEARCH_FILTERS.map((filter) => (
+          <ChipButton
+            key={filter}
+            label={t(`search.filters.${filter}`)}
+            isSelected={filter === selectedFilter}
+            onPress={() => onSelect(filter)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ chips: { gap: spacing.sm, paddingHorizontal: spacing.lg } });

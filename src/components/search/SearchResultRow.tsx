@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HighlightedText } from './HighlightedText';
+import { createExcerpt, type SearchField, type SearchResult } from '../../utils/questionSearch';
+import { Icon, type IconName } from '../primitives/Icon';
+import { QuestionRow } from '../question/QuestionRow';
+import { useTheme } from '../theme/theme';
+
+/** About two lines. */
+const EXCERPT_LENGTH_BY_LANGUAGE = { en: 72, ja: 36 };
+
+const ICON_BY_FIELD_TYPE: Record<SearchField['type'], IconName> = {
+  stem: 'help-circle-outline',
+  memo: 'create-outline',
+  term: 'language-outline',
+  choice: 'list-outline',
+  explanation: 'book-outline',
+};
+
+type SearchResultRowProps = {
+  result: SearchResult;
+  words: string[];
+  onPress: (questionId: string) => void;
+};
+
+export const SearchResultRow = memo(function SearchResultRow({
+  result: { question, detailField },
+  words,
+  onPress,
+}: SearchResultRowProps): ReactElement {
+  const excerptLength = EXCERPT_LENGTH_BY_LANGUAGE[useTheme().language];
+  return (
+    <QuestionRow
+      question={question}
+      stem={<HighlightedText text={question.stem} words={words} />}
+      onPress={onPress}
+    >
+      {detailField && (
+        <View style={styles.detail}>
+          <Icon name={ICON_BY_FIELD_TYPE[detailField.type]} color="textMuted" size={16} />
+          <HighlightedText
+            isCaption
+            text={createExcerpt(detailField.text, words, excerptLength)}
+            words={words}
+          />
+        </View>
+      )}
+    </QuestionRow>
+  );
+});
+
+const styles = StyleSheet.create({ detail: { flexDirection: 'row', gap: 6 } });
