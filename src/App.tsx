@@ -1,0 +1,67 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from './components/ErrorBoundary';
+import {
+  PlatformComponentsContext,
+  type PlatformComponents,
+} from './components/platform/platformComponents';
+import { ThemeProvider } from './components/theme/theme';
+import { bundledFonts } from './components/theme/typography';
+import { RootNavigator } from './screens/navigation/RootNavigator';
+import { FailureScreen } from './screens/startup/FailureScreen';
+import { LaunchScreen } from './screens/startup/LaunchScreen';
+import { createI18n } from './state/i18n';
+import type { Services } from './state/services/services';
+import { StoresContext } from './state/storesContext';
+import { useStartup } from './state/useStartup';
+import { getSupportedLanguage } from './utils/language';
+
+export type AppProps = { services: Services; components: PlatformComponents };
+
+export function App({ services, components }: AppProps): ReactElement {
+  const [i18n] = useState(() => createI18n(getSupportedLanguage(services.getDeviceLanguageCode())));
+  const { startup, retryStartup } = useStartup(services, i18n);
+  const [areFontsLoaded, fontError] = useFonts(bundledFonts);
+  // If a font fails to load, the app starts with the system font.
+  const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  function renderContent(): ReactElement {
+    if (isLoading) return <LaunchScreen />;
+    if (startup.status === 'failed')
+      return <FailureScreen cause={startup.cause} onRetry={retryStartup} />;
+    return (
+      <ErrorBoundary
+        renderFallback={(resetBoundary) => (
+          <FailureScreen cause="renderFailed" onRetry={resetBoundary} />
+        )}
+      >
+        <StoresContext value={startup.stores}>
+          <PlatformComponentsContext value={components}>
+            <RootNavigator />
+          </PlatformComponentsContext>
+        </StoresContext>
+      </ErrorBoundary>
+    );
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider>{renderContent()}</ThemeProvider>
+        </I18nextProvider>
+        <StatusBar style="auto" />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

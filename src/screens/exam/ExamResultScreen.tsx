@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Confetti } from '../../components/Confetti';
+import { ChapterScoreRow } from '../../components/exam/ChapterScoreRow';
+import { Button } from '../../components/primitives/Button';
+import { RowCard } from '../../components/primitives/Card';
+import { CardList } from '../../components/primitives/CardList';
+import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
+import { Header } from '../../components/primitives/Header';
+import { Screen } from '../../components/primitives/Screen';
+import { SectionHeader } from '../../components/primitives/SectionHeader';
+import { StatRow } from '../../components/primitives/StatRow';
+import { Text } from '../../components/primitives/Text';
+import { QuestionRow } from '../../components/question/QuestionRow';
+import { ScoreSummary } from '../../components/ScoreSummary';
+import { useFullBank, useUnlockedBank } from '../../state/hooks';
+import { getChoiceText } from '../../utils/bank';
+import {
+  calculateChapterScores,
+  calculateScore,
+  formatDuration,
+  PASS_PERCENT,
+} from '../../utils/mockExam';
+import type { ScreenProps } from '../navigation/routes';
+import { AdBanner } from '../shared/AdBanner';
+import { useStudyNavigation } from '../shared/useStudyNavigation';
+
+export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'>): ReactElement {
+  const { type, items, durationMs } = route.params.result;
+  const { t } = useTranslation();
+  const { openQuestion } = useStudyNavigation();
+  const bank = useUnlockedBank();
+  const chapterScores = calculateChapterScores(items, useFullBank());
+  const { correctCount, totalCount, percent, isPassed } = calculateScore(items);
+  const shortfallCount = Math.ceil((totalCount * PASS_PERCENT) / 100) - correctCount;
+  const misses = items.flatMap(({ questionId, chosenIndex, isCorrect }) => {
+    const question = bank.questionsById.get(questionId);
+    return question && !isCorrect ? { question, chosenIndex } : [];
+  });
+
+  const listHeader = (
+    <>
+      <ScoreSummary
+        correctCount={correctCount}
+        totalCount={totalCount}
+        isSuccess={isPassed}
+        headline={isPassed ? t('exam.passed') : t('exam.notPassed')}
+        caption={
+          isPassed ? t('exam.passedCaption') : t('exam.shortfall', { count: shortfallCount })
+        }
+      />
+      <StatRow
+        stats={[
+          { label: t('stats.score'), value: `${percent}%` },
+          { label: t('stats.passMark'), value: `${PASS_PERCENT}%` },
+          { label: t('stats.timeTaken'), value: formatDuration(durationMs) },
+        ]}
+      />
+      <SectionHeader title={t('exam.byChapter')} />
+      <RowCard>
+        {chapterScores.map(({ chapter, score }) => (
+          <ChapterScoreRow key={chapter.id} chapter={chapter} score={score} />
+        ))}
+      </RowCard>
+      {misses.length > 0 && <SectionHeader title={t('result.missed')} />}
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title={t(`exam.types.${type}`)} onBack={navigation.goBack} />}
+      footer={<Button label={t('common.home')} onPress={navigation.popToTop} />}
+      overlay={
+        <>
+          {correctCount === totalCount && <Confetti />}
+          <DoubleTapGuard />
+        </>
+      }
+    >
+      <CardList
+        items={misses}
+        header={listHeader}
+        footer={<AdBanner />}
+        renderRow={({ question, chosenIndex }) => (
+          <QuestionRow question={question} onPress={openQuestion}>
+            <Text variant="caption" color="danger">
+              {chosenIndex === null
+                ? t('exam.leftBlank')
+                : t('exam.yourAnswer', { text: getChoiceText(question, chosenIndex) })}
+            </Text>
+          </QuestionRow>
+        )}
+      />
+    </Screen>
+  );
+}

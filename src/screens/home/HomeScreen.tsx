@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ResumeSetCard } from './ResumeSetCard';
+import { ShortcutGrid } from './ShortcutGrid';
+import { TodayCard } from './TodayCard';
+import { ChapterRow } from '../../components/ChapterRow';
+import { RowCard } from '../../components/primitives/Card';
+import { IconButton } from '../../components/primitives/IconButton';
+import { Screen } from '../../components/primitives/Screen';
+import { SectionHeader } from '../../components/primitives/SectionHeader';
+import { StatRow } from '../../components/primitives/StatRow';
+import { Text } from '../../components/primitives/Text';
+import { StreakIcon } from '../../components/StreakIcon';
+import { spacing } from '../../components/theme/tokens';
+import {
+  useAnswerCount,
+  useCurrentStreak,
+  useFullBank,
+  useSettings,
+  useStudySnapshot,
+} from '../../state/hooks';
+import { findChapter, getChapterQuestions } from '../../utils/bank';
+import { calculateExamPlan } from '../../utils/examPlan';
+import { countQuestions } from '../../utils/reviewState';
+import type { ScreenProps } from '../navigation/routes';
+import { AdBanner } from '../shared/AdBanner';
+import { ExamDateRow, RemoveExamDateRow } from '../shared/ExamDateRow';
+import { ResumeExamCard } from '../shared/ResumeExamCard';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const { t } = useTranslation();
+  const fullBank = useFullBank();
+  const snapshot = useStudySnapshot();
+  const streak = useCurrentStreak();
+  const answerCount = useAnswerCount();
+  const examPlan = calculateExamPlan(useSettings().examDate, snapshot);
+  const { bank, reviewStates, today } = snapshot;
+  const { dueCount, reachedCount } = countQuestions(bank.questions, reviewStates, today);
+  const chapterCounts = { openCount: bank.chapters.length, totalCount: fullBank.chapters.length };
+
+  const header = (
+    <View style={styles.header}>
+      <Text role="heading" variant="wordmark" maxFontSizeMultiplier={1} style={styles.wordmark}>
+        {t('common.appName')}
+      </Text>
+      <IconButton
+        icon="search-outline"
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search')}
+      />
+      <IconButton
+        icon="stats-chart-outline"
+        size={23}
+        label={t('progress.title')}
+        onPress={() => navigation.navigate('Progress')}
+      />
+      <IconButton
+        icon="settings-outline"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+
+  return (
+    <Screen header={header}>
+      <TodayCard snapshot={snapshot} examPlan={examPlan} />
+      <ResumeSetCard />
+      <ResumeExamCard />
+      {examPlan.phase === 'past' && (
+        <RowCard>
+          <ExamDateRow />
+          <RemoveExamDateRow />
+        </RowCard>
+      )}
+      <StatRow
+        stats={[
+          { label: t('stats.streak'), value: `${streak}`, icon: <StreakIcon streak={streak} /> },
+          { label: t('stats.dueToday'), value: `${dueCount}` },
+          { label: t('stats.answers', { count: answerCount }), value: `${answerCount}` },
+          {
+            label: t('stats.reached'),
+            value: `${reachedCount}`,
+            suffix: `/${fullBank.questions.length}`,
+          },
+        ]}
+      />
+      <ShortcutGrid />
+      <SectionHeader
+        title={t('home.chapters')}
+        detail={
+          chapterCounts.openCount < chapterCounts.totalCount
+            ? t('home.openChapters', chapterCounts)
+            : undefined
+        }
+      />
+      <RowCard>
+        {fullBank.chapters.map((chapter) => {
+          const isLocked = !findChapter(bank, chapter.id);
+          return (
+            <ChapterRow
+              key={chapter.id}
+              chapter={chapter}
+              counts={countQuestions(
+                getChapterQuestions(fullBank, chapter.id),
+                reviewStates,
+                today,
+              )}
+              isLocked={isLocked}
+              onPress={() =>
+                navigation.navigate(isLocked ? 'Unlock' : 'Chapter', { chapterId: chapter.id })
+              }
+            />
+          );
+        })}
+      </RowCard>
+      <AdBanner />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xl,
+    paddingRight: 10,
+    paddingVertical: spacing.sm,
+  },
+  wordmark: { flex: 1 },
+});

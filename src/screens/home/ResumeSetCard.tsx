@@ -1,0 +1,48 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ResumeCard } from '../../components/ResumeCard';
+import { useUnlockedBank } from '../../state/hooks';
+import { useScreenStore, useStores } from '../../state/storesContext';
+import { findChapter, type Bank } from '../../utils/bank';
+import { getQueue, isSetFinished } from '../../utils/studySet';
+import type { StudySource } from '../../utils/studySource';
+import { useStackNavigation } from '../navigation/routes';
+
+export function ResumeSetCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const bank = useUnlockedBank();
+  const studySet = useScreenStore(useStores().studySet, (state) => state.studySet);
+  if (!studySet || isSetFinished(studySet)) return null;
+
+  const queueLength = getQueue(studySet).length;
+  return (
+    <ResumeCard
+      icon="play"
+      title={t('home.resume')}
+      subtitle={describeSource(studySet.source, bank, t)}
+      ratio={studySet.answers.length / queueLength}
+      detail={`${studySet.answers.length + 1}/${queueLength}`}
+      onPress={() => navigation.navigate('Quiz')}
+    />
+  );
+}
+
+function describeSource(source: StudySource, bank: Bank, t: TFunction): string | undefined {
+  switch (source.type) {
+    case 'new':
+    case 'chapter':
+    case 'topic':
+      return findChapter(bank, source.chapterId)?.title;
+    case 'review':
+      return t('home.reviewSet');
+    case 'random':
+      return t('random.title');
+    case 'bookmarks':
+      return t('bookmarks.title');
+    case 'weak':
+      return t('weakSpots.title');
+  }
+}

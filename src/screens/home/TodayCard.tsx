@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTodayText } from './useTodayText';
+import { HeroCard, type HeroAction } from '../../components/HeroCard';
+import { showToast } from '../../state/actions/toast';
+import { useEntitlementFlags, useFullBank } from '../../state/hooks';
+import { useStores } from '../../state/storesContext';
+import type { ExamPlan } from '../../utils/examPlan';
+import { calculateRatio } from '../../utils/math';
+import { countQuestions } from '../../utils/reviewState';
+import type { StudySnapshot } from '../../utils/studySource';
+import { useStackNavigation } from '../navigation/routes';
+import { useStudyNavigation } from '../shared/useStudyNavigation';
+
+type TodayCardProps = { snapshot: StudySnapshot; examPlan: ExamPlan };
+
+export function TodayCard({ snapshot, examPlan }: TodayCardProps): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const navigation = useStackNavigation();
+  const { startQuiz, startNextQuiz } = useStudyNavigation();
+  const { unlockAll } = useEntitlementFlags();
+  const bankSize = useFullBank().questions.length;
+  const { overline, headline, captions, nothingDueMessage } = useTodayText(snapshot, examPlan);
+  const { bank, reviewStates, today } = snapshot;
+  const { totalCount, reachedCount, dueCount } = countQuestions(
+    bank.questions,
+    reviewStates,
+    today,
+  );
+
+  const reviewAction: HeroAction = {
+    label: t('home.todaysReview'),
+    onPress: () =>
+      dueCount > 0
+        ? startQuiz({ type: 'review' })
+        : showToast(stores, { tone: 'info', text: nothingDueMessage }),
+  };
+
+  function getStudyAction(): HeroAction {
+    if (reachedCount < totalCount) return { label: t('chapter.startNew'), onPress: startNextQuiz };
+    return unlockAll
+      ? { label: t('home.testYourself'), onPress: () => navigation.navigate('ExamSetup') }
+      : { label: t('home.unlockMore'), onPress: () => navigation.navigate('Unlock') };
+  }
+
+  return (
+    <HeroCard
+      overline={overline}
+      headline={headline}
+      captions={captions}
+      fillRatio={calculateRatio(reachedCount, bankSize)}
+      primaryAction={dueCount > 0 ? reviewAction : getStudyAction()}
+      secondaryAction={dueCount > 0 ? getStudyAction() : reviewAction}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { useDateFormatter } from '../../components/useDateFormatter';
+import { useEntitlementFlags } from '../../state/hooks';
+import type { ExamPlan } from '../../utils/examPlan';
+import { parseLocalDay } from '../../utils/localDay';
+import { findEarliestDueDate, findReviewStates, getDueCount } from '../../utils/reviewState';
+import { NEW_SET_SIZE, type StudySnapshot } from '../../utils/studySource';
+
+/** An allowance for reading the question and its explanation. */
+const SECONDS_PER_QUESTION = 24;
+
+type TodayText = {
+  overline: string;
+  headline: string;
+  captions: string[];
+  /** The reply to "Today's review" when nothing is due. */
+  nothingDueMessage: string;
+};
+
+export function useTodayText(
+  { bank, reviewStates, today }: StudySnapshot,
+  examPlan: ExamPlan,
+): TodayText {
+  const { t } = useTranslation();
+  const { formatDate, formatDueDay } = useDateFormatter();
+  const { unlockAll } = useEntitlementFlags();
+  const states = findReviewStates(bank.questions, reviewStates);
+  const dueCount = getDueCount(states, today);
+  const nextDueDate = findEarliestDueDate(states);
+  const countdown = describeCountdown(examPlan, t);
+  const advice = describeAdvice(examPlan, dueCount, t);
+  const overline = countdown ?? formatDate(parseLocalDay(today), 'weekdayMonthDay');
+
+  if (!nextDueDate) {
+    const minuteCount = estimateMinuteCount(NEW_SET_SIZE);
+    return {
+      overline: unlockAll ? overline : (countdown ?? t('home.freeChapter')),
+      headline: t('home.firstSet'),
+      captions: [advice ?? t('home.firstSetDuration', { setSize: NEW_SET_SIZE, minuteCount })],
+      nothingDueMessage: t('home.nothingDueYet'),
+    };
+  }
+
+  const day = formatDueDay(nextDueDate, today);
+  const nothingDueMessage = t('home.nothingDueUntil', { day });
+  if (dueCount === 0) {
+    const captions = [t('question.nextReview', { day }), ...(advice ? [advice] : [])];
+    return { overline, headline: t('home.nothingDue'), captions, nothingDueMessage };
+  }
+  return {
+    overline,
+    headline: t('home.reviewsDue', { count: dueCount }),
+    captions: [advice ?? t('home.duration', { count: estimateMinuteCount(dueCount) })],
+    nothingDueMessage,
+  };
+}
+
+function describeCountdown(examPlan: ExamPlan, t: TFunction): string | undefined {
+  switch (examPlan.phase) {
+    case 'learning':
+    case 'finalDays':
+      return t('examDate.daysLeft', { count: examPlan.remainingDayCount });
+    case 'examDay':
+      return t('examDate.examDay');
+    case 'past':
+      return t('examDate.past');
+    case 'unset':
+      return undefined;
+  }
+}
+
+function describeAdvice(examPlan: ExamPlan, dueCount: number, t: TFunction): string | undefined {
+  switch (examPlan.phase) {
+    case 'learning': {
+      const newCount = examPlan.remainingNewCount;
+      if (newCount === 0) return t('examDate.onPace');
+      return t(dueCount > 0 ? 'examDate.newAfterReviews' : 'examDate.newToday', { newCount });
+    }
+    case 'finalDays':
+      return t('examDate.finalDaysAdvice');
+    case 'examDay':
+      return t('examDate.examDayAdvice');
+    case 'past':
+    case 'unset':
+      return undefined;
+  }
+}
+
+function estimateMinuteCount(questionCount: number): number {
+  return Math.ceil((questionCount * SECONDS_PER_QUESTION) / 60);
+}

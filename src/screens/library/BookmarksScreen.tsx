@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/primitives/Button';
+import { CardList } from '../../components/primitives/CardList';
+import { Header } from '../../components/primitives/Header';
+import { Screen } from '../../components/primitives/Screen';
+import { Text } from '../../components/primitives/Text';
+import { BookmarkRow } from '../../components/question/BookmarkRow';
+import { removeBookmarkWithUndo } from '../../state/actions/bookmarks';
+import { useUnlockedBank } from '../../state/hooks';
+import { useScreenStore, useStores } from '../../state/storesContext';
+import { findQuestions } from '../../utils/bank';
+import { getBookmarkedIds } from '../../utils/bookmark';
+import type { ScreenProps } from '../navigation/routes';
+import { EmptyListScreen } from '../shared/EmptyListScreen';
+import { useStudyNavigation } from '../shared/useStudyNavigation';
+
+export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const { startQuiz, openQuestion } = useStudyNavigation();
+  const bookmarks = useScreenStore(stores.bookmarks, (state) => state.bookmarks);
+  const questions = findQuestions(useUnlockedBank(), getBookmarkedIds(bookmarks));
+  const header = <Header title={t('bookmarks.title')} onBack={navigation.goBack} />;
+
+  if (questions.length === 0) {
+    return <EmptyListScreen header={header} icon="bookmark" message={t('bookmarks.empty')} />;
+  }
+  return (
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={
+        <Button label={t('bookmarks.study')} onPress={() => startQuiz({ type: 'bookmarks' })} />
+      }
+    >
+      <CardList
+        items={questions}
+        header={
+          <Text variant="caption" color="textMuted">
+            {t('bookmarks.summary', { count: questions.length })}
+          </Text>
+        }
+        renderRow={(question) => (
+          <BookmarkRow
+            question={question}
+            onPress={openQuestion}
+            onRemove={() => removeBookmarkWithUndo(stores, question.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/primitives/Card';
+import { Disclosure } from '../../components/primitives/Disclosure';
+import { Header } from '../../components/primitives/Header';
+import { Screen } from '../../components/primitives/Screen';
+import { StatRow } from '../../components/primitives/StatRow';
+import { Text } from '../../components/primitives/Text';
+import { ChoiceButton } from '../../components/question/ChoiceButton';
+import { ChoiceNote } from '../../components/question/ChoiceNote';
+import { QuestionStem } from '../../components/question/QuestionStem';
+import { QuestionTag } from '../../components/question/QuestionTag';
+import { TermList } from '../../components/question/TermList';
+import { useDateFormatter } from '../../components/useDateFormatter';
+import { useStudySnapshot } from '../../state/hooks';
+import { getChoiceText } from '../../utils/bank';
+import type { ScreenProps } from '../navigation/routes';
+import { BookmarkButton } from '../shared/BookmarkButton';
+import { QuestionMemo } from '../shared/QuestionMemo';
+
+export function QuestionScreen({
+  navigation,
+  route,
+}: ScreenProps<'Question'>): ReactElement | null {
+  const { questionId } = route.params;
+  const { t } = useTranslation();
+  const { formatDueDay } = useDateFormatter();
+  const { bank, reviewStates, today } = useStudySnapshot();
+  const question = bank.questionsById.get(questionId);
+  const state = reviewStates.get(questionId);
+  if (!question) return null;
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('question.title')}
+          onBack={navigation.goBack}
+          trailing={<BookmarkButton questionId={questionId} />}
+        />
+      }
+    >
+      <QuestionTag question={question} />
+      <QuestionStem stem={question.stem} />
+      <ChoiceButton
+        role="group"
+        status="correct"
+        text={getChoiceText(question, question.correctIndex)}
+      />
+      <Card>
+        <Text role="heading" variant="heading">
+          {t('question.explanation')}
+        </Text>
+        <Text>{question.explanation}</Text>
+        <TermList terms={question.terms} />
+      </Card>
+      <Disclosure title={t('question.otherChoices')}>
+        {question.choiceNotes.map(
+          (note, choiceIndex) =>
+            note !== null && (
+              <ChoiceNote key={note} title={getChoiceText(question, choiceIndex)} note={note} />
+            ),
+        )}
+      </Disclosure>
+      <QuestionMemo questionId={questionId} />
+      {state ? (
+        <StatRow
+          stats={[
+            { label: t('stats.nextReview'), value: formatDueDay(state.dueDate, today) },
+            { label: t('stats.correct'), value: `${state.timesCorrect}` },
+            { label: t('stats.missed'), value: `${state.timesWrong}` },
+          ]}
+        />
+      ) : (
+        <Text variant="caption" color="textMuted" isCentered>
+          {t('question.unseen')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

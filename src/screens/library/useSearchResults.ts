@@ -1,0 +1,62 @@
+import { useEffect, useMemo } from 'react';
+
+import { useFullBank, useStudySnapshot } from '../../state/hooks';
+import { useScreenStore, useStores } from '../../state/storesContext';
+import type { Question } from '../../utils/bank';
+import type { Memo } from '../../utils/memo';
+import {
+  getSearchFields,
+  searchQuestions,
+  type SearchFilter,
+  type SearchResult,
+} from '../../utils/questionSearch';
+import { splitSearchWords } from '../../utils/search';
+
+const INDEX_BATCH_SIZE = 15;
+
+type SearchResults = { words: string[]; results: SearchResult[]; lockedMatchCount: number };
+
+/** An empty query lists nothing under "all", and every question of any other filter. */
+export function useSearchResults(query: string, filter: SearchFilter): SearchResults {
+  const stores = useStores();
+  const fullBank = useFullBank();
+  const { bank, reviewStates } = useStudySnapshot();
+  const memos = useScreenStore(stores.memos, (state) => state.memos);
+  const bookmarks = useScreenStore(stores.bookmarks, (state) => state.bookmarks);
+  usePrebuiltIndex(fullBank.questions, memos);
+
+  return useMemo(() => {
+    const words = splitSearchWords(query);
+    if (words.length === 0 && filter === 'all') return { words, results: [], lockedMatchCount: 0 };
+
+    const predicateByFilter: Record<SearchFilter, (question: Question) => boolean> = {
+      all: () => true,
+      missed: ({ id }) => (reviewStates.get(id)?.timesWrong ?? 0) > 0,
+      withMemo: ({ id }) => memos.has(id),
+      bookmarked: ({ id }) => bookmarks.has(id),
+    };
+    const lockedQuestions = fullBank.questions.filter(({ id }) => !bank.questionsById.has(id));
+    return {
+      words,
+      results: searchQuestions(bank.questions.filter(predicateByFilter[filter]), memos, words),
+      // A locked chapter's progress, memos and bookmarks stay hidden.
+      lockedMatchCount:
+        filter === 'all' ? searchQuestions(lockedQuestions, new Map(), words).length : 0,
+    };
+  }, [query, filter, fullBank, bank, reviewStates, memos, bookmarks]);
+}
+
+/** Normalizes the searchable text in short tasks, so that the first keystroke does not have to. */
+function usePrebuiltIndex(questions: Question[], memos: ReadonlyMap<string, Memo>): void {
+  useEffect(() => {
+    let timer = setTimeout(() => indexBatch(0));
+    function indexBatch(startIndex: number): void {
+      const endIndex = startIndex + INDEX_BATCH_SIZE;
+      for (const question of questions.slice(startIndex, endIndex)) {
+        getSearchFields(question, memos.get(question.id));
+      }
+      if (endIndex < questions.length) timer = setTimeout(() => indexBatch(endIndex));
+    }
+    return () => clearTimeout(timer);
+  }, [questions, memos]);
+}

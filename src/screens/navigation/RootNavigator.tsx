@@ -1,0 +1,88 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, type ReactElement } from 'react';
+
+import type { RouteParams } from './routes';
+import { ToastScope, ToastTimer } from './toastScope';
+import { useTheme } from '../../components/theme/theme';
+import { useStores } from '../../state/storesContext';
+import { isRelock } from '../../utils/entitlements';
+import { ExamResultScreen } from '../exam/ExamResultScreen';
+import { ExamScreen } from '../exam/ExamScreen';
+import { ExamSetupScreen } from '../exam/ExamSetupScreen';
+import { HomeScreen } from '../home/HomeScreen';
+import { BookmarksScreen } from '../library/BookmarksScreen';
+import { QuestionScreen } from '../library/QuestionScreen';
+import { SearchScreen } from '../library/SearchScreen';
+import { ProgressScreen } from '../progress/ProgressScreen';
+import { UnlockScreen } from '../purchase/UnlockScreen';
+import { AboutScreen } from '../settings/AboutScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { ChapterScreen } from '../study/ChapterScreen';
+import { QuizScreen } from '../study/QuizScreen';
+import { RandomSetupScreen } from '../study/RandomSetupScreen';
+import { ResultScreen } from '../study/ResultScreen';
+import { TopicScreen } from '../study/TopicScreen';
+import { WeakSpotsScreen } from '../study/WeakSpotsScreen';
+
+const Stack = createStackNavigator<RouteParams>();
+
+export function RootNavigator(): ReactElement {
+  const stores = useStores();
+  const { colors, isDark, isReducedMotion } = useTheme();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+
+  // After a relock, any open screen may refer to a locked chapter or a discarded set.
+  useEffect(
+    () =>
+      stores.entitlements.subscribe((state, previousState) => {
+        if (isRelock(previousState.entitlements, state.entitlements)) {
+          navigationRef.reset({ routes: [{ name: 'Home' }] });
+        }
+      }),
+    [stores, navigationRef],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+    >
+      <Stack.Navigator
+        screenLayout={({ children }) => <ToastScope>{children}</ToastScope>}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          animation: isReducedMotion ? 'none' : undefined,
+        }}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Chapter" component={ChapterScreen} />
+        <Stack.Screen name="Topic" component={TopicScreen} />
+        <Stack.Screen name="RandomSetup" component={RandomSetupScreen} />
+        <Stack.Screen name="WeakSpots" component={WeakSpotsScreen} />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="Question" component={QuestionScreen} />
+        <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="ExamSetup" component={ExamSetupScreen} />
+        <Stack.Screen name="Exam" component={ExamScreen} />
+        <Stack.Screen name="ExamResult" component={ExamResultScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Unlock" component={UnlockScreen} />
+      </Stack.Navigator>
+      <ToastTimer />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+import type { ExamResult } from '../../utils/mockExam';
+import type { StudySet } from '../../utils/studySet';
+
+export type RouteParams = {
+  Home: undefined;
+  Chapter: { chapterId: number };
+  Topic: { chapterId: number; topicId: string };
+  RandomSetup: undefined;
+  WeakSpots: undefined;
+  Quiz: undefined;
+  Result: { studySet: StudySet };
+  Question: { questionId: string };
+  Bookmarks: undefined;
+  Search: undefined;
+  ExamSetup: undefined;
+  Exam: undefined;
+  ExamResult: { result: ExamResult };
+  Progress: undefined;
+  Settings: undefined;
+  About: undefined;
+  /** `chapterId` is the locked chapter to open after a purchase. */
+  Unlock: { chapterId: number } | undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = StackScreenProps<RouteParams, Name>;
+
+export function useStackNavigation(): StackNavigationProp<RouteParams> {
+  return useNavigation<StackNavigationProp<RouteParams>>();
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CalendarHeatmap } from '../../components/charts/CalendarHeatmap';
+import { Card } from '../../components/primitives/Card';
+import { SplitLine } from '../../components/primitives/SplitLine';
+import { Text } from '../../components/primitives/Text';
+import { useScreenStore, useStores } from '../../state/storesContext';
+import type { LocalDay } from '../../utils/localDay';
+import { CALENDAR_WEEK_COUNT, listCalendarDays } from '../../utils/progressStatistics';
+
+export function StudyCalendarCard({ today }: { today: LocalDay }): ReactElement {
+  const { t } = useTranslation();
+  const { answerCountsByDay, streak } = useScreenStore(useStores().progress, (state) => state);
+  const days = listCalendarDays(answerCountsByDay, today);
+  const studyDayCount = days.filter(({ count }) => count > 0).length;
+  return (
+    <Card>
+      <SplitLine>
+        <Text role="heading" variant="label">
+          {t('progress.studyDays')}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t('progress.longestStreak', { dayCount: streak?.longest ?? 0 })}
+        </Text>
+      </SplitLine>
+      <CalendarHeatmap days={days} />
+      <Text variant="caption" color="textMuted">
+        {t('progress.calendarSummary', { count: studyDayCount, weekCount: CALENDAR_WEEK_COUNT })}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnlockOffer } from './UnlockOffer';
+import { Button } from '../../components/primitives/Button';
+import { EmptyState } from '../../components/primitives/EmptyState';
+import { Header } from '../../components/primitives/Header';
+import { Screen } from '../../components/primitives/Screen';
+import { useEntitlementFlags } from '../../state/hooks';
+import type { ScreenProps } from '../navigation/routes';
+
+export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>): ReactElement {
+  const { t } = useTranslation();
+  const flags = useEntitlementFlags();
+  const [initialFlags] = useState(flags);
+  const hasJustUnlocked =
+    (flags.unlockAll && !initialFlags.unlockAll) || (flags.noAds && !initialFlags.noAds);
+  const header = <Header backStyle="close" onBack={navigation.goBack} />;
+
+  if (!hasJustUnlocked && !flags.noAds) {
+    return <UnlockOffer header={header} ownsAllQuestions={flags.unlockAll} />;
+  }
+
+  function leaveUnlock(): void {
+    if (route.params) {
+      navigation.replace('Chapter', route.params);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label={route.params ? t('unlock.openChapter', route.params) : t('common.done')}
+          onPress={leaveUnlock}
+        />
+      }
+    >
+      <EmptyState
+        icon="lock-open"
+        title={hasJustUnlocked ? t('unlock.successTitle') : t('unlock.ownsBundleTitle')}
+        message={flags.noAds ? t('unlock.ownsBundle') : t('unlock.ownsAllQuestions')}
+      />
+    </Screen>
+  );
+}

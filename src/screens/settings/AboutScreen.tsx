@@ -1,0 +1,84 @@
+import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import fontLicenses from '../../../assets/fontLicenses.json';
+import { Jar } from '../../components/illustrations/Jar';
+import { Card, RowCard } from '../../components/primitives/Card';
+import { Disclosure } from '../../components/primitives/Disclosure';
+import { Header } from '../../components/primitives/Header';
+import { IconRow } from '../../components/primitives/IconRow';
+import { Screen } from '../../components/primitives/Screen';
+import { SectionHeader } from '../../components/primitives/SectionHeader';
+import { Text } from '../../components/primitives/Text';
+import { createStylesHook } from '../../components/theme/theme';
+import { radius, spacing } from '../../components/theme/tokens';
+import type { ScreenProps } from '../navigation/routes';
+
+const SECTIONS = ['unofficial', 'questions', 'medical', 'privacy'] as const;
+
+/** Supplied by the publisher at build time. */
+const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
+
+export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Screen header={<Header title={t('about.title')} onBack={navigation.goBack} />}>
+      <View style={styles.banner}>
+        <Jar width={64} fillRatio={0.7} />
+        <View style={styles.bannerText}>
+          <Text variant="wordmark" color="onHero" maxFontSizeMultiplier={1.3}>
+            {t('common.appName')}
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            {t('about.tagline')}
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            {t('about.version', { version: Constants.expoConfig?.version })}
+          </Text>
+        </View>
+      </View>
+      {SECTIONS.map((section) => (
+        <Card key={section}>
+          <Text role="heading" variant="heading">
+            {t(`about.${section}.title`)}
+          </Text>
+          <Text>{t(`about.${section}.body`)}</Text>
+        </Card>
+      ))}
+      {PRIVACY_POLICY_URL ? (
+        <RowCard>
+          <IconRow
+            role="link"
+            icon="open-outline"
+            title={t('about.privacyPolicy')}
+            onPress={() => openURL(PRIVACY_POLICY_URL)}
+          />
+        </RowCard>
+      ) : null}
+      <SectionHeader title={t('about.fontLicenses')} />
+      {fontLicenses.map(({ fontName, licenseText }) => (
+        <Disclosure key={fontName} title={fontName}>
+          <Text variant="caption" color="textMuted">
+            {licenseText}
+          </Text>
+        </Disclosure>
+      ))}
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+    borderRadius: radius.hero,
+    backgroundColor: colors.hero,
+  },
+  bannerText: { flex: 1, gap: 2 },
+}));

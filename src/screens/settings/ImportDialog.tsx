@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ComparisonTable } from '../../components/ComparisonTable';
+import { ConfirmActions, Dialog } from '../../components/primitives/Dialog';
+import { TaskProgress } from '../../components/primitives/TaskProgress';
+import { Text } from '../../components/primitives/Text';
+import { useDateFormatter } from '../../components/useDateFormatter';
+import { importBackup } from '../../state/actions/backup';
+import { useAnswerCount } from '../../state/hooks';
+import { useScreenStore, useStores } from '../../state/storesContext';
+import type { Backup } from '../../utils/backupSchema';
+
+type ImportDialogProps = { backup: Backup; onClose: () => void };
+
+export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const stores = useStores();
+  const answerCount = useAnswerCount();
+  const reachedCount = useScreenStore(stores.progress, (state) => state.reviewStates.size);
+  const memoCount = useScreenStore(stores.memos, (state) => state.memos.size);
+  const bookmarkCount = useScreenStore(stores.bookmarks, (state) => state.bookmarks.size);
+  const examCount = useScreenStore(stores.exam, (state) => state.results.length);
+  const [progressRatio, setProgressRatio] = useState<number | null>(null);
+
+  async function replaceData(): Promise<void> {
+    setProgressRatio(0);
+    await importBackup(stores, backup, setProgressRatio);
+    onClose();
+  }
+
+  if (progressRatio !== null) {
+    return (
+      <Dialog title={t('backup.importing')}>
+        <TaskProgress label={t('backup.importing')} ratio={progressRatio} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog
+      title={t('backup.replaceTitle')}
+      onDismiss={onClose}
+      actions={
+        <ConfirmActions
+          isDestructive
+          confirmLabel={t('backup.replace')}
+          onCancel={onClose}
+          onConfirm={replaceData}
+        />
+      }
+    >
+      <Text>
+        {t('backup.savedAt', { date: formatDate(new Date(backup.createdAt), 'dateTime') })}
+      </Text>
+      <ComparisonTable
+        columnTitles={[t('backup.currentColumn'), t('backup.backupColumn')]}
+        rows={[
+          { label: t('backup.answers'), values: [answerCount, backup.answerLog.length] },
+          { label: t('backup.reached'), values: [reachedCount, backup.reviewStates.length] },
+          { label: t('backup.memos'), values: [memoCount, backup.memos.length] },
+          { label: t('bookmarks.title'), values: [bookmarkCount, backup.bookmarks.length] },
+          { label: t('backup.exams'), values: [examCount, backup.examResults.length] },
+        ]}
+      />
+      <Text variant="caption" color="textMuted">
+        {t('backup.replaceWarning')}
+      </Text>
+    </Dialog>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconRow } from '../../components/primitives/IconRow';
+import { Spinner } from '../../components/primitives/Spinner';
+import { restorePurchases } from '../../state/actions/purchases';
+import { useEntitlementFlags } from '../../state/hooks';
+import { useStores } from '../../state/storesContext';
+import { useStackNavigation } from '../navigation/routes';
+import { useAsyncAction } from '../shared/useAsyncAction';
+
+export function UnlockRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { unlockAll, noAds } = useEntitlementFlags();
+  const offerTitle = unlockAll ? t('purchases.removeAds') : t('unlock.products.unlock_all.title');
+  return (
+    <IconRow
+      hasChevron
+      icon="lock-open-outline"
+      title={noAds ? t('unlock.products.unlock_all_no_ads.title') : offerTitle}
+      value={noAds ? t('purchases.owned') : undefined}
+      onPress={() => navigation.navigate('Unlock')}
+    />
+  );
+}
+
+export function RestorePurchasesRow(): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const [runRestore, isRestoring] = useAsyncAction(() => restorePurchases(stores));
+  return (
+    <IconRow
+      icon="refresh-outline"
+      title={t('purchases.restore')}
+      trailing={isRestoring && <Spinner />}
+      onPress={runRestore}
+    />
+  );
+}

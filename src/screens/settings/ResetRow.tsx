@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmActions, Dialog } from '../../components/primitives/Dialog';
+import { IconRow } from '../../components/primitives/IconRow';
+import { Text } from '../../components/primitives/Text';
+import { resetProgress } from '../../state/actions/studyData';
+import { useStores } from '../../state/storesContext';
+
+export function ResetRow(): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const closeDialog = (): void => setIsDialogOpen(false);
+
+  function confirmReset(): void {
+    closeDialog();
+    void resetProgress(stores);
+  }
+
+  return (
+    <>
+      <IconRow
+        isDestructive
+        icon="trash-outline"
+        title={t('reset.row')}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && (
+        <Dialog
+          title={t('reset.title')}
+          onDismiss={closeDialog}
+          actions={
+            <ConfirmActions
+              isDestructive
+              confirmLabel={t('reset.confirm')}
+              onCancel={closeDialog}
+              onConfirm={confirmReset}
+            />
+          }
+        >
+          <Text>{t('reset.deleted')}</Text>
+          <Text color="textMuted">{t('reset.kept')}</Text>
+        </Dialog>
+      )}
+    </>
+  );
+}

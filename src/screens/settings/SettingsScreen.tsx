@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LanguageRow } from './LanguageRow';
+import { LoadBackupRow } from './LoadBackupRow';
+import { RestorePurchasesRow, UnlockRow } from './PurchaseRows';
+import { ReminderDeniedNotice, ReminderTimeRow, ReminderToggleRow } from './ReminderRows';
+import { ResetRow } from './ResetRow';
+import { SaveBackupRow } from './SaveBackupRow';
+import { RowCard } from '../../components/primitives/Card';
+import { Header } from '../../components/primitives/Header';
+import { IconRow } from '../../components/primitives/IconRow';
+import { Screen } from '../../components/primitives/Screen';
+import { Text } from '../../components/primitives/Text';
+import { useSettings } from '../../state/hooks';
+import type { ScreenProps } from '../navigation/routes';
+import { ExamDateRow, RemoveExamDateRow } from '../shared/ExamDateRow';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const { examDate, notificationPermission } = useSettings();
+  return (
+    <Screen header={<Header title={t('settings.title')} onBack={navigation.goBack} />}>
+      <GroupTitle title={t('settings.study')} />
+      <RowCard>
+        <ReminderToggleRow />
+        <ReminderTimeRow />
+        <ExamDateRow />
+        {examDate !== null && <RemoveExamDateRow />}
+        <LanguageRow />
+      </RowCard>
+      {notificationPermission === 'denied' && <ReminderDeniedNotice />}
+      <GroupTitle title={t('settings.purchases')} />
+      <RowCard>
+        <UnlockRow />
+        <RestorePurchasesRow />
+      </RowCard>
+      <GroupTitle title={t('settings.data')} />
+      <RowCard>
+        <SaveBackupRow />
+        <LoadBackupRow />
+        <ResetRow />
+      </RowCard>
+      <RowCard>
+        <IconRow
+          hasChevron
+          icon="information-circle-outline"
+          title={t('about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowCard>
+    </Screen>
+  );
+}
+
+function GroupTitle({ title }: { title: string }): ReactElement {
+  return (
+    <Text role="heading" variant="caption" color="textMuted">
+      {title}
+    </Text>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/primitives/IconButton';
+import { setBookmarked } from '../../state/actions/bookmarks';
+import { useScreenStore, useStores } from '../../state/storesContext';
+
+export function BookmarkButton({ questionId }: { questionId: string }): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const isBookmarked = useScreenStore(stores.bookmarks, (state) => state.bookmarks.has(questionId));
+  return (
+    <IconButton
+      icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
+      color="primary"
+      label={isBookmarked ? t('bookmarks.removeLabel') : t('bookmarks.addLabel')}
+      onPress={() => setBookmarked(stores, questionId, !isBookmarked)}
+    />
+  );
+}

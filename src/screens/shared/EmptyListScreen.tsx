@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStudyNavigation } from './useStudyNavigation';
+import { Button } from '../../components/primitives/Button';
+import { EmptyState } from '../../components/primitives/EmptyState';
+import type { IconName } from '../../components/primitives/Icon';
+import { Screen } from '../../components/primitives/Screen';
+
+type EmptyListScreenProps = { header: ReactNode; icon: IconName; message: string };
+
+/** For a list that fills up as the user studies. */
+export function EmptyListScreen({ header, icon, message }: EmptyListScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { startNextQuiz } = useStudyNavigation();
+  return (
+    <Screen
+      header={header}
+      footer={<Button variant="secondary" label={t('common.startSet')} onPress={startNextQuiz} />}
+    >
+      <EmptyState icon={icon} message={message} />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ResumeCard } from '../../components/ResumeCard';
+import { useRemainingExamMs } from '../../state/hooks';
+import { useScreenStore, useStores } from '../../state/storesContext';
+import { countBlankItems, formatDuration } from '../../utils/mockExam';
+import { useStackNavigation } from '../navigation/routes';
+
+export function ResumeExamCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const exam = useScreenStore(useStores().exam, (state) => state.exam);
+  const remainingMs = useRemainingExamMs();
+  if (!exam) return null;
+  return (
+    <ResumeCard
+      icon="timer-outline"
+      title={t('exam.resume')}
+      ratio={1 - countBlankItems(exam) / exam.items.length}
+      detail={t('exam.timeLeft', { time: formatDuration(remainingMs) })}
+      onPress={() => navigation.navigate('Exam')}
+    />
+  );
+}

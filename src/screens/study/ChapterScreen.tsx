@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChapterBanner } from '../../components/ChapterBanner';
+import { Button } from '../../components/primitives/Button';
+import { ButtonRow } from '../../components/primitives/ButtonRow';
+import { RowCard } from '../../components/primitives/Card';
+import { Header } from '../../components/primitives/Header';
+import { Notice } from '../../components/primitives/Notice';
+import { Screen } from '../../components/primitives/Screen';
+import { SectionHeader } from '../../components/primitives/SectionHeader';
+import { StatRow } from '../../components/primitives/StatRow';
+import { TopicRow } from '../../components/TopicRow';
+import { useStudySnapshot } from '../../state/hooks';
+import { findChapter, getChapterQuestions, getTopicQuestions } from '../../utils/bank';
+import { countQuestions } from '../../utils/reviewState';
+import type { ScreenProps } from '../navigation/routes';
+import { useStudyNavigation } from '../shared/useStudyNavigation';
+
+export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): ReactElement | null {
+  const { chapterId } = route.params;
+  const { t } = useTranslation();
+  const { startQuiz } = useStudyNavigation();
+  const { bank, reviewStates, today } = useStudySnapshot();
+  const chapter = findChapter(bank, chapterId);
+  if (!chapter) return null;
+
+  const questions = getChapterQuestions(bank, chapterId);
+  const { totalCount, reachedCount, dueCount } = countQuestions(questions, reviewStates, today);
+  const isFinished = reachedCount === totalCount;
+
+  const footer = (
+    <>
+      {!isFinished && (
+        <Button
+          label={t('chapter.startNew')}
+          onPress={() => startQuiz({ type: 'new', chapterId })}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant={isFinished ? 'primary' : 'secondary'}
+          label={t('chapter.reviewDue')}
+          isDisabled={dueCount === 0}
+          onPress={() => startQuiz({ type: 'review', chapterId })}
+        />
+        <Button
+          variant={isFinished && dueCount === 0 ? 'primary' : 'secondary'}
+          label={t('chapter.allInOrder')}
+          onPress={() => startQuiz({ type: 'chapter', chapterId })}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen header={<Header onBack={navigation.goBack} />} footer={footer}>
+      <ChapterBanner chapter={chapter} />
+      <StatRow
+        stats={[
+          { label: t('stats.answered'), value: `${reachedCount}`, suffix: `/${totalCount}` },
+          { label: t('stats.dueToday'), value: `${dueCount}` },
+        ]}
+      />
+      {isFinished && (
+        <Notice
+          tone="success"
+          icon="ribbon-outline"
+          title={t('chapter.finishedTitle')}
+          message={t('chapter.finishedMessage')}
+        />
+      )}
+      <SectionHeader title={t('chapter.topics')} />
+      <RowCard>
+        {chapter.topics.map((topic) => (
+          <TopicRow
+            key={topic.id}
+            title={topic.title}
+            counts={countQuestions(
+              getTopicQuestions(bank, chapterId, topic.id),
+              reviewStates,
+              today,
+            )}
+            onPress={() => navigation.navigate('Topic', { chapterId, topicId: topic.id })}
+          />
+        ))}
+      </RowCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { QuizQuestion } from './QuizQuestion';
+import { Button } from '../../components/primitives/Button';
+import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
+import { Header } from '../../components/primitives/Header';
+import { Screen } from '../../components/primitives/Screen';
+import { QuestionCounter } from '../../components/question/QuestionCounter';
+import { recordAnswer } from '../../state/actions/studySet';
+import { useUnlockedBank } from '../../state/hooks';
+import { useScreenStore, useStores } from '../../state/storesContext';
+import { findQuestions } from '../../utils/bank';
+import { getQueue, isSetFinished } from '../../utils/studySet';
+import type { ScreenProps } from '../navigation/routes';
+import { BookmarkButton } from '../shared/BookmarkButton';
+
+export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | null {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const bank = useUnlockedBank();
+  const studySet = useScreenStore(stores.studySet, (state) => state.studySet);
+  // Stays on an answered question, showing its feedback, until "Next".
+  const [queueIndex, setQueueIndex] = useState(studySet?.answers.length ?? 0);
+  if (!studySet) return null;
+
+  const queue = findQuestions(bank, getQueue(studySet));
+  const question = queue[queueIndex];
+  const answer = studySet.answers[queueIndex];
+  if (!question) return null;
+
+  const showNext = (): void => {
+    // Blurs the memo field, which saves it.
+    Keyboard.dismiss();
+    if (!isSetFinished(studySet)) {
+      setQueueIndex(studySet.answers.length);
+    } else if (navigation.isFocused()) {
+      navigation.replace('Result', { studySet });
+    }
+  };
+
+  const header = (
+    <Header
+      backStyle="close"
+      onBack={navigation.goBack}
+      trailing={<BookmarkButton questionId={question.id} />}
+    >
+      <QuestionCounter index={queueIndex} totalCount={queue.length} color="accent" height={12} />
+    </Header>
+  );
+
+  return (
+    <Screen
+      contentKey={`${queueIndex}-${question.id}`}
+      header={header}
+      footer={answer && <Button label={t('common.next')} onPress={showNext} />}
+      overlay={!answer && <DoubleTapGuard />}
+    >
+      <QuizQuestion
+        question={question}
+        chosenIndex={answer?.chosenIndex}
+        isFirstPass={queueIndex < studySet.questionIds.length}
+        onChoose={(chosenIndex) => recordAnswer(stores, queueIndex, chosenIndex)}
+      />
+    </Screen>
+  );
+}
