@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { getLinkingURL, openSettings } from 'expo-linking';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { browserBackupFiles } from './browser/browserBackupFiles';
+import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { createFakeAdSlot } from './FakeAdSlot';
+import { FakeBilling } from './FakeBilling';
+import { FakeReminders } from './FakeReminders';
+import { parseScenario } from './scenario';
+import { openScenarioDatabase } from './scenarioDatabase';
+import { App, type AppProps } from '../src/App';
+import { HouseAdSlot } from '../src/components/platform/HouseAdSlot';
+import { NativeDateTimePicker } from '../src/components/platform/NativeDateTimePicker';
+import { deviceServices } from '../src/state/services/deviceServices';
+import { systemBackupFiles } from '../src/state/services/systemBackupFiles';
+
+const scenario = parseScenario(getLinkingURL());
+const isBrowser = Platform.OS === 'web';
+
+const appProps: AppProps = {
+  services: {
+    ...deviceServices,
+    openDatabase: () => openScenarioDatabase(scenario),
+    billing: new FakeBilling({
+      defaultOutcome: scenario.purchaseResult,
+      ownedProductId: scenario.ownedProductId,
+      delayMs: scenario.storeDelayMs,
+      storage: AsyncStorage,
+    }),
+    reminders: new FakeReminders({
+      promptReply: scenario.notificationPermission,
+      storage: AsyncStorage,
+    }),
+    backupFiles: isBrowser ? browserBackupFiles : systemBackupFiles,
+    openSystemSettings: isBrowser
+      ? async () => window.alert('A phone opens its system settings here.')
+      : openSettings,
+  },
+  components: {
+    AdSlot: scenario.adStatus === 'house' ? HouseAdSlot : createFakeAdSlot(scenario.adStatus),
+    DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
+  },
+};
+
+registerRootComponent(() => createElement(App, appProps));

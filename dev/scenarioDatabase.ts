@@ -1,0 +1,51 @@
+import { createSampleHistory, createSampleMemos } from './sampleHistory';
+import type { Scenario } from './scenario';
+import { bundledContent, loadBanks } from '../src/state/bank';
+import type { SqlConnection } from '../src/state/database/connection';
+import { selectMemos } from '../src/state/database/memos';
+import { migrateDatabase, NewerDatabaseError } from '../src/state/database/migrations';
+import { selectStreak } from '../src/state/database/streak';
+import { writeStudyData } from '../src/state/database/studyData';
+import { deviceServices } from '../src/state/services/deviceServices';
+import { getUnlockedBank } from '../src/utils/bank';
+import { getSupportedLanguage } from '../src/utils/language';
+import { getLocalDay } from '../src/utils/localDay';
+
+/** Opens the real database, with the scenario's sample data and fault. */
+export async function openScenarioDatabase(scenario: Scenario): Promise<SqlConnection> {
+  if (scenario.databaseFault === 'open') throw new Error('Injected fault: databaseFault=open');
+  if (scenario.databaseFault === 'newer') throw new NewerDatabaseError(999);
+
+  const connection = await deviceServices.openDatabase();
+  if (scenario.sampleAnswerCount > 0 || scenario.sampleMemoCount > 0) {
+    await writeSampleDataIfEmpty(connection, scenario);
+  }
+  if (scenario.databaseFault === 'write') {
+    await migrateDatabase(connection);
+    await connection.execAsync(
+      `CREATE TEMP TRIGGER InjectedFault BEFORE INSERT ON AnswerLog
+       BEGIN SELECT RAISE(ABORT, 'Injected fault: databaseFault=write'); END`,
+    );
+  }
+  return connection;
+}
+
+async function writeSampleDataIfEmpty(
+  connection: SqlConnection,
+  scenario: Scenario,
+): Promise<void> {
+  await migrateDatabase(connection);
+  if ((await selectStreak(connection)) || (await selectMemos(connection)).length > 0) return;
+
+  const language = getSupportedLanguage(deviceServices.getDeviceLanguageCode());
+  const bank = getUnlockedBank(
+    loadBanks(bundledContent)[language],
+    scenario.ownedProductId !== undefined,
+  );
+  const today = getLocalDay(deviceServices.clock.getNow());
+  const studyData = {
+    ...createSampleHistory(bank, scenario.sampleAnswerCount, today),
+    memos: createSampleMemos(bank, scenario.sampleMemoCount, today),
+  };
+  await connection.withTransactionAsync(() => writeStudyData(connection, studyData));
+}
