@@ -1,0 +1,129 @@
+import type { Locator, Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { Scenario } from '../../dev/scenario';
+import { bundledContent, loadBanks } from '../../src/state/bank';
+import { createI18n } from '../../src/state/i18n';
+import { getChoiceText, type Bank, type Question } from '../../src/utils/bank';
+import type { Language } from '../../src/utils/language';
+
+const banks = loadBanks(bundledContent);
+
+/** Operates the browser preview by role and label, for the tests, screenshots and benchmark. */
+export class PreviewApp {
+  readonly page: Page;
+  readonly t: TFunction;
+  readonly bank: Bank;
+
+  /** `language` must match the browser's locale. */
+  constructor(page: Page, language: Language = 'en') {
+    this.page = page;
+    this.t = createI18n(language).t;
+    this.bank = banks[language];
+  }
+
+  async launchApp(scenario: Partial<Scenario> = {}): Promise<void> {
+    const entries = Object.entries(scenario).map(([name, value]) => [name, String(value)]);
+    await this.page.goto(`/?${new URLSearchParams(entries)}`);
+    await this.page.getByRole('heading').first().waitFor();
+    if (scenario.ownedProductId) {
+      const lockedLabel = this.t('chapter.lockedLabel', { title: this.getChapterTitle(2) });
+      await this.getButton(lockedLabel).waitFor({ state: 'hidden' });
+    }
+  }
+
+  getButton(name: string): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** A row's name also has its details, so this matches by substring. */
+  getRow(text: string): Locator {
+    return this.page.getByRole('button', { name: text }).last();
+  }
+
+  /** Covered screens stay mounted, so this leaves out hidden text. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  async pressButton(name: string): Promise<void> {
+    await this.getButton(name).click();
+  }
+
+  async pressRow(text: string): Promise<void> {
+    await this.getRow(text).click();
+  }
+
+  async goBack(): Promise<void> {
+    await this.getButton(this.t('common.goBack'))
+      .or(this.getButton(this.t('common.close')))
+      .click();
+  }
+
+  async openChapter(chapterId: number): Promise<void> {
+    await this.pressRow(this.getChapterTitle(chapterId));
+  }
+
+  getChapterTitle(chapterId: number): string {
+    const chapter = this.bank.chapters[chapterId - 1];
+    if (!chapter) throw new RangeError(`chapterId must be 1-6, received ${chapterId}`);
+    return chapter.title;
+  }
+
+  getChoiceList(): Locator {
+    return this.page.getByLabel(this.t('question.choices'), { exact: true });
+  }
+
+  async getDisplayedQuestion(): Promise<Question> {
+    await this.getChoiceList().waitFor();
+    const headings = await this.page.getByRole('heading').allTextContents();
+    const question = this.bank.questions.find(({ stem }) => headings.includes(stem));
+    if (!question) throw new Error(`No stem among the headings: ${headings.join(' | ')}`);
+    return question;
+  }
+
+  async getChoice(isCorrect: boolean): Promise<Locator> {
+    const question = await this.getDisplayedQuestion();
+    const choiceIndex = (question.correctIndex + (isCorrect ? 0 : 1)) % question.choices.length;
+    return this.getChoiceList().getByLabel(getChoiceText(question, choiceIndex), { exact: true });
+  }
+
+  async pressChoice(isCorrect: boolean): Promise<void> {
+    await (await this.getChoice(isCorrect)).click();
+  }
+
+  /** Presses "Next" and waits until the question counter has changed or gone. */
+  async pressNext(): Promise<void> {
+    const nextButton = this.getButton(this.t('common.next'));
+    await nextButton.waitFor();
+    const name = (await this.page.getByRole('progressbar').getAttribute('aria-label')) ?? '';
+    await nextButton.click();
+    await this.page.getByRole('progressbar', { name, exact: true }).waitFor({ state: 'hidden' });
+  }
+
+  async answerQuestions(questionCount: number, isCorrect: boolean): Promise<void> {
+    for (let index = 0; index < questionCount; index += 1) {
+      await this.pressChoice(isCorrect);
+      await this.pressNext();
+    }
+  }
+
+  async pickDate(rowTitle: string, localDay: string): Promise<void> {
+    await this.page.getByRole('button', { name: rowTitle }).first().click();
+    await this.page.locator('input[type=date]').fill(localDay);
+    await this.pressButton(this.t('common.done'));
+  }
+
+  /** Returns the path of the downloaded file. */
+  async saveBackup(): Promise<string> {
+    const download = this.page.waitForEvent('download');
+    await this.pressRow(this.t('backup.save'));
+    return (await download).path();
+  }
+
+  async pickBackup(file: Parameters<Locator['setInputFiles']>[0]): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressRow(this.t('backup.load'));
+    await (await fileChooser).setFiles(file);
+  }
+}

@@ -1,0 +1,146 @@
+import type { Walkthrough } from './walkthrough';
+import type { Question } from '../../src/utils/bank';
+
+export const studyWalkthroughs: Record<string, Walkthrough> = {
+  async firstSet(app, captureState) {
+    const { t, page } = app;
+    await app.launchApp({ adStatus: 'house' });
+    await captureState('home-first-launch');
+    await app.pressButton(t('chapter.startNew'));
+    await app.answerQuestions(3, true);
+    await captureState('quiz-question');
+    await app.pressChoice(false);
+    await app.pressButton(t('bookmarks.addLabel'));
+    await captureState('quiz-wrong');
+    await page.getByRole('textbox').fill('麹 kōji '.repeat(145));
+    await captureState('quiz-memo-over-limit');
+    await app.goBack();
+    await captureState('home-resume');
+    await app.pressRow(t('home.resume'));
+    await app.pressChoice(true);
+    await captureState('quiz-correct');
+    await app.pressNext();
+    await app.answerQuestions(1, false);
+    await app.answerQuestions(6, true);
+    await captureState('result-missed');
+    await app.pressButton(t('result.continue'));
+    await app.answerQuestions(10, true);
+    await captureState('result-perfect');
+    await app.pressButton(t('common.home'));
+    await app.pressButton(t('home.todaysReview'));
+    await captureState('home-nothing-due');
+  },
+
+  async emptyScreens(app, captureState) {
+    const { t } = app;
+    await app.launchApp();
+    for (const [label, stateName] of [
+      [t('bookmarks.title'), 'bookmarks-empty'],
+      [t('weakSpots.title'), 'weak-spots-empty'],
+      [t('progress.title'), 'progress-empty'],
+      [t('exam.title'), 'exam-setup-free'],
+    ] as const) {
+      await app.pressButton(label);
+      await captureState(stateName);
+      await app.goBack();
+    }
+    await app.openChapter(1);
+    await captureState('chapter-new');
+    await app.goBack();
+    await app.pressButton(t('random.title'));
+    await app.page.getByRole('checkbox').click();
+    await captureState('random-no-chapter');
+  },
+
+  async screensInUse(app, captureState) {
+    const { t } = app;
+    await app.launchApp({ ownedProductId: 'unlock_all_no_ads', sampleAnswerCount: 486 });
+    await app.pressButton(t('progress.title'));
+    await app.pickDate(t('examDate.title'), '2027-11-14');
+    await captureState('progress');
+    await app.goBack();
+    await captureState('home');
+    for (const [label, stateName] of [
+      [t('random.title'), 'random'],
+      [t('weakSpots.title'), 'weak-spots'],
+    ] as const) {
+      await app.pressButton(label);
+      await captureState(stateName);
+      await app.goBack();
+    }
+    await app.openChapter(2);
+    await captureState('chapter-finished');
+    await app.goBack();
+    await app.openChapter(3);
+    await captureState('chapter');
+    await app.pressRow(app.bank.chapters[2]?.topics[2]?.title ?? '');
+    await captureState('topic');
+  },
+
+  async bookmarks(app, captureState) {
+    const { t, page } = app;
+    await app.launchApp({ ownedProductId: 'unlock_all', sampleAnswerCount: 486 });
+    await app.pressButton(t('bookmarks.title'));
+    await captureState('bookmarks');
+    await page.mouse.move(250, 150);
+    await page.mouse.down();
+    await page.mouse.move(100, 150, { steps: 10 });
+    await captureState('bookmarks-swiping');
+    await page.mouse.up();
+    await app.getButton(t('bookmarks.undo')).waitFor();
+    await captureState('bookmarks-undo');
+  },
+
+  async search(app, captureState) {
+    const { t, page } = app;
+    await app.launchApp({ sampleMemoCount: 8 });
+    await app.pressButton(t('search.title'));
+    await captureState('search-empty-query');
+    await app.pressButton(t('search.suggestions', { returnObjects: true })[0] ?? '');
+    await captureState('search');
+    await page.getByRole('searchbox').fill('インジェラ');
+    await captureState('search-locked-matches');
+    await page.getByRole('searchbox').fill('xyzzy');
+    await captureState('search-no-results');
+    await app.pressButton(t('search.clear'));
+    await page.getByRole('radio', { name: t('search.filters.missed') }).click();
+    await captureState('search-empty-filter');
+  },
+
+  async longestQuestion(app, captureState) {
+    const { t, page } = app;
+    const getLength = ({ stem, choices }: Question): number =>
+      stem.length + choices.join('').length;
+    const { stem, terms } = app.bank.questions.reduce((longest, question) =>
+      getLength(question) > getLength(longest) ? question : longest,
+    );
+    await app.launchApp({ ownedProductId: 'unlock_all', sampleAnswerCount: 1200 });
+    await app.pressButton(t('search.title'));
+    await page.getByRole('searchbox').fill(stem);
+    await app.pressRow(stem);
+    await page.getByRole('textbox').fill(terms.map((term) => term.text).join(' → '));
+    await page.getByRole('textbox').blur();
+    await captureState('question');
+    await app.pressButton(t('question.otherChoices'));
+    await captureState('question-other-choices');
+    await app.goBack();
+    await app.goBack();
+    await app.pressButton(t('settings.title'));
+    await app.pressButton(t('reset.row'));
+    await captureState('settings-reset');
+    await app.pressButton(t('reset.confirm'));
+    await captureState('settings-reset-done');
+    await app.goBack();
+    await app.pressButton(t('search.title'));
+    await page.getByRole('searchbox').fill(stem);
+    await app.pressRow(stem);
+    await app.pressButton(t('bookmarks.addLabel'));
+    await app.getButton(t('bookmarks.removeLabel')).waitFor();
+    await app.launchApp();
+    await app.pressButton(t('bookmarks.title'));
+    await app.pressButton(t('bookmarks.study'));
+    await captureState('quiz-longest');
+    await app.pressChoice(false);
+    await captureState('quiz-longest-wrong');
+  },
+};

@@ -1,0 +1,6 @@
+import { examWalkthroughs } from './examWalkthroughs';
+import { settingsWalkthroughs } from './settingsWalkthroughs';
+import { studyWalkthroughs } from './studyWalkthroughs';
+
+/** Every screen and state of the preview. The screenshots and the accessibility test share it. */
+export const walkthroughs = { ...studyWalkthroughs, ...examWalkthroughs, ...settingsWalkthroughs };
