@@ -2,6 +2,11 @@ const sharedConfig = {
   testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setupTests.ts'],
+  moduleNameMapper: {
+    // Metro loads this from source. In the compiled copy, Babel cannot find the worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
 };
 
 const acceptanceTests = ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'];

@@ -24,6 +24,16 @@ export type StudyData = {
 
 export type Backup = StudyData & { createdAt: string };
 
+export const EMPTY_STUDY_DATA: StudyData = {
+  examDate: null,
+  streak: null,
+  reviewStates: [],
+  memos: [],
+  bookmarks: [],
+  examResults: [],
+  answerLog: [],
+};
+
 const questionIdSchema = v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/));
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const choiceIndexSchema = v.picklist(CHOICE_INDEXES);

@@ -1,21 +1,14 @@
 import { commitChange } from './commitChange';
 import { showToast } from './toast';
-import type { StudyData } from '../../utils/backupSchema';
+import { EMPTY_STUDY_DATA, type StudyData } from '../../utils/backupSchema';
 import { writeStudyData } from '../database/studyData';
 import type { Stores } from '../stores';
 import { readStudyState } from '../studyState';
 
 /** Keeps the entitlements and the settings, the exam date included. */
 export async function resetProgress(stores: Stores): Promise<void> {
-  const isReset = await replaceStudyData(stores, {
-    examDate: stores.settings.getState().examDate,
-    streak: null,
-    reviewStates: [],
-    memos: [],
-    bookmarks: [],
-    examResults: [],
-    answerLog: [],
-  });
+  const { examDate } = stores.settings.getState();
+  const isReset = await replaceStudyData(stores, { ...EMPTY_STUDY_DATA, examDate });
   if (isReset) showToast(stores, { tone: 'success', text: stores.i18n.t('reset.done') });
 }
 

@@ -1,0 +1,61 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { waitForIdle } from './renderApp';
+import { banks } from './testData';
+import type { Question } from '../../src/utils/bank';
+
+const questionsByStem = new Map(
+  [...banks.en.questions, ...banks.ja.questions].map((question) => [question.stem, question]),
+);
+
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+export function queryButton(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(getButton(name));
+  await waitForIdle();
+}
+
+export async function pressRadio(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await waitForIdle();
+}
+
+/** The question on the Quiz, Exam or Question screen, in the language shown. */
+export function getDisplayedQuestion() {
+  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+  const question = headings.map((text) => questionsByStem.get(text)).find(Boolean);
+  if (!question) throw new Error(`No stem among the headings: ${headings.join(' | ')}`);
+  return question;
+}
+
+export function getWrongIndex(question: Question) {
+  return (question.correctIndex + 1) % question.choices.length;
+}
+
+export function getChoice(outcome: 'correct' | 'wrong') {
+  const question = getDisplayedQuestion();
+  const choiceIndex = outcome === 'correct' ? question.correctIndex : getWrongIndex(question);
+  return screen.getByLabelText(question.choices[choiceIndex]!);
+}
+
+export async function answerQuestion(outcome: 'correct' | 'wrong') {
+  fireEvent.press(getChoice(outcome));
+  await waitForIdle();
+}
+
+/** Answers and presses "Next", `count` times. Returns the ids that were asked. */
+export async function answerQuestions(count: number, outcome: 'correct' | 'wrong') {
+  const questionIds: string[] = [];
+  for (let index = 0; index < count; index += 1) {
+    questionIds.push(getDisplayedQuestion().id);
+    await answerQuestion(outcome);
+    await pressButton('Next');
+  }
+  return questionIds;
+}

@@ -1,0 +1,72 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import {
+  createServices,
+  createTestDevice,
+  type DeviceOptions,
+  type TestDevice,
+} from './testDevice';
+import { createFakeAdSlot } from '../../dev/FakeAdSlot';
+import { App } from '../../src/App';
+import { NativeDateTimePicker } from '../../src/components/platform/NativeDateTimePicker';
+import type { PlatformComponents } from '../../src/components/platform/platformComponents';
+import type { Services } from '../../src/state/services/services';
+
+/** Longer than a screen transition, and shorter than the memo's autosave pause. */
+const TRANSITION_MS = 500;
+
+type Overrides = { services?: Partial<Services>; components?: Partial<PlatformComponents> };
+
+const appStateListeners = new Set<(appState: AppStateStatus) => void>();
+
+/** Installs the app on a new device and opens it. */
+export async function renderApp(options: DeviceOptions & Overrides = {}) {
+  const device = await createTestDevice(options);
+  await launchApp(device, options);
+  return device;
+}
+
+export async function launchApp(device: TestDevice, overrides: Overrides = {}) {
+  jest.mocked(AppState.addEventListener).mockImplementation((_eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  const services = { ...createServices(device), ...overrides.services };
+  const components = {
+    AdSlot: createFakeAdSlot('loaded'),
+    DateTimePicker: NativeDateTimePicker,
+    ...overrides.components,
+  };
+  render(<App services={services} components={components} />);
+  await waitForIdle();
+}
+
+/** Kills the app, so that nothing it does while unmounting is stored, and opens it again. */
+export async function restartApp(device: TestDevice, overrides: Overrides = {}) {
+  device.database.killConnection();
+  screen.unmount();
+  await launchApp(device, overrides);
+}
+
+export async function setAppState(appState: AppStateStatus) {
+  await act(async () => appStateListeners.forEach((listener) => listener(appState)));
+  await waitForIdle();
+}
+
+/** Leaves the app in the background until the local date and time `localTime`. */
+export async function resumeAppAt(localTime: string) {
+  await setAppState('background');
+  jest.setSystemTime(new Date(localTime));
+  await setAppState('active');
+}
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Lets pending writes, the renders that they cause and any screen transition finish. */
+export async function waitForIdle() {
+  await advanceTime(0);
+  await advanceTime(TRANSITION_MS);
+}

@@ -1,0 +1,56 @@
+import { FakeBackupFiles } from './FakeBackupFiles';
+import { TODAY } from './testData';
+import { createTestDatabase } from './TestDatabase';
+import { FakeBilling } from '../../dev/FakeBilling';
+import { FakeReminders } from '../../dev/FakeReminders';
+import { createSeededRandom } from '../../dev/seededRandom';
+import { migrateDatabase } from '../../src/state/database/migrations';
+import { writeStudyData } from '../../src/state/database/studyData';
+import type { Services } from '../../src/state/services/services';
+import { EMPTY_STUDY_DATA, type StudyData } from '../../src/utils/backupSchema';
+import type { ProductId } from '../../src/utils/entitlements';
+
+export type DeviceOptions = {
+  /** Stored before the app starts. */
+  studyData?: Partial<StudyData>;
+  databaseBytes?: Uint8Array;
+  ownedProductId?: ProductId;
+  languageCode?: string;
+  /** A local date and time. By default 09:00 on TODAY. */
+  now?: string;
+};
+
+export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
+
+/** Everything that outlives an app restart. Its clock is Jest's fake one. */
+export async function createTestDevice(options: DeviceOptions = {}) {
+  const database = await createTestDatabase(options.databaseBytes);
+  jest.useFakeTimers({ now: new Date(options.now ?? `${TODAY}T09:00`) });
+  if (options.studyData) {
+    const connection = database.openConnection();
+    await migrateDatabase(connection);
+    await writeStudyData(connection, { ...EMPTY_STUDY_DATA, ...options.studyData });
+  }
+  return {
+    database,
+    billing: new FakeBilling({ ownedProductId: options.ownedProductId }),
+    reminders: new FakeReminders(),
+    backupFiles: new FakeBackupFiles(),
+    openSystemSettings: jest.fn(async () => {}),
+    languageCode: options.languageCode ?? 'en',
+    random: createSeededRandom(7),
+  };
+}
+
+export function createServices(device: TestDevice): Services {
+  return {
+    openDatabase: async () => device.database.openConnection(),
+    clock: { getNow: () => new Date(), getMonotonicMs: () => performance.now() },
+    random: device.random,
+    getDeviceLanguageCode: () => device.languageCode,
+    billing: device.billing,
+    reminders: device.reminders,
+    backupFiles: device.backupFiles,
+    openSystemSettings: device.openSystemSettings,
+  };
+}
