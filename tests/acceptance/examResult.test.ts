@@ -1,0 +1,156 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  getButton,
+  getDisplayedQuestion,
+  getWrongIndex,
+  pressButton,
+  queryButton,
+} from '../support/interactions';
+import { renderExam, submitExam } from '../support/mockExam';
+import { advanceTime, restartApp, waitForIdle } from '../support/renderApp';
+import { getQuestion } from '../support/testData';
+import type { TestDevice } from '../support/testDevice';
+
+function listMissRows() {
+  return screen.queryAllByRole('button', { name: /^Ch\. \d/ });
+}
+
+async function revokeUnlock({ billing }: TestDevice) {
+  await act(() => billing.revokePurchase('unlock_all'));
+  await waitForIdle();
+}
+
+describe('the result of a mock exam', () => {
+  it('is a pass at exactly 70%', async () => {
+    await renderExam({ correctCount: 14, wrongCount: 6 });
+
+    await submitExam();
+
+    expect(screen.getByRole('heading', { name: 'You passed' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('70% your score')).toBeOnTheScreen();
+  });
+
+  it('is not a pass one answer below 70%', async () => {
+    await renderExam({ correctCount: 13, wrongCount: 7 });
+
+    await submitExam();
+
+    expect(screen.getByRole('heading', { name: 'Not a pass yet' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('65% your score')).toBeOnTheScreen();
+    expect(screen.getByText('1 more correct answer would have passed')).toBeOnTheScreen();
+  });
+
+  it('shows the time taken, including the time before a resume', async () => {
+    await renderExam({ correctCount: 20, currentIndex: 19, elapsedMs: 180_000 });
+    await advanceTime(25_000);
+
+    await pressButton('Submit');
+
+    expect(screen.getByLabelText('3:25 time taken')).toBeOnTheScreen();
+  });
+
+  it('shows the score of each chapter that the exam drew from', async () => {
+    const questionIds = ['c5-001', 'c1-001', 'c1-002', 'c1-003', 'c5-002', 'c3-001'];
+    await renderExam({ questionIds, correctCount: 3, wrongCount: 3, ownedProductId: 'unlock_all' });
+
+    await submitExam();
+
+    expect(screen.root).toHaveTextContent(
+      [
+        'By chapter',
+        'Fermentation basics',
+        '2/3',
+        'Regional Japan',
+        '0/1',
+        'History',
+        '1/2',
+        'Missed questions',
+      ].join(''),
+      { exact: false },
+    );
+  });
+
+  it('lists each wrong answer with its choice, and each blank', async () => {
+    const wrongQuestion = getQuestion('c1-019');
+    const wrongChoice = wrongQuestion.choices[getWrongIndex(wrongQuestion)];
+    await renderExam({ correctCount: 18, wrongCount: 1 });
+
+    await submitExam();
+    await pressButton('Submit anyway');
+
+    const rows = listMissRows();
+    expect(rows).toHaveLength(2);
+    expect(rows[0]).toHaveTextContent(`${wrongQuestion.stem}You chose: ${wrongChoice}`, {
+      exact: false,
+    });
+    expect(rows[1]).toHaveTextContent(`${getQuestion('c1-020').stem}Left blank`, { exact: false });
+  });
+
+  it('links a miss to Question View', async () => {
+    await renderExam({ correctCount: 19, wrongCount: 1 });
+    await submitExam();
+
+    await pressButton(/You chose/);
+
+    expect(getDisplayedQuestion().id).toBe('c1-020');
+    expect(screen.getByText(getQuestion('c1-020').explanation)).toBeOnTheScreen();
+  });
+
+  it.each([
+    { ownedProductId: 'unlock_all', expectedAdCount: 1 },
+    { ownedProductId: 'unlock_all_no_ads', expectedAdCount: 0 },
+  ] as const)(
+    'has an ad count of $expectedAdCount with $ownedProductId',
+    async ({ ownedProductId, expectedAdCount }) => {
+      await renderExam({ correctCount: 20, ownedProductId });
+
+      await submitExam();
+
+      expect(getButton('Home')).toBeOnTheScreen();
+      expect(screen.queryAllByText('Ad placeholder')).toHaveLength(expectedAdCount);
+    },
+  );
+
+  it('opens again from the past results after a restart', async () => {
+    const device = await renderExam({ correctCount: 17, wrongCount: 3 });
+    await submitExam();
+    await restartApp(device);
+
+    await pressButton('Mock exam');
+    await pressButton(/Passed · 85%/);
+
+    expect(screen.getByLabelText('17 of 20 correct')).toBeOnTheScreen();
+    expect(listMissRows()).toHaveLength(3);
+  });
+});
+
+describe('a mock exam after a relock', () => {
+  const examOptions = {
+    questionIds: ['c2-001', 'c1-001'],
+    wrongCount: 2,
+    ownedProductId: 'unlock_all' as const,
+  };
+
+  it('is closed and discarded if it was unfinished', async () => {
+    const device = await renderExam(examOptions);
+
+    await revokeUnlock(device);
+
+    expect(screen.queryByText(getQuestion('c2-001').stem)).toBeNull();
+    expect(queryButton(/^Resume mock exam/)).toBeNull();
+    expect(device.database.getRows('MockExam')).toEqual([]);
+  });
+
+  it('hides the locked misses of its past result', async () => {
+    const device = await renderExam(examOptions);
+    await submitExam();
+
+    await revokeUnlock(device);
+    await pressButton('Mock exam');
+    await pressButton(/^Short exam/);
+
+    expect(screen.getByText(getQuestion('c1-001').stem)).toBeOnTheScreen();
+    expect(screen.queryByText(getQuestion('c2-001').stem)).toBeNull();
+  });
+});
