@@ -1,0 +1,172 @@
+import IosDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { answerQuestions, getButton, pressButton } from '../support/interactions';
+import { advanceTime, renderApp, restartApp, resumeAppAt, waitForIdle } from '../support/renderApp';
+import {
+  createReviewState,
+  listQuestionIds,
+  TODAY,
+  TOMORROW,
+  YESTERDAY,
+} from '../support/testData';
+
+/** 13 days after TODAY, which leaves 10 days for new questions. */
+const EXAM_DATE = '2027-10-23';
+
+async function pickDate(localDay: string) {
+  const date = new Date(`${localDay}T00:00`);
+  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
+  const picker = Platform.OS === 'ios' ? IosDateTimePicker : DateTimePickerAndroid.open;
+  const [pickerProps] = jest.mocked(picker).mock.lastCall!;
+  await act(async () => pickerProps.onValueChange?.(event, date));
+  await (Platform.OS === 'ios' ? pressButton('Done') : waitForIdle());
+}
+
+describe('setting the exam date', () => {
+  it('is optional', async () => {
+    await renderApp();
+
+    expect(screen.queryByText(/your exam|on pace/i)).toBeNull();
+  });
+
+  it.each(['Settings', 'Progress'])('in %s starts the countdown on Home', async (screenName) => {
+    await renderApp();
+    await pressButton(screenName);
+    await pressButton(/^Exam date/);
+
+    await pickDate(EXAM_DATE);
+    await pressButton('Go back');
+
+    expect(screen.getByText('13 days to your exam')).toBeOnTheScreen();
+  });
+
+  it('survives a restart', async () => {
+    const device = await renderApp();
+    await pressButton('Settings');
+    await pressButton(/^Exam date/);
+    await pickDate('2028-02-29');
+
+    await restartApp(device);
+    await pressButton('Settings');
+
+    expect(getButton(/^Exam date/)).toHaveTextContent(/Feb 29, 2028/);
+  });
+
+  it('can be undone in Settings', async () => {
+    await renderApp({ studyData: { examDate: EXAM_DATE } });
+    await pressButton('Settings');
+
+    await pressButton('Remove exam date');
+    await pressButton('Go back');
+
+    expect(screen.queryByText(/your exam|on pace/i)).toBeNull();
+  });
+});
+
+describe('the daily target of new questions', () => {
+  it.each([
+    { unlockedCount: 50, ownedProductId: undefined, expectedCount: 5 },
+    { unlockedCount: 300, ownedProductId: 'unlock_all', expectedCount: 30 },
+  ] as const)(
+    'is $expectedCount for $unlockedCount unlocked questions, 13 days before the exam',
+    async ({ ownedProductId, expectedCount }) => {
+      await renderApp({ ownedProductId, studyData: { examDate: EXAM_DATE } });
+
+      expect(screen.getByText(`${expectedCount} new today to stay on pace`)).toBeOnTheScreen();
+    },
+  );
+
+  it('is every unseen question, 4 days before the exam', async () => {
+    await renderApp({ studyData: { examDate: '2027-10-14' } });
+
+    expect(screen.getByText('50 new today to stay on pace')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { answerCount: 2, expectedText: '3 new today to stay on pace' },
+    { answerCount: 5, expectedText: "You're on pace with new questions" },
+  ])('counts down from 5 after $answerCount new answers', async ({ answerCount, expectedText }) => {
+    await renderApp({ studyData: { examDate: EXAM_DATE } });
+    await pressButton('Start new');
+
+    await answerQuestions(answerCount, 'correct');
+    await pressButton('Close');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('does not count down after a review', async () => {
+    await renderApp({
+      studyData: { examDate: EXAM_DATE, reviewStates: [createReviewState('c1-001')] },
+    });
+    await pressButton("Today's review");
+
+    await answerQuestions(1, 'correct');
+    await pressButton('Home');
+
+    expect(screen.getByText('5 new today to stay on pace')).toBeOnTheScreen();
+  });
+
+  it('rises after a day without study', async () => {
+    await renderApp({ studyData: { examDate: EXAM_DATE } });
+
+    await resumeAppAt(`${TOMORROW}T09:00`);
+
+    expect(screen.getByText('12 days to your exam')).toBeOnTheScreen();
+    expect(screen.getByText('6 new today to stay on pace')).toBeOnTheScreen();
+  });
+
+  it('comes after the due reviews', async () => {
+    const reviewStates = listQuestionIds(1, 10).map((questionId) => createReviewState(questionId));
+
+    await renderApp({ studyData: { examDate: EXAM_DATE, reviewStates } });
+
+    const [firstAction] = screen.getAllByRole('button', { name: /^(Today's review|Start new)$/ });
+    expect(firstAction).toHaveTextContent("Today's review");
+    expect(screen.getByRole('heading', { name: '10 reviews due' })).toBeOnTheScreen();
+    expect(screen.getByText('Then 4 new to stay on pace')).toBeOnTheScreen();
+  });
+});
+
+describe('Home from three days before the exam', () => {
+  it.each([
+    ['2027-10-13', '3 days to your exam', 'Final days: reviews and weak spots first'],
+    [TOMORROW, 'Your exam is tomorrow', 'Final days: reviews and weak spots first'],
+    [TODAY, 'Your exam is today', 'Keep it light today. Good luck!'],
+  ])('for %s says "%s" and sets no target', async (examDate, expectedCountdown, expectedAdvice) => {
+    await renderApp({ studyData: { examDate } });
+
+    expect(screen.getByText(expectedCountdown)).toBeOnTheScreen();
+    expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
+    expect(screen.queryByText(/on pace/)).toBeNull();
+  });
+
+  it('says that the date has passed from midnight after the exam', async () => {
+    await renderApp({ now: `${TODAY}T23:59`, studyData: { examDate: TODAY } });
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('Your exam date has passed')).toBeOnTheScreen();
+    expect(screen.queryByText(/on pace|Good luck/)).toBeNull();
+  });
+
+  it('lets a past date be replaced', async () => {
+    await renderApp({ studyData: { examDate: YESTERDAY } });
+    await pressButton('Set a new exam date');
+
+    await pickDate('2027-11-09');
+
+    expect(screen.getByText('30 days to your exam')).toBeOnTheScreen();
+  });
+
+  it('lets a past date be removed', async () => {
+    const { database } = await renderApp({ studyData: { examDate: YESTERDAY } });
+
+    await pressButton('Remove exam date');
+
+    expect(screen.queryByText(/exam date/)).toBeNull();
+    expect(database.getRows('Settings')).toMatchObject([{ examDate: null }]);
+  });
+});

@@ -1,0 +1,167 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Answer } from '../../src/utils/answer';
+import type { StudyData } from '../../src/utils/backupSchema';
+import type { ExamResult } from '../../src/utils/mockExam';
+import { answerQuestion, pressButton } from '../support/interactions';
+import { renderExam, submitExam } from '../support/mockExam';
+import { renderApp } from '../support/renderApp';
+import {
+  createReviewState,
+  listQuestionIds,
+  TODAY,
+  TOMORROW,
+  YESTERDAY,
+} from '../support/testData';
+
+async function renderProgress(studyData: Partial<StudyData> = {}) {
+  await renderApp({ studyData });
+  await pressButton('Progress');
+}
+
+function createLoggedAnswer(localDay: string): Answer {
+  const answeredAt = new Date(`${localDay}T08:00`).toISOString();
+  return {
+    questionId: 'c1-001',
+    chosenIndex: 0,
+    correct: false,
+    answeredAt,
+    localDay,
+    mode: 'review',
+  };
+}
+
+function createExamResult(localDay: string, correctCount: number): ExamResult {
+  const items = listQuestionIds(1, 20).map((questionId, itemIndex) => ({
+    questionId,
+    chosenIndex: 0,
+    isCorrect: itemIndex < correctCount,
+  }));
+  const submittedAt = new Date(`${localDay}T08:00`).toISOString();
+  return { type: 'short', submittedAt, durationMs: 300_000, items };
+}
+
+describe('the review forecast', () => {
+  it('counts the unlocked reviews of seven days, with the overdue ones under today', async () => {
+    await renderProgress({
+      reviewStates: [
+        createReviewState('c1-001', { dueDate: '2027-10-01' }),
+        createReviewState('c1-002', { dueDate: TODAY }),
+        createReviewState('c1-003', { dueDate: TOMORROW }),
+        createReviewState('c1-004', { dueDate: '2027-10-16' }),
+        createReviewState('c1-005', { dueDate: '2027-10-17' }),
+        createReviewState('c2-001', { dueDate: TOMORROW }),
+      ],
+    });
+
+    expect(screen.getByRole('img', { name: /^Today/ })).toHaveAccessibleName(
+      'Today: 2 reviews. Tomorrow: 1 review. Oct 12: 0 reviews. Oct 13: 0 reviews. ' +
+        'Oct 14: 0 reviews. Oct 15: 0 reviews. Oct 16: 1 review.',
+    );
+  });
+
+  it('says when no review falls within seven days', async () => {
+    await renderProgress({
+      reviewStates: [createReviewState('c1-001', { dueDate: '2027-10-17' })],
+    });
+
+    expect(screen.getByText('No reviews in the next seven days.')).toBeOnTheScreen();
+  });
+});
+
+describe('the study calendar', () => {
+  it('counts each study day of the last 16 weeks once', async () => {
+    const localDays = ['2027-01-05', '2027-08-01', YESTERDAY, YESTERDAY, TODAY];
+
+    await renderProgress({ answerLog: localDays.map(createLoggedAnswer) });
+
+    expect(screen.getByText('3 study days in the last 16 weeks')).toBeOnTheScreen();
+  });
+
+  it('shows the longest streak after the current one has lapsed', async () => {
+    await renderProgress({ streak: { current: 2, longest: 9, lastStudyDay: '2027-09-01' } });
+
+    expect(screen.getByText('Longest streak 9')).toBeOnTheScreen();
+  });
+
+  it('gains today with the first answer', async () => {
+    await renderProgress();
+    await pressButton(/^Start a set/);
+
+    await answerQuestion('correct');
+    await pressButton('Close');
+
+    expect(screen.getByText('1 study day in the last 16 weeks')).toBeOnTheScreen();
+  });
+
+  it('opens without a query on AnswerLog', async () => {
+    const { database } = await renderApp({ studyData: { answerLog: [createLoggedAnswer(TODAY)] } });
+    database.statements = [];
+
+    await pressButton('Progress');
+
+    expect(database.statements.filter((sql) => sql.includes('AnswerLog'))).toEqual([]);
+  });
+});
+
+describe('the weakest topics', () => {
+  it('are the three with the lowest share correct, lowest first', async () => {
+    await renderProgress({
+      reviewStates: [
+        createReviewState('c1-001', { timesCorrect: 40, timesWrong: 10 }),
+        createReviewState('c1-009', { timesCorrect: 3, timesWrong: 2 }),
+        createReviewState('c1-023', { timesCorrect: 4, timesWrong: 6 }),
+        createReviewState('c1-031', { timesCorrect: 1, timesWrong: 1 }),
+        createReviewState('c1-032', { timesCorrect: 0, timesWrong: 3 }),
+      ],
+    });
+
+    const rows = screen.getAllByRole('button', { name: /% correct/ });
+    expect(rows).toHaveLength(3);
+    expect(rows[0]).toHaveTextContent(/^Mechanisms20% correct/);
+    expect(rows[1]).toHaveTextContent(/^Fermentation versus spoilage40% correct/);
+    expect(rows[2]).toHaveTextContent(/^Microbe types and roles60% correct/);
+  });
+
+  it.each([
+    { description: 'with only four answers', questionId: 'c1-001', timesWrong: 4 },
+    { description: 'of a locked chapter', questionId: 'c2-001', timesWrong: 5 },
+  ])('exclude a topic $description', async ({ questionId, timesWrong }) => {
+    await renderProgress({
+      reviewStates: [createReviewState(questionId, { timesCorrect: 0, timesWrong })],
+    });
+
+    expect(screen.getByText(/show here once they have 5 answers/)).toBeOnTheScreen();
+    expect(screen.queryByText(/% correct/)).toBeNull();
+  });
+});
+
+describe('the mock exam scores', () => {
+  it('are shown by date against the pass line', async () => {
+    await renderProgress({
+      examResults: [createExamResult('2027-10-02', 13), createExamResult('2027-10-08', 14)],
+    });
+
+    expect(screen.getByLabelText('Oct 2: 65%, not passed. Oct 8: 70%, passed.')).toBeOnTheScreen();
+    expect(screen.getByText('Pass line 70%')).toBeOnTheScreen();
+  });
+
+  it('end with the exam just submitted, however many came before', async () => {
+    const examResults = Array.from({ length: 10 }, () => createExamResult(YESTERDAY, 10));
+    await renderExam({ correctCount: 16, wrongCount: 4, studyData: { examResults } });
+
+    await submitExam();
+    await pressButton('Home');
+    await pressButton('Progress');
+
+    expect(screen.getByLabelText(/Oct 10: 80%, passed\.$/)).toBeOnTheScreen();
+  });
+
+  it('lead to the first exam while there are none', async () => {
+    await renderProgress();
+
+    await pressButton(/Your scores will show here/);
+
+    expect(screen.getByRole('heading', { name: 'Choose a length' })).toBeOnTheScreen();
+  });
+});
