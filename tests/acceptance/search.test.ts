@@ -1,0 +1,206 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { lightColors } from '../../src/components/theme/tokens';
+import { getButton, pressButton, pressRadio } from '../support/interactions';
+import { renderApp, waitForIdle } from '../support/renderApp';
+import { banks, createReviewState, getQuestion } from '../support/testData';
+import type { DeviceOptions } from '../support/testDevice';
+
+const INTRO_MESSAGE = 'Find any question, explanation, Japanese term or memo.';
+const NO_RESULTS_MESSAGE = 'Nothing matches. Try fewer words, or one of these.';
+const HIGHLIGHT_STYLE = { backgroundColor: lightColors.accentMuted };
+const TIMESTAMP = '2027-10-09T03:00:00.000Z';
+
+const studyData = {
+  reviewStates: [
+    createReviewState('c1-002', { timesWrong: 1 }),
+    createReviewState('c1-012', { timesWrong: 1 }),
+    createReviewState('c1-020', { timesWrong: 0 }),
+  ],
+  memos: [
+    { questionId: 'c1-001', text: 'Mnemonic: Emmental', updatedAt: TIMESTAMP },
+    { questionId: 'c1-014', text: `99% sure it's "blue" [p.12]`, updatedAt: TIMESTAMP },
+    { questionId: 'c2-001', text: 'Flashcard', updatedAt: TIMESTAMP },
+  ],
+  bookmarks: ['c1-003', 'c1-019'].map((questionId) => ({ questionId, createdAt: TIMESTAMP })),
+};
+
+async function renderSearch(options: DeviceOptions = {}) {
+  await renderApp({ studyData, ...options });
+  await pressButton(/^(Search|検索)$/);
+}
+
+async function typeQuery(query: string) {
+  fireEvent.changeText(screen.getByRole('searchbox'), query);
+  await waitForIdle();
+}
+
+/** The list is virtualized, so only the ids of its first rows are returned. */
+function listResultIds() {
+  const questions = [...banks.en.questions, ...banks.ja.questions];
+  return screen
+    .queryAllByRole('button', { name: /^(Ch\. |第)\d/ })
+    .map((row) => questions.find(({ stem }) => within(row).queryByText(stem))?.id);
+}
+
+describe('searching', () => {
+  it.each([
+    ['a stem', 'what does that verb mean', 'c1-002'],
+    ['a choice', 'caramelization leaf', 'c1-007'],
+    ['an explanation', 'oven killed', 'c1-001'],
+    ['a term', 'gogen', 'c1-002'],
+    ['a memo', 'mnemonic', 'c1-001'],
+    ['a percent sign', '99%', 'c1-014'],
+    ['quotes', `it's "blue"`, 'c1-014'],
+    ['square brackets', '[p.12]', 'c1-014'],
+    ['an unclosed parenthesis', '(salted', 'c1-033'],
+  ])('finds %s', async (_description, query, expectedId) => {
+    await renderSearch();
+
+    await typeQuery(query);
+
+    expect(listResultIds()).toEqual([expectedId]);
+  });
+
+  it.each(['emm%tal', '"emmental"', '[e]mmental'])('treats %s as plain text', async (query) => {
+    await renderSearch();
+
+    await typeQuery(query);
+
+    expect(screen.getByText(NO_RESULTS_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it.each(['麹', 'こうじ', 'koji'])('finds the term 麹 by %s in Japanese', async (query) => {
+    await renderSearch({ languageCode: 'ja' });
+
+    await typeQuery(query);
+
+    expect(screen.getByText(getQuestion('c1-004', 'ja').stem)).toBeOnTheScreen();
+  });
+
+  it('lists a stem match before an earlier question that matches elsewhere', async () => {
+    await renderSearch();
+
+    await typeQuery('emmental');
+
+    expect(listResultIds()).toEqual(['c1-046', 'c1-001']);
+  });
+
+  it('narrows the results as the user types', async () => {
+    await renderSearch();
+    await typeQuery('emmen');
+    expect(screen.getByText('2 questions')).toBeOnTheScreen();
+
+    await typeQuery('emmental hole');
+
+    expect(screen.getByText('1 question')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['ＦＥＲＶ', 'ferv', 'en'],
+    ['mnemonic', 'Mnemonic', 'en'],
+    ['えめんたーる', 'エメンタール', 'ja'],
+  ])('highlights the match of %s as written: %s', async (query, expectedText, languageCode) => {
+    await renderSearch({ languageCode });
+
+    await typeQuery(query);
+
+    expect(screen.getByText(expectedText)).toHaveStyle(HIGHLIGHT_STYLE);
+  });
+
+  it('reflects a memo edited in the Question View of a result', async () => {
+    await renderSearch();
+    await typeQuery('mnemonic');
+    await pressButton(/Mnemonic/);
+
+    fireEvent.changeText(screen.getByLabelText('My memo'), 'A new mnemonic');
+    await pressButton('Go back');
+
+    expect(screen.getByText('A new mnemonic')).toBeOnTheScreen();
+  });
+});
+
+describe('the search filters', () => {
+  it.each([
+    ['Missed', 'aspergillus', ['c1-012']],
+    ['With memo', 'aspergillus', ['c1-014']],
+    ['Bookmarked', 'aspergillus', ['c1-019']],
+    ['Missed', '', ['c1-002', 'c1-012']],
+    ['With memo', '', ['c1-001', 'c1-014']],
+    ['Bookmarked', '', ['c1-003', 'c1-019']],
+  ])('%s with the query "%s" lists %j', async (filterName, query, expectedIds) => {
+    await renderSearch();
+    await typeQuery(query);
+
+    await pressRadio(filterName);
+
+    expect(listResultIds()).toEqual(expectedIds);
+  });
+
+  it('offer a return to All when they match nothing', async () => {
+    await renderSearch();
+    await pressRadio('Missed');
+    await typeQuery('mnemonic');
+
+    await pressButton('Search all questions');
+
+    expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+    expect(listResultIds()).toEqual(['c1-001']);
+  });
+});
+
+describe('matches in locked chapters', () => {
+  it.each([
+    ['malolactic', ['c1-048']],
+    ['injera', []],
+  ])('appear only as a count for %s, beside the results %j', async (query, expectedIds) => {
+    await renderSearch();
+
+    await typeQuery(query);
+
+    expect(listResultIds()).toEqual(expectedIds);
+    expect(getButton('1 match in locked chapters')).toBeOnTheScreen();
+  });
+
+  it('lead to Unlock, and are listed after the purchase', async () => {
+    await renderSearch();
+    await typeQuery('injera');
+
+    await pressButton('1 match in locked chapters');
+    await pressButton(/^Buy for/);
+    await pressButton('Done');
+
+    expect(listResultIds()).toEqual(['c4-042']);
+  });
+
+  it('do not include memos', async () => {
+    await renderSearch();
+
+    await typeQuery('flashcard');
+
+    expect(screen.getByText(NO_RESULTS_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+describe('an empty query', () => {
+  it.each([
+    ['only spaces are typed', () => typeQuery(' \u3000')],
+    ['the field is cleared', () => pressButton('Clear search')],
+  ])('shows the introduction when %s', async (_description, clearQuery) => {
+    await renderSearch();
+    await typeQuery('emmental');
+
+    await clearQuery();
+
+    expect(screen.getByText(INTRO_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('offers suggestions that start a search', async () => {
+    await renderSearch();
+
+    await pressButton('koji');
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('koji');
+    expect(listResultIds()).toContain('c1-004');
+  });
+});
