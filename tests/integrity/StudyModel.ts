@@ -1,0 +1,114 @@
+// The oracle of the model-based test. It imports nothing from src, so it shares no defect with it.
+
+export const INITIAL_TIME_ZONE = 'Asia/Tokyo';
+
+const DAY_MS = 86_400_000;
+
+export type ModelAnswer = { questionId: string; isCorrect: boolean };
+
+type LogEntry = ModelAnswer & { localDay: string };
+
+/** The data that a backup holds. It is replaced, never mutated, so a reference is a snapshot. */
+type ModelData = { answerLog: readonly LogEntry[]; bookmarkedIds: readonly string[] };
+
+export const EMPTY_MODEL_DATA: ModelData = { answerLog: [], bookmarkedIds: [] };
+
+export function isPaidQuestion(questionId: string) {
+  return !questionId.startsWith('c1-');
+}
+
+/** The sv-SE date format is `YYYY-MM-DD`. */
+function createDayFormat(timeZone: string) {
+  return new Intl.DateTimeFormat('sv-SE', { timeZone });
+}
+
+function getEpochDay(localDay: string) {
+  return Date.parse(localDay) / DAY_MS;
+}
+
+/** Stores the answer log and derives every count from it. */
+export class StudyModel {
+  data = EMPTY_MODEL_DATA;
+  savedBackup: { fileText: string; data: ModelData } | null = null;
+  readonly ownedProductIds = new Set<string>();
+  /** The unanswered questions of the current set. */
+  queue: { questionId: string; isRepeat: boolean }[] = [];
+  /** The answers of the unfinished exam, or null if there is no exam. */
+  examAnswers: ModelAnswer[] | null = null;
+
+  private dayFormat = createDayFormat(INITIAL_TIME_ZONE);
+
+  setTimeZone(timeZone: string) {
+    this.dayFormat = createDayFormat(timeZone);
+  }
+
+  getToday() {
+    return this.dayFormat.format(Date.now());
+  }
+
+  isLocked(questionId: string) {
+    return isPaidQuestion(questionId) && this.ownedProductIds.size === 0;
+  }
+
+  appendAnswers(answers: ModelAnswer[]) {
+    const entries = answers.map((answer) => ({ ...answer, localDay: this.getToday() }));
+    this.data = { ...this.data, answerLog: [...this.data.answerLog, ...entries] };
+  }
+
+  replaceData(data: ModelData) {
+    this.data = data;
+    this.discardSetAndExam();
+  }
+
+  discardSetAndExam() {
+    this.queue = [];
+    this.examAnswers = null;
+  }
+
+  /** Counts the log entries for which `isIncluded` is true, grouped by `key`. */
+  countAnswersBy(key: 'questionId' | 'localDay', isIncluded = (_entry: LogEntry) => true) {
+    const counts: Record<string, number> = {};
+    for (const entry of this.data.answerLog) {
+      counts[entry[key]] = (counts[entry[key]] ?? 0) + Number(isIncluded(entry));
+    }
+    return counts;
+  }
+
+  getDueCount() {
+    const today = getEpochDay(this.getToday());
+    return Object.keys(this.countAnswersBy('questionId')).filter(
+      (questionId) => !this.isLocked(questionId) && this.getDueEpochDay(questionId) <= today,
+    ).length;
+  }
+
+  getStreak() {
+    let streak = 0;
+    let lastStudyDay = -Infinity;
+    for (const { localDay } of this.data.answerLog) {
+      const elapsedDays = getEpochDay(localDay) - lastStudyDay;
+      if (elapsedDays === 1) streak += 1;
+      if (elapsedDays > 1) streak = 1;
+      if (elapsedDays > 0 || elapsedDays < -2) lastStudyDay = getEpochDay(localDay);
+    }
+    return getEpochDay(this.getToday()) - lastStudyDay > 1 ? 0 : streak;
+  }
+
+  /** Replays SM-2 over the first answer of each local day. */
+  private getDueEpochDay(questionId: string) {
+    const gradedDays = new Set<string>();
+    let easinessPercent = 250;
+    let repetitions = 0;
+    let intervalDays = 0;
+    let dueEpochDay = Infinity;
+    for (const entry of this.data.answerLog) {
+      if (entry.questionId !== questionId || gradedDays.has(entry.localDay)) continue;
+      gradedDays.add(entry.localDay);
+      repetitions = entry.isCorrect ? repetitions + 1 : 0;
+      if (!entry.isCorrect) easinessPercent = Math.max(130, easinessPercent - 54);
+      if (repetitions > 2) intervalDays = Math.round((intervalDays * easinessPercent) / 100);
+      else intervalDays = repetitions === 2 ? 6 : 1;
+      dueEpochDay = getEpochDay(entry.localDay) + intervalDays;
+    }
+    return dueEpochDay;
+  }
+}

@@ -1,0 +1,82 @@
+import { getPersistentState, type HeadlessApp } from './headlessApp';
+import type { StudyModel } from './StudyModel';
+import { getEntitlementFlags, getStudySnapshot } from '../../src/state/selectors';
+import type { Stores } from '../../src/state/stores';
+import { readStudyState } from '../../src/state/studyState';
+import { countQuestions } from '../../src/utils/reviewState';
+import { getCurrentStreak } from '../../src/utils/streak';
+import { getQueue } from '../../src/utils/studySet';
+
+export async function assertInvariants(model: StudyModel, app: HeadlessApp) {
+  assertRowsMatchModel(model, app);
+  assertCountsMatchLog(model, app);
+  assertNoLockedQuestionIsServed(model, app);
+  assertSetAndExamMatchModel(model, app);
+  await assertStoresMatchDatabase(app);
+}
+
+export function getUnansweredIds(stores: Stores) {
+  const { studySet } = stores.studySet.getState();
+  return studySet ? getQueue(studySet).slice(studySet.answers.length) : [];
+}
+
+export function getExamQuestionIds(stores: Stores) {
+  return stores.exam.getState().exam?.items.map((item) => item.questionId) ?? [];
+}
+
+function assertRowsMatchModel(model: StudyModel, { device: { database } }: HeadlessApp) {
+  const answerLog = database.getRows('AnswerLog').map(({ questionId, correct, localDay }) => ({
+    questionId,
+    isCorrect: correct === 1,
+    localDay,
+  }));
+  const bookmarkedIds = database.getRows('Bookmark').map((row) => row.questionId);
+  const productIds = database.getRows('Entitlement').map((row) => row.productId);
+
+  expect(answerLog).toEqual(model.data.answerLog);
+  expect(new Set(bookmarkedIds)).toEqual(new Set(model.data.bookmarkedIds));
+  expect(new Set(productIds)).toEqual(model.ownedProductIds);
+}
+
+function assertCountsMatchLog(model: StudyModel, { stores }: HeadlessApp) {
+  const { answerCountsByDay, reviewStates, streak } = stores.progress.getState();
+  const { today } = stores.calendar.getState();
+  const { bank } = getStudySnapshot(stores, new Date());
+  const getCountsByQuestion = (field: 'timesCorrect' | 'timesWrong') =>
+    Object.fromEntries([...reviewStates].map(([questionId, state]) => [questionId, state[field]]));
+
+  expect({
+    today,
+    answerCountsByDay: Object.fromEntries(answerCountsByDay),
+    timesCorrect: getCountsByQuestion('timesCorrect'),
+    timesWrong: getCountsByQuestion('timesWrong'),
+    dueCount: countQuestions(bank.questions, reviewStates, today).dueCount,
+    streak: getCurrentStreak(streak, today),
+  }).toEqual({
+    today: model.getToday(),
+    answerCountsByDay: model.countAnswersBy('localDay'),
+    timesCorrect: model.countAnswersBy('questionId', (entry) => entry.isCorrect),
+    timesWrong: model.countAnswersBy('questionId', (entry) => !entry.isCorrect),
+    dueCount: model.getDueCount(),
+    streak: model.getStreak(),
+  });
+}
+
+function assertNoLockedQuestionIsServed(model: StudyModel, { stores }: HeadlessApp) {
+  const setQuestionIds = stores.studySet.getState().studySet?.questionIds ?? [];
+  const servedIds = [...setQuestionIds, ...getExamQuestionIds(stores)];
+
+  expect(servedIds.filter((questionId) => model.isLocked(questionId))).toEqual([]);
+  expect(getEntitlementFlags(stores).unlockAll).toBe(model.ownedProductIds.size > 0);
+}
+
+function assertSetAndExamMatchModel(model: StudyModel, { stores }: HeadlessApp) {
+  expect(getUnansweredIds(stores)).toEqual(model.queue.map((entry) => entry.questionId));
+  expect(stores.exam.getState().exam !== null).toBe(model.examAnswers !== null);
+}
+
+async function assertStoresMatchDatabase({ device, stores }: HeadlessApp) {
+  const storedState = await readStudyState(device.database.openConnection(), stores.banks.en);
+
+  expect(getPersistentState(stores)).toMatchObject(storedState);
+}
