@@ -1,0 +1,147 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { StudyData } from '../../src/utils/backupSchema';
+import { getDisplayedQuestion, pressButton, queryButton } from '../support/interactions';
+import { renderApp, waitForIdle } from '../support/renderApp';
+import { buyProduct, getOpenChapterCount, revokePurchase } from '../support/serviceInteractions';
+import { createReviewState, getQuestion } from '../support/testData';
+
+const FREE_ID = 'c1-001';
+const PAID_ID = 'c2-001';
+const PAID_STEM = getQuestion(PAID_ID).stem;
+const MEMO_TEXT = 'Mnemonic for the paid question';
+const TIMESTAMP = '2027-10-09T03:00:00.000Z';
+
+const STUDY_DATA: Partial<StudyData> = {
+  reviewStates: [
+    createReviewState(FREE_ID),
+    createReviewState(PAID_ID, { repetitions: 0, timesWrong: 1 }),
+  ],
+  memos: [{ questionId: PAID_ID, text: MEMO_TEXT, updatedAt: TIMESTAMP }],
+  bookmarks: [FREE_ID, PAID_ID].map((questionId) => ({ questionId, createdAt: TIMESTAMP })),
+  examResults: [
+    {
+      type: 'full',
+      submittedAt: TIMESTAMP,
+      durationMs: 60_000,
+      items: [{ questionId: PAID_ID, chosenIndex: null, isCorrect: false }],
+    },
+  ],
+};
+
+function renderUnlockedApp() {
+  return renderApp({ ownedProductId: 'unlock_all', studyData: STUDY_DATA });
+}
+
+async function searchQuestions(query: string) {
+  await pressButton('Search');
+  fireEvent.changeText(screen.getByPlaceholderText('Questions and memos'), query);
+  await waitForIdle();
+}
+
+async function openExamResult() {
+  await pressButton('Mock exam');
+  await pressButton(/Oct 9, 2027/);
+}
+
+async function openPaidQuestion() {
+  await pressButton('Bookmarks');
+  await pressButton(PAID_STEM);
+}
+
+describe('a chapter that is locked again', () => {
+  it('keeps its rows in the database', async () => {
+    const device = await renderUnlockedApp();
+    const tablesBeforeRelock = device.database.dumpTables();
+
+    await revokePurchase(device, 'unlock_all');
+
+    expect(device.database.dumpTables()).toEqual({ ...tablesBeforeRelock, Entitlement: [] });
+  });
+
+  it("is left out of Home's due and reached counts", async () => {
+    const device = await renderUnlockedApp();
+
+    await revokePurchase(device, 'unlock_all');
+
+    expect(screen.getByLabelText('1 due today')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1/300 reached')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["Today's review", () => pressButton("Today's review")],
+    ['Bookmarks', () => pressButton('Bookmarks')],
+    ['Weak spots', () => pressButton('Weak spots')],
+    ['a search for its stem', () => searchQuestions(PAID_STEM)],
+    ['a search for its memo', () => searchQuestions(MEMO_TEXT)],
+    ['a past exam result', openExamResult],
+  ])('no longer shows its question in %s', async (_screenName, openScreen) => {
+    const device = await renderUnlockedApp();
+    await openScreen();
+    expect(screen.getByText(PAID_STEM)).toBeOnTheScreen();
+
+    await revokePurchase(device, 'unlock_all');
+    await openScreen();
+
+    expect(screen.queryByText(PAID_STEM)).toBeNull();
+  });
+
+  it('is left out of a bookmark set', async () => {
+    const device = await renderUnlockedApp();
+    await revokePurchase(device, 'unlock_all');
+
+    await pressButton('Bookmarks');
+    await pressButton('Study bookmarks');
+
+    expect(screen.getByText('1/1')).toBeOnTheScreen();
+    expect(getDisplayedQuestion().id).toBe(FREE_ID);
+  });
+
+  it('shows its progress, bookmark and memo after a new purchase', async () => {
+    const device = await renderUnlockedApp();
+    await revokePurchase(device, 'unlock_all');
+
+    await buyProduct('unlock_all');
+    await openPaidQuestion();
+
+    expect(screen.getByLabelText('1 missed')).toBeOnTheScreen();
+    expect(screen.getByLabelText('My memo')).toHaveDisplayValue(MEMO_TEXT);
+  });
+});
+
+describe('a relock', () => {
+  it('replaces an open paid question with Home', async () => {
+    const device = await renderUnlockedApp();
+    await openPaidQuestion();
+
+    await revokePurchase(device, 'unlock_all');
+
+    expect(getOpenChapterCount()).toBe(1);
+    expect(screen.queryByText(PAID_STEM, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('saves the memo that was being typed', async () => {
+    const device = await renderUnlockedApp();
+    await openPaidQuestion();
+    fireEvent.changeText(screen.getByLabelText('My memo'), 'Edited text');
+
+    await revokePurchase(device, 'unlock_all');
+    await waitForIdle();
+
+    expect(device.database.getRows('Memo')).toMatchObject([{ text: 'Edited text' }]);
+  });
+
+  it.each([
+    { tableName: 'StudySet', buttonNames: ["Today's review"] },
+    { tableName: 'MockExam', buttonNames: ['Mock exam', 'Start exam'] },
+  ])('discards the unfinished $tableName', async ({ tableName, buttonNames }) => {
+    const device = await renderUnlockedApp();
+    for (const buttonName of buttonNames) await pressButton(buttonName);
+    expect(device.database.getRows(tableName)).toHaveLength(1);
+
+    await revokePurchase(device, 'unlock_all');
+
+    expect(queryButton(/^Resume/)).toBeNull();
+    expect(device.database.getRows(tableName)).toEqual([]);
+  });
+});
