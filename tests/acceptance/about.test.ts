@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+
+import { pressButton } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+
+// The build supplies both values. This factory runs before AboutScreen reads process.env.
+jest.mock('expo-constants', () => {
+  process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = 'https://example.com/privacy';
+  return { __esModule: true, default: { expoConfig: { version: '2.3.4' } } };
+});
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+
+describe('About', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButton('Settings');
+    await pressButton('About Kamosu');
+  });
+
+  it("shows the app config's version", () => {
+    expect(screen.getByText('Version 2.3.4')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['An unofficial study aid', /not affiliated with or endorsed by/],
+    ['How the questions were made', /written and translated by an AI model.*no expert review/],
+    ['Not medical advice', /for exam study only/],
+    ['Privacy', /no account, analytics or tracking/],
+  ])('has the statement "%s"', (heading, expectedText) => {
+    expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it("links to the publisher's privacy policy", () => {
+    fireEvent.press(screen.getByRole('link', { name: 'Privacy policy' }));
+
+    expect(openURL).toHaveBeenCalledWith('https://example.com/privacy');
+  });
+
+  it.each([
+    ['Fraunces', /The Fraunces Project Authors.*SIL OPEN FONT LICENSE/],
+    ['Inter', /The Inter Project Authors.*SIL OPEN FONT LICENSE/],
+    ['Ionicons', /MIT License.*Ionic/],
+  ])('shows the license of the font %s', async (fontName, expectedText) => {
+    await pressButton(fontName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
