@@ -1,0 +1,104 @@
+import { answerQuestion, answerQuestions, pressButton } from '../support/interactions';
+import { renderApp, restartApp, resumeAppAt } from '../support/renderApp';
+import { getStat } from '../support/studyLoop';
+import { TODAY, TOMORROW, YESTERDAY } from '../support/testData';
+
+function renderWithStreak(current: number, lastStudyDay: string, now?: string) {
+  return renderApp({ now, studyData: { streak: { current, longest: current, lastStudyDay } } });
+}
+
+/** Starts and ends on Home. */
+async function answerNewQuestion() {
+  await pressButton('Start new');
+  await answerQuestion('correct');
+  await pressButton('Close');
+}
+
+describe('acceptance check 7: streak', () => {
+  it('goes from 3 to 4 with one answer on the next day', async () => {
+    await renderWithStreak(3, YESTERDAY);
+
+    await answerNewQuestion();
+
+    expect(getStat('4 day streak')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['4 day streak', '2027-10-11T23:50'],
+    ['0 day streak', '2027-10-12T00:10'],
+  ])('shows "%s" on %s after an answer on 2027-10-10', async (expectedStat, launchTime) => {
+    const device = await renderWithStreak(3, YESTERDAY);
+    await answerNewQuestion();
+
+    jest.setSystemTime(new Date(launchTime));
+    await restartApp(device);
+
+    expect(getStat(expectedStat)).toBeOnTheScreen();
+  });
+
+  it('counts a day once, even if all its answers are wrong', async () => {
+    const { database } = await renderWithStreak(3, YESTERDAY);
+    await pressButton('Start new');
+
+    await answerQuestions(2, 'wrong');
+
+    expect(database.getRows('Streak')).toMatchObject([{ current: 4, longest: 4 }]);
+  });
+});
+
+describe('a lapsed streak', () => {
+  it('shows 0 on foreground without storing it', async () => {
+    const { database } = await renderWithStreak(3, YESTERDAY);
+
+    await resumeAppAt(`${TOMORROW}T09:00`);
+
+    expect(getStat('0 day streak')).toBeOnTheScreen();
+    expect(database.getRows('Streak')).toMatchObject([{ current: 3, lastStudyDay: YESTERDAY }]);
+  });
+
+  it('restarts at 1 and keeps the longest value', async () => {
+    const { database } = await renderWithStreak(3, '2027-10-08');
+
+    await answerNewQuestion();
+
+    expect(database.getRows('Streak')).toMatchObject([{ current: 1, longest: 3 }]);
+  });
+});
+
+describe('westward travel across the date line', () => {
+  async function answerInTokyoAndRestartInHonolulu() {
+    const device = await renderWithStreak(4, '2027-10-11', '2027-10-12T08:00');
+    await answerNewQuestion();
+    setTimeZone('Pacific/Honolulu');
+    jest.setSystemTime(new Date('2027-10-11T22:00'));
+    await restartApp(device);
+  }
+
+  it('keeps the streak after an answer on the earlier day', async () => {
+    await answerInTokyoAndRestartInHonolulu();
+
+    await answerNewQuestion();
+
+    expect(getStat('5 day streak')).toBeOnTheScreen();
+  });
+
+  it('extends the streak on the day after the later day', async () => {
+    await answerInTokyoAndRestartInHonolulu();
+    await answerNewQuestion();
+    await resumeAppAt('2027-10-13T10:00');
+
+    await answerNewQuestion();
+
+    expect(getStat('6 day streak')).toBeOnTheScreen();
+  });
+});
+
+describe('a clock corrected by more than two days', () => {
+  it('keeps the streak and moves lastStudyDay to today', async () => {
+    const { database } = await renderWithStreak(5, '2027-10-13');
+
+    await answerNewQuestion();
+
+    expect(database.getRows('Streak')).toMatchObject([{ current: 5, lastStudyDay: TODAY }]);
+  });
+});
