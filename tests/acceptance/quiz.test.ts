@@ -1,0 +1,190 @@
+import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import {
+  answerQuestion,
+  answerQuestions,
+  getButton,
+  getWrongIndex,
+  pressButton,
+  queryButton,
+} from '../support/interactions';
+import {
+  createReviewStates,
+  getHeading,
+  getQuestionCounter,
+  renderNewSet,
+  renderReviewSet,
+} from '../support/studyLoop';
+import { getQuestion } from '../support/testData';
+
+const question = getQuestion('c1-001');
+const correctChoice = question.choices[question.correctIndex]!;
+const wrongChoice = question.choices[getWrongIndex(question)]!;
+
+function getChoiceButtons() {
+  return within(screen.getByLabelText('Choices')).getAllByRole('button');
+}
+
+/** The index in the bank of each choice, from top to bottom. */
+function getChoiceOrder() {
+  return getChoiceButtons().map((button) =>
+    question.choices.findIndex((choice) => within(button).queryByText(choice)),
+  );
+}
+
+function getDisplayedNotes() {
+  return question.choiceNotes.filter((note) => note !== null && screen.queryByText(note));
+}
+
+describe('an unanswered question', () => {
+  it('shows the position in the set, the stem and the four choices', async () => {
+    await renderNewSet();
+
+    expect(getQuestionCounter()).toHaveTextContent('1/10');
+    expect(getHeading(question.stem)).toBeOnTheScreen();
+    expect(getChoiceOrder().sort()).toEqual([0, 1, 2, 3]);
+  });
+
+  it('hides the answer, the explanation, the memo and "Next"', async () => {
+    await renderNewSet();
+
+    expect(queryButton(/correct answer$/)).toBeNull();
+    expect(screen.queryByText(question.explanation)).toBeNull();
+    expect(screen.queryByLabelText('My memo')).toBeNull();
+    expect(queryButton('Next')).toBeNull();
+  });
+});
+
+describe('the order of the choices', () => {
+  it('is shuffled again when the question is repeated', async () => {
+    await renderReviewSet(createReviewStates(1, 1));
+    const firstOrder = getChoiceOrder();
+
+    await answerQuestions(1, 'wrong');
+
+    expect(getChoiceOrder()).not.toEqual(firstOrder);
+  });
+
+  it('does not change when the question is bookmarked and answered', async () => {
+    await renderNewSet();
+    const initialOrder = getChoiceOrder();
+
+    await pressButton('Add bookmark');
+    await answerQuestion('wrong');
+
+    expect(getChoiceOrder()).toEqual(initialOrder);
+  });
+
+  it('does not affect chosenIndex, which is the index in the bank', async () => {
+    const { database } = await renderNewSet();
+    const movedIndex = getChoiceOrder().find(
+      (bankIndex, displayIndex) => bankIndex !== displayIndex,
+    )!;
+
+    await pressButton(question.choices[movedIndex]!);
+
+    expect(database.getRows('AnswerLog')).toMatchObject([{ chosenIndex: movedIndex }]);
+  });
+});
+
+describe.each([
+  { outcome: 'correct', verdict: 'Correct', announcement: 'Correct' },
+  {
+    outcome: 'wrong',
+    verdict: 'Not quite',
+    announcement: `Not quite. The answer is: ${correctChoice}`,
+  },
+] as const)('the feedback on a $outcome answer', ({ outcome, verdict, announcement }) => {
+  it('shows the verdict, the correct choice and the explanation', async () => {
+    await renderNewSet();
+
+    await answerQuestion(outcome);
+
+    expect(getHeading(verdict)).toBeOnTheScreen();
+    expect(getButton(`${correctChoice}, correct answer`)).toBeOnTheScreen();
+    expect(screen.getByText(question.explanation)).toBeOnTheScreen();
+  });
+
+  it('is announced once to screen readers', async () => {
+    await renderNewSet();
+    const announceText = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await answerQuestion(outcome);
+
+    expect(announceText.mock.calls).toEqual([[announcement]]);
+  });
+});
+
+describe('a correct answer', () => {
+  it('shows no note on a wrong choice', async () => {
+    await renderNewSet();
+
+    await answerQuestion('correct');
+
+    expect(getDisplayedNotes()).toEqual([]);
+  });
+
+  it('shows the Japanese terms with their romaji', async () => {
+    await renderNewSet();
+
+    await answerQuestion('correct');
+
+    expect(screen.getByText('発酵 hakkō')).toBeOnTheScreen();
+    expect(screen.getByText('微生物 biseibutsu')).toBeOnTheScreen();
+  });
+
+  it('names the day of the next review', async () => {
+    await renderReviewSet(createReviewStates(1, 1));
+
+    await answerQuestion('correct');
+
+    expect(screen.getByText('Next review: Oct 16')).toBeOnTheScreen();
+  });
+});
+
+describe('a wrong answer', () => {
+  it('marks the chosen choice', async () => {
+    await renderNewSet();
+
+    await answerQuestion('wrong');
+
+    expect(getButton(/incorrect$/)).toHaveAccessibleName(`${wrongChoice}, your answer, incorrect`);
+  });
+
+  it('shows the note on the chosen choice only', async () => {
+    await renderNewSet();
+
+    await answerQuestion('wrong');
+
+    expect(screen.getByText(`Why not “${wrongChoice}”?`)).toBeOnTheScreen();
+    expect(getDisplayedNotes()).toEqual([question.choiceNotes[getWrongIndex(question)]]);
+  });
+
+  it('disables the choices', async () => {
+    await renderNewSet();
+
+    await answerQuestion('wrong');
+
+    getChoiceButtons().forEach((button) => expect(button).toBeDisabled());
+  });
+
+  it('lengthens the set by one and says so', async () => {
+    await renderNewSet();
+
+    await answerQuestion('wrong');
+
+    expect(getQuestionCounter()).toHaveTextContent('1/11');
+    expect(screen.getByText('Comes back at the end of this set')).toBeOnTheScreen();
+  });
+
+  it('does not lengthen the set when it answers the repeat of a miss', async () => {
+    await renderReviewSet(createReviewStates(1, 1));
+    await answerQuestions(1, 'wrong');
+
+    await answerQuestion('wrong');
+
+    expect(getQuestionCounter()).toHaveTextContent('2/2');
+    expect(screen.getByText('Next review: Tomorrow')).toBeOnTheScreen();
+  });
+});
