@@ -8,6 +8,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 const FORMAT_NAME = 'kamosu-backup';
 const FORMAT_VERSION = 1;
+const JSON_OBJECT_START = /^\{\s*("|$)/;
 
 export type BackupError =
   | { cause: 'empty' | 'truncated' | 'foreign' | 'newerFormat' | 'tooLarge' | 'unreadable' }
@@ -38,7 +39,7 @@ export function parseBackup(fileText: string): ParseResult {
   try {
     json = JSON.parse(jsonText);
   } catch {
-    return { status: 'invalid', cause: jsonText.startsWith('{') ? 'truncated' : 'foreign' };
+    return { status: 'invalid', cause: JSON_OBJECT_START.test(jsonText) ? 'truncated' : 'foreign' };
   }
   if (!v.is(headerSchema, json)) return { status: 'invalid', cause: 'foreign' };
   if (json.formatVersion > FORMAT_VERSION) return { status: 'invalid', cause: 'newerFormat' };

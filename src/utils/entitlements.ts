@@ -29,3 +29,39 @@ export function combineFlags(entitlements: readonly Entitlement[]): EntitlementF
 export function isRelock(previous: readonly Entitlement[], next: readonly Entitlement[]): boolean {
   return combineFlags(previous).unlockAll && !combineFlags(next).unlockAll;
 }
+
+export function addPurchases(
+  entitlements: readonly Entitlement[],
+  purchases: readonly Purchase[],
+  now: Date,
+): Entitlement[] {
+  return PRODUCT_IDS.flatMap((productId) => {
+    const purchase = findProduct(purchases, productId);
+    return purchase
+      ? createEntitlement(purchase, now)
+      : (findProduct(entitlements, productId) ?? []);
+  });
+}
+
+/** Matches the store's list of `purchases`, except for a product that changed after the request. */
+export function applyOwnershipReply(
+  entitlements: readonly Entitlement[],
+  entitlementsAtRequest: readonly Entitlement[],
+  purchases: readonly Purchase[],
+  now: Date,
+): Entitlement[] {
+  return PRODUCT_IDS.flatMap((productId) => {
+    const entitlement = findProduct(entitlements, productId);
+    const isReplyStale = entitlement !== findProduct(entitlementsAtRequest, productId);
+    if (isReplyStale) return entitlement ?? [];
+    const purchase = findProduct(purchases, productId);
+    return purchase ? createEntitlement(purchase, now) : [];
+  });
+}
+
+function findProduct<Entry extends Purchase>(
+  entries: readonly Entry[],
+  productId: ProductId,
+): Entry | undefined {
+  return entries.find((entry) => entry.productId === productId);
+}

@@ -4,6 +4,18 @@ export type MatchRange = { start: number; end: number };
 const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+/** Unicode does not decompose stroked letters, curly quotes or the older kanji for koji. */
+const STANDARD_FORM_BY_VARIANT: Record<string, string> = {
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  麴: '麹',
+};
+const VARIANT_CHARACTERS = new RegExp(Object.keys(STANDARD_FORM_BY_VARIANT).join('|'), 'g');
 /** One code point with the diacritics and voicing marks that follow it. */
 const CHARACTER_WITH_MARKS = /[^][\u0300-\u036f\u3099\u309a\uff9e\uff9f]*/gu;
 
@@ -75,9 +87,6 @@ function foldText(text: string): string {
       .replace(KATAKANA, (kana) =>
         String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
       )
-      // Phone keyboards type curly quotes, and offer both forms of the kanji for koji.
-      .replace(/[‘’]/g, "'")
-      .replace(/[“”]/g, '"')
-      .replace(/麴/g, '麹')
+      .replace(VARIANT_CHARACTERS, (variant) => STANDARD_FORM_BY_VARIANT[variant] ?? variant)
   );
 }

@@ -6,5 +6,10 @@ import { useTheme } from '../theme/theme';
 
 export function Spinner(): ReactElement {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('common.loading')} color={useTheme().colors.textMuted} />;
+  return (
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={useTheme().colors.textMuted}
+    />
+  );
 }

@@ -32,7 +32,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
 
   const submitAndShowResult = useCallback(async () => {
     const result = await submitExam(stores);
-    if (result) navigation.replace('ExamResult', { result });
+    if (result && navigation.isFocused()) navigation.replace('ExamResult', { result });
   }, [stores, navigation]);
 
   useEffect(() => {

@@ -7,9 +7,10 @@ import { TaskProgress } from '../../components/primitives/TaskProgress';
 import { Text } from '../../components/primitives/Text';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { importBackup } from '../../state/actions/backup';
-import { useAnswerCount } from '../../state/hooks';
+import { useAnswerCount, useFullBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import type { Backup } from '../../utils/backupSchema';
+import type { ReviewState } from '../../utils/reviewState';
 
 type ImportDialogProps = { backup: Backup; onClose: () => void };
 
@@ -18,11 +19,16 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactEleme
   const { formatDate } = useDateFormatter();
   const stores = useStores();
   const answerCount = useAnswerCount();
-  const reachedCount = useScreenStore(stores.progress, (state) => state.reviewStates.size);
+  const { questionsById } = useFullBank();
+  const reviewStates = useScreenStore(stores.progress, (state) => state.reviewStates);
   const memoCount = useScreenStore(stores.memos, (state) => state.memos.size);
   const bookmarkCount = useScreenStore(stores.bookmarks, (state) => state.bookmarks.size);
   const examCount = useScreenStore(stores.exam, (state) => state.results.length);
   const [progressRatio, setProgressRatio] = useState<number | null>(null);
+
+  function countReachedQuestions(states: ReviewState[]): number {
+    return states.filter(({ questionId }) => questionsById.has(questionId)).length;
+  }
 
   async function replaceData(): Promise<void> {
     setProgressRatio(0);
@@ -57,7 +63,13 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactEleme
         columnTitles={[t('backup.currentColumn'), t('backup.backupColumn')]}
         rows={[
           { label: t('backup.answers'), values: [answerCount, backup.answerLog.length] },
-          { label: t('backup.reached'), values: [reachedCount, backup.reviewStates.length] },
+          {
+            label: t('backup.reached'),
+            values: [
+              countReachedQuestions([...reviewStates.values()]),
+              countReachedQuestions(backup.reviewStates),
+            ],
+          },
           { label: t('backup.memos'), values: [memoCount, backup.memos.length] },
           { label: t('bookmarks.title'), values: [bookmarkCount, backup.bookmarks.length] },
           { label: t('backup.exams'), values: [examCount, backup.examResults.length] },

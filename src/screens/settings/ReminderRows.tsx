@@ -32,7 +32,7 @@ export function ReminderToggleRow(): ReactElement {
       title={t('reminder.toggle')}
       trailing={
         <Switch
-          aria-label={t('reminder.toggle')}
+          accessibilityLabel={t('reminder.toggle')}
           value={requestedValue ?? reminderEnabled}
           onValueChange={changeReminder}
           trackColor={{ false: colors.switchTrack, true: colors.success }}

@@ -1,7 +1,6 @@
-import { commitChange } from './commitChange';
-import { showToast } from './toast';
 import {
-  createEntitlement,
+  addPurchases,
+  applyOwnershipReply,
   isRelock,
   type Entitlement,
   type Purchase,
@@ -11,10 +10,14 @@ import { replaceMockExam } from '../database/mockExam';
 import { replaceStudySet } from '../database/studySet';
 import type { PurchaseEvent } from '../services/billing';
 import type { Stores } from '../stores';
+import { commitChange } from './commitChange';
+import { showToast } from './toast';
 
 /** Resolves to false if the write failed. The store then delivers the purchases again. */
 export function grantPurchases(stores: Stores, purchases: Purchase[]): Promise<boolean> {
-  return updateEntitlements(stores, purchases, () => false);
+  return updateEntitlements(stores, purchases, (entitlements, now) =>
+    addPurchases(entitlements, purchases, now),
+  );
 }
 
 /** Compares the stored entitlements with the store account. An error reply changes nothing. */
@@ -22,16 +25,9 @@ export async function verifyOwnership(stores: Stores): Promise<void> {
   const entitlementsAtRequest = stores.entitlements.getState().entitlements;
   const result = await stores.services.billing.getOwnedProductIds();
   if (result.status !== 'success') return;
-
-  // The reply cannot undo a revocation or a purchase that was stored after the request.
-  const { entitlements } = stores.entitlements.getState();
-  const revokedSinceRequest = entitlementsAtRequest.filter(
-    (entry) => !hasProduct(entitlements, entry),
+  await updateEntitlements(stores, result.purchases, (entitlements, now) =>
+    applyOwnershipReply(entitlements, entitlementsAtRequest, result.purchases, now),
   );
-  const purchases = result.purchases.filter(
-    (purchase) => !hasProduct(revokedSinceRequest, purchase),
-  );
-  await updateEntitlements(stores, purchases, (entry) => entitlementsAtRequest.includes(entry));
 }
 
 export async function applyPurchaseEvent(
@@ -43,36 +39,26 @@ export async function applyPurchaseEvent(
     return;
   }
   // Matched by transaction: a refund can be delivered after the product was bought again.
-  const isSaved = await updateEntitlements(
-    stores,
-    [],
-    (entry) => entry.transactionId === purchase.transactionId,
+  await updateEntitlements(stores, [purchase], (entitlements) =>
+    entitlements.filter(({ transactionId }) => transactionId !== purchase.transactionId),
   );
-  if (isSaved) await stores.services.billing.finishPurchase(purchase);
 }
 
-/** Stores `purchases`, and removes each other entitlement for which `isRevoked` is true. */
+/** Stores the change, and only then finishes the store's transactions for `purchases`. */
 async function updateEntitlements(
   stores: Stores,
   purchases: Purchase[],
-  isRevoked: (entitlement: Entitlement) => boolean,
+  changeEntitlements: (entitlements: Entitlement[], now: Date) => Entitlement[],
 ): Promise<boolean> {
   const { billing, clock } = stores.services;
   const now = clock.getNow();
   const isSaved = await commitChange(stores, async (connection) => {
     const previous = stores.entitlements.getState();
-    const entitlements = [
-      ...previous.entitlements.filter(
-        (entry) => !hasProduct(purchases, entry) && !isRevoked(entry),
-      ),
-      ...purchases.map((purchase) => createEntitlement(purchase, now)),
-    ];
-    const hasNewProduct = purchases.some(
-      (purchase) => !hasProduct(previous.entitlements, purchase),
-    );
-    const isRelocked = isRelock(previous.entitlements, entitlements);
-    if (entitlements.length === 0 && !isRelocked) return null;
+    const entitlements = changeEntitlements(previous.entitlements, now);
+    if (entitlements.length === 0 && previous.entitlements.length === 0) return null;
 
+    const hasNewProduct = entitlements.length > previous.entitlements.length;
+    const isRelocked = isRelock(previous.entitlements, entitlements);
     await replaceEntitlements(connection, entitlements);
     if (isRelocked) {
       await replaceStudySet(connection, null);
@@ -86,10 +72,6 @@ async function updateEntitlements(
   });
   if (isSaved) await Promise.all(purchases.map((purchase) => billing.finishPurchase(purchase)));
   return isSaved;
-}
-
-function hasProduct(purchases: readonly Purchase[], { productId }: Purchase): boolean {
-  return purchases.some((purchase) => purchase.productId === productId);
 }
 
 function publishRelock(stores: Stores): void {

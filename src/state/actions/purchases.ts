@@ -1,5 +1,5 @@
 import { grantPurchases } from './entitlements';
-import { showToast } from './toast';
+import { dismissToast, showToast } from './toast';
 import type { ProductId } from '../../utils/entitlements';
 import type { BillingError, ProductsResult } from '../services/billing';
 import type { Stores } from '../stores';
@@ -9,6 +9,8 @@ export function loadProducts(stores: Stores): Promise<ProductsResult> {
 }
 
 export async function buyProduct(stores: Stores, productId: ProductId): Promise<void> {
+  // The error of an earlier attempt must not outlast this one.
+  dismissToast(stores);
   const result = await stores.services.billing.buyProduct(productId);
   switch (result.status) {
     case 'success':

@@ -22,16 +22,23 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
     return result;
   }
 
-  async function commitAndPublish(transaction: Transaction): Promise<void> {
-    let publishChange: Awaited<ReturnType<Transaction>> | undefined;
+  async function runInTransaction<Result>(
+    task: (connection: SqlConnection) => Promise<Result>,
+  ): Promise<Result> {
+    let result!: Result;
     await connection.withTransactionAsync(async () => {
-      publishChange = await transaction(connection);
+      result = await task(connection);
     });
-    publishChange?.();
+    return result;
   }
 
   return {
-    runReads: (read) => enqueueTask(() => read(connection)),
-    runTransaction: (transaction) => enqueueTask(() => commitAndPublish(transaction)),
+    // Reads use a transaction too: after a failed ROLLBACK they must not see uncommitted rows.
+    runReads: (read) => enqueueTask(() => runInTransaction(read)),
+    runTransaction: (transaction) =>
+      enqueueTask(async () => {
+        const publishChange = await runInTransaction(transaction);
+        publishChange?.();
+      }),
   };
 }
