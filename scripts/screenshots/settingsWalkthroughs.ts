@@ -80,6 +80,7 @@ export const settingsWalkthroughs: Record<string, Walkthrough> = {
     await app.pickBackup(await app.saveBackup());
     await captureState('backup-replace');
     await app.pressButton(t('backup.replace'));
+    await app.getText(t('backup.imported')).waitFor();
     await captureState('backup-loaded');
   },
 

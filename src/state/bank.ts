@@ -32,6 +32,7 @@ export const bundledContent: BankContent = {
 
 export function loadBanks(content: BankContent): Record<Language, Bank> {
   return parseBanks(content, ({ questionId, language, cause }) => {
-    console.warn(`Excluded question ${questionId} (${language}): ${cause}`);
+    const subject = language === 'en' ? 'question' : 'the translation of question';
+    console.warn(`Excluded ${subject} ${questionId} (${language}): ${cause}`);
   });
 }

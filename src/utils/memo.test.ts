@@ -21,6 +21,12 @@ describe('normalizeMemoText', () => {
     expect(normalizeMemoText(`${prefix}𩸽b`)).toBe(`${prefix}𩸽`);
   });
 
+  it('does not split a joined emoji at the limit', () => {
+    const prefix = 'a'.repeat(999);
+
+    expect(normalizeMemoText(`${prefix}👩‍🍳`)).toBe(prefix);
+  });
+
   it('does not count leading whitespace toward the limit', () => {
     expect(normalizeMemoText(`  ${'a'.repeat(1000)}`)).toBe('a'.repeat(1000));
   });

@@ -1,18 +1,27 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** In code points, which is also what SQLite's length() counts. */
 export const MAX_MEMO_LENGTH = 1000;
 
 export type Memo = { questionId: string; text: string; updatedAt: string };
 
-/** Counts code points, as the limit and SQLite's length() do. */
 export function getMemoLength(typedText: string): number {
-  return splitCodePoints(typedText).length;
+  return Array.from(trimMemoText(typedText)).length;
 }
 
-/** Returns the text to store: trimmed, and cut to the first MAX_MEMO_LENGTH code points. */
+/** Returns the text to store: trimmed, and cut after the last whole character within the limit. */
 export function normalizeMemoText(typedText: string): string {
-  return splitCodePoints(typedText).slice(0, MAX_MEMO_LENGTH).join('').trimEnd();
+  let text = '';
+  let length = 0;
+  for (const grapheme of splitGraphemes(trimMemoText(typedText))) {
+    length += Array.from(grapheme).length;
+    if (length > MAX_MEMO_LENGTH) break;
+    text += grapheme;
+  }
+  return text.trimEnd();
 }
 
-function splitCodePoints(typedText: string): string[] {
+function trimMemoText(typedText: string): string {
   // SQLite on iOS truncates a bound string at NUL.
-  return Array.from(typedText.replaceAll('\0', '').trim());
+  return typedText.replaceAll('\0', '').trim();
 }

@@ -132,8 +132,8 @@ describe('the daily target of new questions', () => {
 
 describe('Home from three days before the exam', () => {
   it.each([
-    ['2027-10-13', '3 days to your exam', 'Final days: reviews and weak spots first'],
-    [TOMORROW, 'Your exam is tomorrow', 'Final days: reviews and weak spots first'],
+    ['2027-10-13', '3 days to your exam', 'Focus on reviews and weak spots'],
+    [TOMORROW, 'Your exam is tomorrow', 'Focus on reviews and weak spots'],
     [TODAY, 'Your exam is today', 'Keep it light today. Good luck!'],
   ])('for %s says "%s" and sets no target', async (examDate, expectedCountdown, expectedAdvice) => {
     await renderApp({ studyData: { examDate } });

@@ -21,11 +21,11 @@ describe('submitting a mock exam with blanks', () => {
     expect(database.getRows('ExamResult')).toEqual([]);
   });
 
-  it('returns to the first blank on "Keep answering"', async () => {
+  it('returns to the first blank on "Answer them"', async () => {
     await renderExam({ correctCount: 17 });
     await submitExam();
 
-    await pressButton('Keep answering');
+    await pressButton('Answer them');
 
     expect(getDisplayedQuestion().id).toBe('c1-018');
   });

@@ -14,7 +14,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
   const columnCount = isLargeText || (isCompact && stats.length > 3) ? 2 : stats.length;
   return (
     <RowCard>
-      <View style={styles.grid}>
+      <View style={[styles.grid, columnCount === 2 && styles.wrappedGrid]}>
         {stats.map(({ label, value, suffix = '', icon }, statIndex) => (
           <View
             key={label}
@@ -23,7 +23,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
             aria-label={`${value}${suffix} ${label}`}
             style={[
               styles.cell,
-              { minWidth: `${Math.floor(96 / columnCount)}%` },
+              columnCount === 2 ? styles.wrappedCell : { minWidth: `${80 / columnCount}%` },
               statIndex % columnCount > 0 && styles.divider,
             ]}
           >
@@ -47,8 +47,10 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingVertical: spacing.md },
-  cell: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
+  grid: { flexDirection: 'row', rowGap: spacing.md, paddingVertical: spacing.md },
+  cell: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  wrappedGrid: { flexWrap: 'wrap' },
+  wrappedCell: { width: '50%' },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
   valueLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

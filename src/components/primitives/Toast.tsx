@@ -19,7 +19,7 @@ const ICON_BY_TONE: Record<ToastMessage['tone'], IconName> = {
   error: 'alert-circle',
 };
 
-/** Shows the toast of ToastContext, if there is one. */
+/** Shows the toast of ToastContext, if there is one. A tap on its text dismisses it. */
 export function Toast({ bottomInset }: { bottomInset: number }): ReactElement | null {
   const styles = useStyles();
   const context = useContext(ToastContext);
@@ -32,7 +32,13 @@ export function Toast({ bottomInset }: { bottomInset: number }): ReactElement | 
       <FadeIn>
         <View style={[styles.toast, tone === 'error' && styles.errorToast]}>
           <Icon name={ICON_BY_TONE[tone]} color={foreground} />
-          <Text role="alert" variant="bodyMedium" color={foreground} style={styles.text}>
+          <Text
+            role="alert"
+            variant="bodyMedium"
+            color={foreground}
+            style={styles.text}
+            onPress={context.dismissToast}
+          >
             {text}
           </Text>
           {action && (

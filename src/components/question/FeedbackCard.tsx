@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { ChoiceNote } from './ChoiceNote';
 import { TermList } from './TermList';
-import type { Question } from '../../utils/bank';
+import { getChoiceText, type Question } from '../../utils/bank';
 import { Card } from '../primitives/Card';
 import { FadeIn } from '../primitives/FadeIn';
 import { ScrollTarget } from '../primitives/ScrollArea';
@@ -29,10 +29,11 @@ export function FeedbackCard({
 }: FeedbackCardProps): ReactElement {
   const { t } = useTranslation();
   const isCorrect = chosenIndex === question.correctIndex;
+  const correctText = getChoiceText(question, question.correctIndex);
   const choiceNote = question.choiceNotes[chosenIndex];
   const announcement = isCorrect
     ? t('quiz.correct')
-    : t('quiz.wrongAnnouncement', { text: question.choices[question.correctIndex] });
+    : t('quiz.wrongAnnouncement', { text: correctText });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
@@ -53,10 +54,16 @@ export function FeedbackCard({
               {scheduleText}
             </Text>
           </SplitLine>
+          {/* On a short screen, the correct choice has scrolled out of view. */}
+          {!isCorrect && (
+            <Text variant="bodyStrong" color="success">
+              {t('quiz.answer', { text: correctText })}
+            </Text>
+          )}
           <Text>{question.explanation}</Text>
           {choiceNote ? (
             <ChoiceNote
-              title={t('quiz.whyNot', { text: question.choices[chosenIndex] })}
+              title={t('quiz.whyNot', { text: getChoiceText(question, chosenIndex) })}
               note={choiceNote}
             />
           ) : null}

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SEARCH_FILTERS, type SearchFilter } from '../../utils/questionSearch';
 import { ChipButton } from '../primitives/Chip';
@@ -14,24 +14,19 @@ export const FilterChips = memo(function FilterChips({
 }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('search.filterLabel')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {SEARCH_FILTERS.map((filter) => (
-          <ChipButton
-            key={filter}
-            label={t(`search.filters.${filter}`)}
-            isSelected={filter === selectedFilter}
-            onPress={() => onSelect(filter)}
-          />
-        ))}
-      </ScrollView>
+    <View role="radiogroup" aria-label={t('search.filterLabel')} style={styles.chips}>
+      {SEARCH_FILTERS.map((filter) => (
+        <ChipButton
+          key={filter}
+          label={t(`search.filters.${filter}`)}
+          isSelected={filter === selectedFilter}
+          onPress={() => onSelect(filter)}
+        />
+      ))}
     </View>
   );
 });
 
-const styles = StyleSheet.create({ chips: { gap: spacing.sm, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingLeft: spacing.lg },
+});

@@ -7,7 +7,6 @@ import { Button } from '../../components/primitives/Button';
 import { RowCard } from '../../components/primitives/Card';
 import { CardList } from '../../components/primitives/CardList';
 import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
-import { Header } from '../../components/primitives/Header';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { StatRow } from '../../components/primitives/StatRow';
@@ -24,6 +23,7 @@ import {
 } from '../../utils/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
+import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'>): ReactElement {
@@ -70,7 +70,7 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
   return (
     <Screen
       isScrollable={false}
-      header={<Header title={t(`exam.types.${type}`)} onBack={navigation.goBack} />}
+      header={<ScreenHeader title={t(`exam.types.${type}`)} />}
       footer={<Button label={t('common.home')} onPress={navigation.popToTop} />}
       overlay={
         <>

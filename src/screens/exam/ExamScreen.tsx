@@ -7,7 +7,6 @@ import { ExamTimer } from './ExamTimer';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
-import { Header } from '../../components/primitives/Header';
 import { IconButton } from '../../components/primitives/IconButton';
 import { Screen } from '../../components/primitives/Screen';
 import { ChoiceList } from '../../components/question/ChoiceList';
@@ -18,6 +17,7 @@ import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { countBlankItems, getTimeLimitMs } from '../../utils/mockExam';
 import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | null {
   const { t } = useTranslation();
@@ -62,9 +62,8 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
   };
 
   const header = (
-    <Header
+    <ScreenHeader
       backStyle="close"
-      onBack={navigation.goBack}
       trailing={
         <IconButton
           icon="grid-outline"
@@ -76,7 +75,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
       }
     >
       <ExamTimer />
-    </Header>
+    </ScreenHeader>
   );
 
   const footer = (

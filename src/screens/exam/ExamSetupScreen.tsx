@@ -7,7 +7,6 @@ import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
 import { CheckList } from '../../components/primitives/CheckList';
 import { ConfirmActions, Dialog } from '../../components/primitives/Dialog';
-import { Header } from '../../components/primitives/Header';
 import { Icon } from '../../components/primitives/Icon';
 import { OptionCard } from '../../components/primitives/OptionCard';
 import { Screen } from '../../components/primitives/Screen';
@@ -26,6 +25,7 @@ import {
 } from '../../utils/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { ResumeExamCard } from '../shared/ResumeExamCard';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): ReactElement {
   const { t } = useTranslation();
@@ -84,11 +84,7 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
   );
 
   return (
-    <Screen
-      isScrollable={false}
-      header={<Header title={t('exam.title')} onBack={navigation.goBack} />}
-      footer={footer}
-    >
+    <Screen isScrollable={false} header={<ScreenHeader title={t('exam.title')} />} footer={footer}>
       <CardList
         items={[...results].reverse()}
         header={listHeader}

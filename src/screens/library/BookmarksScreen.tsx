@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
-import { Header } from '../../components/primitives/Header';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { BookmarkRow } from '../../components/question/BookmarkRow';
@@ -12,17 +11,17 @@ import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { findQuestions } from '../../utils/bank';
 import { getBookmarkedIds } from '../../utils/bookmark';
-import type { ScreenProps } from '../navigation/routes';
 import { EmptyListScreen } from '../shared/EmptyListScreen';
+import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>): ReactElement {
+export function BookmarksScreen(): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
   const { startQuiz, openQuestion } = useStudyNavigation();
   const bookmarks = useScreenStore(stores.bookmarks, (state) => state.bookmarks);
   const questions = findQuestions(useUnlockedBank(), getBookmarkedIds(bookmarks));
-  const header = <Header title={t('bookmarks.title')} onBack={navigation.goBack} />;
+  const header = <ScreenHeader title={t('bookmarks.title')} />;
 
   if (questions.length === 0) {
     return <EmptyListScreen header={header} icon="bookmark" message={t('bookmarks.empty')} />;

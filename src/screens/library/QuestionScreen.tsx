@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/primitives/Card';
 import { Disclosure } from '../../components/primitives/Disclosure';
-import { Header } from '../../components/primitives/Header';
 import { Screen } from '../../components/primitives/Screen';
 import { StatRow } from '../../components/primitives/StatRow';
 import { Text } from '../../components/primitives/Text';
@@ -18,6 +17,7 @@ import { getChoiceText } from '../../utils/bank';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { QuestionMemo } from '../shared/QuestionMemo';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function QuestionScreen({
   navigation,
@@ -34,9 +34,8 @@ export function QuestionScreen({
   return (
     <Screen
       header={
-        <Header
+        <ScreenHeader
           title={t('question.title')}
-          onBack={navigation.goBack}
           trailing={<BookmarkButton questionId={questionId} />}
         />
       }

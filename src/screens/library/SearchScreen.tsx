@@ -7,7 +7,6 @@ import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
 import { ChipButton } from '../../components/primitives/Chip';
 import { EmptyState } from '../../components/primitives/EmptyState';
-import { Header } from '../../components/primitives/Header';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { FilterChips } from '../../components/search/FilterChips';
@@ -15,11 +14,11 @@ import { SearchInput } from '../../components/search/SearchInput';
 import { SearchResultRow } from '../../components/search/SearchResultRow';
 import { spacing } from '../../components/theme/tokens';
 import type { SearchFilter } from '../../utils/questionSearch';
-import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shared/ScreenHeader';
 import { UnlockLink } from '../shared/UnlockLink';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
+export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const { openQuestion } = useStudyNavigation();
   const [query, setQuery] = useState('');
@@ -74,14 +73,14 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
 
   const header = (
     <>
-      <Header onBack={navigation.goBack} trailing={null}>
+      <ScreenHeader trailing={null}>
         <SearchInput
           key={fieldKey}
           text={query}
           onChangeText={setQuery}
           onClear={() => replaceQuery('')}
         />
-      </Header>
+      </ScreenHeader>
       <FilterChips selectedFilter={filter} onSelect={setFilter} />
     </>
   );

@@ -7,17 +7,16 @@ import { ReadinessCard } from './ReadinessCard';
 import { StudyCalendarCard } from './StudyCalendarCard';
 import { WeakestTopics } from './WeakestTopics';
 import { RowCard } from '../../components/primitives/Card';
-import { Header } from '../../components/primitives/Header';
 import { Screen } from '../../components/primitives/Screen';
 import { useStudySnapshot } from '../../state/hooks';
-import type { ScreenProps } from '../navigation/routes';
 import { ExamDateRow } from '../shared/ExamDateRow';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
-export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactElement {
+export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
   const snapshot = useStudySnapshot();
   return (
-    <Screen header={<Header title={t('progress.title')} onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title={t('progress.title')} />}>
       <ReadinessCard snapshot={snapshot} />
       <RowCard>
         <ExamDateRow />

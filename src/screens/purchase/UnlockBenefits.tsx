@@ -12,6 +12,9 @@ import { EXAM_FORMATS } from '../../utils/mockExam';
 /** The tile sizes are for a screen of this width, and shrink on a narrower one. */
 const DESIGN_WIDTH = 390;
 
+/** Below this height the illustration would push the products out of view. */
+const SHORT_SCREEN_HEIGHT = 740;
+
 const TILES = [
   { chapterId: 5, size: 52 },
   { chapterId: 3, size: 64 },
@@ -22,16 +25,20 @@ const TILES = [
 
 export function UnlockBenefits({ ownsAllQuestions }: { ownsAllQuestions: boolean }): ReactElement {
   const { t } = useTranslation();
-  const tileScale = Math.min(1, useWindowDimensions().width / DESIGN_WIDTH);
+  const { width, height } = useWindowDimensions();
+  const tileScale = Math.min(1, width / DESIGN_WIDTH);
+  const isShortScreen = height < SHORT_SCREEN_HEIGHT;
   const lockedCount = useFullBank().questions.length - useUnlockedBank().questions.length;
   return (
     <View style={styles.container}>
-      <View style={styles.tiles}>
-        {TILES.map(({ chapterId, size }) => (
-          <ChapterArt key={chapterId} chapterId={chapterId} size={size * tileScale} />
-        ))}
-      </View>
-      <Text role="heading" variant="display" isCentered>
+      {!isShortScreen && (
+        <View style={styles.tiles}>
+          {TILES.map(({ chapterId, size }) => (
+            <ChapterArt key={chapterId} chapterId={chapterId} size={size * tileScale} />
+          ))}
+        </View>
+      )}
+      <Text role="heading" variant={isShortScreen ? 'title' : 'display'} isCentered>
         {ownsAllQuestions ? t('unlock.removeAdsTitle') : t('unlock.title')}
       </Text>
       <Text variant="caption" color="textMuted" isCentered>
@@ -57,5 +64,5 @@ export function UnlockBenefits({ ownsAllQuestions }: { ownsAllQuestions: boolean
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.xs },
   tiles: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: spacing.lg },
-  benefits: { maxWidth: '100%', marginTop: spacing.lg, marginBottom: spacing.md },
+  benefits: { maxWidth: '100%', marginTop: spacing.md, marginBottom: spacing.xs },
 });

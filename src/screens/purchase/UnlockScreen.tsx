@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { UnlockOffer } from './UnlockOffer';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
-import { Header } from '../../components/primitives/Header';
 import { Screen } from '../../components/primitives/Screen';
 import { useEntitlementFlags } from '../../state/hooks';
 import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>): Reac
   const [initialFlags] = useState(flags);
   const hasJustUnlocked =
     (flags.unlockAll && !initialFlags.unlockAll) || (flags.noAds && !initialFlags.noAds);
-  const header = <Header backStyle="close" onBack={navigation.goBack} />;
+  const header = <ScreenHeader backStyle="close" />;
 
   if (!hasJustUnlocked && !flags.noAds) {
     return <UnlockOffer header={header} ownsAllQuestions={flags.unlockAll} />;

@@ -8,25 +8,24 @@ import fontLicenses from '../../../assets/fontLicenses.json';
 import { Jar } from '../../components/illustrations/Jar';
 import { Card, RowCard } from '../../components/primitives/Card';
 import { Disclosure } from '../../components/primitives/Disclosure';
-import { Header } from '../../components/primitives/Header';
 import { IconRow } from '../../components/primitives/IconRow';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Text } from '../../components/primitives/Text';
 import { createStylesHook } from '../../components/theme/theme';
 import { radius, spacing } from '../../components/theme/tokens';
-import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
 const SECTIONS = ['unofficial', 'questions', 'medical', 'privacy'] as const;
 
 /** Supplied by the publisher at build time. */
 const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
 
-export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
+export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Screen header={<Header title={t('about.title')} onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title={t('about.title')} />}>
       <View style={styles.banner}>
         <Jar width={64} fillRatio={0.7} />
         <View style={styles.bannerText}>

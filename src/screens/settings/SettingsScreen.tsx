@@ -8,19 +8,19 @@ import { ReminderDeniedNotice, ReminderTimeRow, ReminderToggleRow } from './Remi
 import { ResetRow } from './ResetRow';
 import { SaveBackupRow } from './SaveBackupRow';
 import { RowCard } from '../../components/primitives/Card';
-import { Header } from '../../components/primitives/Header';
 import { IconRow } from '../../components/primitives/IconRow';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { useSettings } from '../../state/hooks';
 import type { ScreenProps } from '../navigation/routes';
 import { ExamDateRow, RemoveExamDateRow } from '../shared/ExamDateRow';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const { examDate, notificationPermission } = useSettings();
   return (
-    <Screen header={<Header title={t('settings.title')} onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title={t('settings.title')} />}>
       <GroupTitle title={t('settings.study')} />
       <RowCard>
         <ReminderToggleRow />

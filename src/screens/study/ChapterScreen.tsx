@@ -5,7 +5,6 @@ import { ChapterBanner } from '../../components/ChapterBanner';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { RowCard } from '../../components/primitives/Card';
-import { Header } from '../../components/primitives/Header';
 import { Notice } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
@@ -15,6 +14,7 @@ import { useStudySnapshot } from '../../state/hooks';
 import { findChapter, getChapterQuestions, getTopicQuestions } from '../../utils/bank';
 import { countQuestions } from '../../utils/reviewState';
 import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): ReactElement | null {
@@ -54,7 +54,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   );
 
   return (
-    <Screen header={<Header onBack={navigation.goBack} />} footer={footer}>
+    <Screen header={<ScreenHeader />} footer={footer}>
       <ChapterBanner chapter={chapter} />
       <StatRow
         stats={[

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { QuizQuestion } from './QuizQuestion';
 import { Button } from '../../components/primitives/Button';
 import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
-import { Header } from '../../components/primitives/Header';
 import { Screen } from '../../components/primitives/Screen';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { recordAnswer } from '../../state/actions/studySet';
@@ -15,6 +14,7 @@ import { findQuestions } from '../../utils/bank';
 import { getQueue, isSetFinished } from '../../utils/studySet';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | null {
   const { t } = useTranslation();
@@ -41,13 +41,9 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
   };
 
   const header = (
-    <Header
-      backStyle="close"
-      onBack={navigation.goBack}
-      trailing={<BookmarkButton questionId={question.id} />}
-    >
+    <ScreenHeader backStyle="close" trailing={<BookmarkButton questionId={question.id} />}>
       <QuestionCounter index={queueIndex} totalCount={queue.length} color="accent" height={12} />
-    </Header>
+    </ScreenHeader>
   );
 
   return (

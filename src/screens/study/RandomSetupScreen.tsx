@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ChapterArt } from '../../components/illustrations/ChapterArt';
 import { Button } from '../../components/primitives/Button';
 import { RowCard } from '../../components/primitives/Card';
-import { Header } from '../../components/primitives/Header';
 import { ListRow } from '../../components/primitives/ListRow';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
@@ -14,11 +13,11 @@ import { Text } from '../../components/primitives/Text';
 import { useEntitlementFlags, useUnlockedBank } from '../../state/hooks';
 import { useRandomOptions } from '../../state/useRandomOptions';
 import { RANDOM_SET_SIZES } from '../../utils/studySource';
-import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shared/ScreenHeader';
 import { UnlockLink } from '../shared/UnlockLink';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-export function RandomSetupScreen({ navigation }: ScreenProps<'RandomSetup'>): ReactElement {
+export function RandomSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { startQuiz } = useStudyNavigation();
   const { unlockAll } = useEntitlementFlags();
@@ -51,10 +50,7 @@ export function RandomSetupScreen({ navigation }: ScreenProps<'RandomSetup'>): R
   );
 
   return (
-    <Screen
-      header={<Header title={t('random.title')} onBack={navigation.goBack} />}
-      footer={footer}
-    >
+    <Screen header={<ScreenHeader title={t('random.title')} />} footer={footer}>
       <SectionHeader title={t('random.setSize')} />
       <SegmentedControl
         label={t('random.setSize')}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
 import { Chip } from '../../components/primitives/Chip';
-import { Header } from '../../components/primitives/Header';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { QuestionRow } from '../../components/question/QuestionRow';
@@ -14,9 +13,10 @@ import { getTopicQuestions } from '../../utils/bank';
 import type { LocalDay } from '../../utils/localDay';
 import { countQuestions, isDue, type ReviewState } from '../../utils/reviewState';
 import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactElement {
+export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactElement {
   const { chapterId, topicId } = route.params;
   const { t } = useTranslation();
   const { startQuiz, openQuestion } = useStudyNavigation();
@@ -25,7 +25,7 @@ export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactE
   return (
     <Screen
       isScrollable={false}
-      header={<Header title={questions[0]?.topicTitle} onBack={navigation.goBack} />}
+      header={<ScreenHeader title={questions[0]?.topicTitle} />}
       footer={
         <Button
           label={t('topic.practice')}

@@ -3,23 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
-import { Header } from '../../components/primitives/Header';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { QuestionRow } from '../../components/question/QuestionRow';
 import { useStudySnapshot } from '../../state/hooks';
 import { findQuestions } from '../../utils/bank';
 import { getWeakIds, WEAK_SET_SIZE } from '../../utils/studySource';
-import type { ScreenProps } from '../navigation/routes';
 import { EmptyListScreen } from '../shared/EmptyListScreen';
+import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-export function WeakSpotsScreen({ navigation }: ScreenProps<'WeakSpots'>): ReactElement {
+export function WeakSpotsScreen(): ReactElement {
   const { t } = useTranslation();
   const { startQuiz, openQuestion } = useStudyNavigation();
   const snapshot = useStudySnapshot();
   const questions = findQuestions(snapshot.bank, getWeakIds(snapshot));
-  const header = <Header title={t('weakSpots.title')} onBack={navigation.goBack} />;
+  const header = <ScreenHeader title={t('weakSpots.title')} />;
 
   if (questions.length === 0) {
     return <EmptyListScreen header={header} icon="barbell" message={t('weakSpots.empty')} />;
