@@ -1,34 +1,38 @@
-const sharedConfig = {
-  testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/setupTests.ts'],
-  moduleNameMapper: {
-    // Metro loads this from source. In the compiled copy, Babel cannot find the worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  },
-};
+const ACCEPTANCE_TESTS = ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'];
+const UNIT_TESTS = [
+  '<rootDir>/{src,dev}/**/*.test.{ts,tsx}',
+  '<rootDir>/tests/{content,integrity}/**/*.test.ts',
+];
 
-const acceptanceTests = ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'];
+/**
+ * @param {string} displayName
+ * @param {'ios' | 'android'} platform
+ * @param {string[]} testMatch
+ */
+function createProject(displayName, platform, testMatch) {
+  // Compiles components with React Compiler, as the app's builds do.
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
+  return {
+    displayName,
+    testMatch,
+    preset: `jest-expo/${platform}`,
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
+    testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupTests.ts'],
+    moduleNameMapper: {
+      // Metro loads this from source. In the compiled copy, Babel cannot find the worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+  };
+}
 
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    {
-      ...sharedConfig,
-      displayName: 'unit',
-      preset: 'jest-expo/ios',
-      testMatch: [
-        '<rootDir>/{src,dev}/**/*.test.{ts,tsx}',
-        '<rootDir>/tests/{content,integrity}/**/*.test.ts',
-      ],
-    },
-    { ...sharedConfig, displayName: 'ios', preset: 'jest-expo/ios', testMatch: acceptanceTests },
-    {
-      ...sharedConfig,
-      displayName: 'android',
-      preset: 'jest-expo/android',
-      testMatch: acceptanceTests,
-    },
+    createProject('unit', 'ios', UNIT_TESTS),
+    createProject('ios', 'ios', ACCEPTANCE_TESTS),
+    createProject('android', 'android', ACCEPTANCE_TESTS),
   ],
 };

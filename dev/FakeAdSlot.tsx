@@ -6,9 +6,9 @@ import { Text } from '../src/components/primitives/Text';
 import { createStylesHook } from '../src/components/theme/theme';
 import { radius, spacing } from '../src/components/theme/tokens';
 
-/** A `slow` ad never reports back. */
+/** A `slow` ad calls neither `onLoad` nor `onError`. */
 export function createFakeAdSlot(
-  adStatus: 'loaded' | 'slow' | 'failed',
+  adStatus: 'loaded' | 'slow' | 'failed' | 'throws',
 ): ComponentType<AdSlotProps> {
   return function FakeAdSlot({ onLoad, onError }) {
     const styles = useStyles();
@@ -18,6 +18,7 @@ export function createFakeAdSlot(
       if (adStatus === 'failed') onError();
     }, [onLoad, onError]);
 
+    if (adStatus === 'throws') throw new Error('Injected fault: adStatus=throws');
     return (
       <View style={styles.placeholder}>
         <Text variant="caption" color="textMuted">

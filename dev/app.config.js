@@ -7,6 +7,7 @@ module.exports = {
   version: expo.version,
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
+  experiments: expo.experiments,
   platforms: [...expo.platforms, 'web'],
   icon: `../${expo.icon}`,
   web: { output: 'single', favicon: `../${expo.icon}` },

@@ -2,7 +2,6 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { createSeededRandom } from './seededRandom';
 import { createAnswer, type Answer } from '../src/utils/answer';
-import type { StudyData } from '../src/utils/backupSchema';
 import type { Bank, Question } from '../src/utils/bank';
 import { addLocalDays, parseLocalDay, type LocalDay } from '../src/utils/localDay';
 import { normalizeMemoText, type Memo } from '../src/utils/memo';
@@ -10,6 +9,7 @@ import { createMockExam, scoreItems, type ExamResult } from '../src/utils/mockEx
 import { shuffleArray, type RandomSource } from '../src/utils/random';
 import { calculateReviewState, isDue, type ReviewState } from '../src/utils/reviewState';
 import { calculateStreak, type Streak } from '../src/utils/streak';
+import type { StudyData } from '../src/utils/studyData';
 
 const TYPICAL_DAILY_ANSWER_COUNT = 30;
 const DAILY_NEW_QUESTION_COUNT = 8;

@@ -12,7 +12,7 @@ const scenarioSchema = v.object({
   ownedProductId: v.optional(v.picklist(PRODUCT_IDS)),
   storeDelayMs: v.optional(countSchema, '300'),
   notificationPermission: v.optional(v.picklist(['granted', 'denied']), 'granted'),
-  adStatus: v.optional(v.picklist(['loaded', 'slow', 'failed', 'house']), 'loaded'),
+  adStatus: v.optional(v.picklist(['loaded', 'slow', 'failed', 'throws', 'house']), 'loaded'),
   databaseFault: v.optional(v.picklist(['open', 'newer', 'write'])),
   sampleAnswerCount: v.optional(countSchema, '0'),
   sampleMemoCount: v.optional(countSchema, '0'),

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createSampleHistory, createSampleMemos } from './sampleHistory';
 import type { Scenario } from './scenario';
 import { bundledContent, loadBanks } from '../src/state/bank';
@@ -17,6 +19,8 @@ export async function openScenarioDatabase(scenario: Scenario): Promise<SqlConne
   if (scenario.databaseFault === 'newer') throw new NewerDatabaseError(999);
 
   const connection = await deviceServices.openDatabase();
+  // In a browser, SQLite accepts the app's WAL journal mode only under an exclusive lock.
+  if (Platform.OS === 'web') await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
   if (scenario.sampleAnswerCount > 0 || scenario.sampleMemoCount > 0) {
     await writeSampleDataIfEmpty(connection, scenario);
   }

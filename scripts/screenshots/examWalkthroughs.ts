@@ -1,7 +1,7 @@
 import type { Walkthrough } from './walkthrough';
 
 export const examWalkthroughs: Record<string, Walkthrough> = {
-  async fullExam(app, captureState) {
+  async captureFullExam(app, captureState) {
     const { t, page } = app;
     await app.launchApp({
       ownedProductId: 'unlock_all',
@@ -31,7 +31,7 @@ export const examWalkthroughs: Record<string, Walkthrough> = {
     await captureState('exam-result-not-passed');
   },
 
-  async shortExam(app, captureState) {
+  async captureShortExam(app, captureState) {
     const { t, page } = app;
     await app.launchApp({ adStatus: 'house' });
     await app.pressButton(t('exam.title'));
@@ -47,7 +47,7 @@ export const examWalkthroughs: Record<string, Walkthrough> = {
     await captureState('exam-result-passed');
   },
 
-  async examCountdown(app, captureState) {
+  async captureExamCountdown(app, captureState) {
     const { t, page } = app;
     await app.launchApp({ sampleAnswerCount: 12_000, adStatus: 'failed' });
     await app.pressButton(t('settings.title'));

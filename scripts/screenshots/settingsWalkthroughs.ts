@@ -1,7 +1,7 @@
 import type { Walkthrough } from './walkthrough';
 
 export const settingsWalkthroughs: Record<string, Walkthrough> = {
-  async unlock(app, captureState) {
+  async captureUnlock(app, captureState) {
     const { t, page } = app;
     await app.launchApp();
     await app.openChapter(4);
@@ -23,7 +23,7 @@ export const settingsWalkthroughs: Record<string, Walkthrough> = {
     await captureState('unlock-owns-bundle');
   },
 
-  async storeFailures(app, captureState) {
+  async captureStoreFailures(app, captureState) {
     const { t } = app;
     await app.launchApp({ storeDelayMs: 600_000 });
     await app.openChapter(2);
@@ -45,7 +45,7 @@ export const settingsWalkthroughs: Record<string, Walkthrough> = {
     await captureState('unlock-nothing-to-restore');
   },
 
-  async settings(app, captureState) {
+  async captureSettings(app, captureState) {
     const { t, page } = app;
     await app.launchApp({ notificationPermission: 'denied' });
     await app.pressButton(t('settings.title'));
@@ -66,7 +66,7 @@ export const settingsWalkthroughs: Record<string, Walkthrough> = {
     await captureState('about');
   },
 
-  async backup(app, captureState) {
+  async captureBackup(app, captureState) {
     const { t } = app;
     await app.launchApp({ sampleAnswerCount: 486, sampleMemoCount: 12 });
     await app.pressButton(t('settings.title'));
@@ -84,7 +84,9 @@ export const settingsWalkthroughs: Record<string, Walkthrough> = {
     await captureState('backup-loaded');
   },
 
-  async databaseFaults(app, captureState) {
+  async captureFaults(app, captureState) {
+    await app.launchApp({ adStatus: 'throws' });
+    await captureState('render-failed');
     await app.launchApp({ databaseFault: 'open' });
     await captureState('database-open-failed');
     await app.launchApp({ databaseFault: 'newer' });

@@ -2,7 +2,7 @@ import type { Walkthrough } from './walkthrough';
 import type { Question } from '../../src/utils/bank';
 
 export const studyWalkthroughs: Record<string, Walkthrough> = {
-  async firstSet(app, captureState) {
+  async captureFirstSet(app, captureState) {
     const { t, page } = app;
     await app.launchApp({ adStatus: 'house' });
     await captureState('home-first-launch');
@@ -31,7 +31,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await captureState('home-nothing-due');
   },
 
-  async emptyScreens(app, captureState) {
+  async captureEmptyScreens(app, captureState) {
     const { t } = app;
     await app.launchApp();
     for (const [label, stateName] of [
@@ -52,7 +52,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await captureState('random-no-chapter');
   },
 
-  async screensInUse(app, captureState) {
+  async captureScreensInUse(app, captureState) {
     const { t } = app;
     await app.launchApp({ ownedProductId: 'unlock_all_no_ads', sampleAnswerCount: 486 });
     await app.pressButton(t('progress.title'));
@@ -77,7 +77,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await captureState('topic');
   },
 
-  async bookmarks(app, captureState) {
+  async captureBookmarks(app, captureState) {
     const { t, page } = app;
     await app.launchApp({ ownedProductId: 'unlock_all', sampleAnswerCount: 486 });
     await app.pressButton(t('bookmarks.title'));
@@ -91,7 +91,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await captureState('bookmarks-undo');
   },
 
-  async search(app, captureState) {
+  async captureSearch(app, captureState) {
     const { t, page } = app;
     await app.launchApp({ sampleMemoCount: 8 });
     await app.pressButton(t('search.title'));
@@ -107,7 +107,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await captureState('search-empty-filter');
   },
 
-  async longestQuestion(app, captureState) {
+  async captureLongestQuestion(app, captureState) {
     const { t, page } = app;
     const getLength = ({ stem, choices }: Question): number =>
       stem.length + choices.join('').length;

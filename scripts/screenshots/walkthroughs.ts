@@ -2,5 +2,5 @@ import { examWalkthroughs } from './examWalkthroughs';
 import { settingsWalkthroughs } from './settingsWalkthroughs';
 import { studyWalkthroughs } from './studyWalkthroughs';
 
-/** Every screen and state of the preview. The screenshots and the accessibility test share it. */
+/** Every screen and lasting state. The screenshots and the accessibility test share it. */
 export const walkthroughs = { ...studyWalkthroughs, ...examWalkthroughs, ...settingsWalkthroughs };

@@ -24,7 +24,7 @@ export function useEntitlementFlags(): EntitlementFlags {
   return combineFlags(useScreenStore(useStores().entitlements, (state) => state.entitlements));
 }
 
-/** Includes locked chapters: for titles and counts, never for a question's text. */
+/** Includes locked chapters: never render a question's text from it. */
 export function useFullBank(): Bank {
   const { i18n } = useTranslation();
   return useStores().banks[getSupportedLanguage(i18n.language)];

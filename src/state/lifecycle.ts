@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 import { applyPurchaseEvent, verifyOwnership } from './actions/entitlements';
-import { retryUnsavedMemos } from './actions/memos';
+import { retryFailedMemos } from './actions/memos';
 import { refreshReminderPermission } from './actions/reminderPermission';
 import { applyLanguage } from './actions/settings';
 import { createReminderScheduler } from './reminderScheduler';
@@ -35,7 +35,7 @@ export function startLifecycle(stores: Stores): () => void {
   }
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    retryUnsavedMemos(stores);
+    retryFailedMemos(stores);
     if (appState === 'active') refreshExternalState();
   });
   const unsubscribeFunctions = [

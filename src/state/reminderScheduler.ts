@@ -8,7 +8,7 @@ import { findReviewStates, getDueCount } from '../utils/reviewState';
 /** Lets an answer's feedback render before the rebuild uses the JavaScript thread. */
 const REBUILD_DELAY_MS = 100;
 
-export type ReminderScheduler = { requestRebuild: () => void; stopScheduler: () => void };
+type ReminderScheduler = { requestRebuild: () => void; stopScheduler: () => void };
 
 /** Runs one rebuild at a time. Requests made before a rebuild starts collapse into it. */
 export function createReminderScheduler(stores: Stores): ReminderScheduler {

@@ -61,7 +61,6 @@ export async function createStores(services: Services, i18n: I18n): Promise<Stor
       toast: createStore<{ toast: ToastMessage | null }>(() => ({ toast: null })),
     };
   } catch (error) {
-    // expo-sqlite reuses an open connection, so a retry needs this one closed.
     await connection.closeAsync();
     throw error;
   }

@@ -10,7 +10,7 @@ import { selectStudySet } from './database/studySet';
 import type { Bank } from '../utils/bank';
 import type { Bookmark } from '../utils/bookmark';
 import type { LocalDay } from '../utils/localDay';
-import type { Memo } from '../utils/memo';
+import type { Memo, MemoDraft } from '../utils/memo';
 import { restrictExamToBank, type ExamResult, type MockExam } from '../utils/mockExam';
 import { indexByQuestionId } from '../utils/questionMap';
 import type { ReviewStates } from '../utils/reviewState';
@@ -28,8 +28,7 @@ export type StudyState = {
   exam: { exam: MockExam | null; elapsedMs: number; results: ExamResult[] };
   memos: {
     memos: ReadonlyMap<string, Memo>;
-    /** Typed text whose write is in progress or has failed, by question id. */
-    unsavedTexts: ReadonlyMap<string, string>;
+    drafts: ReadonlyMap<string, MemoDraft>;
   };
   bookmarks: { bookmarks: ReadonlyMap<string, Bookmark> };
 };
@@ -49,7 +48,7 @@ export async function readStudyState(connection: SqlConnection, bank: Bank): Pro
       elapsedMs,
       results: await selectExamResults(connection),
     },
-    memos: { memos: indexByQuestionId(await selectMemos(connection)), unsavedTexts: new Map() },
+    memos: { memos: indexByQuestionId(await selectMemos(connection)), drafts: new Map() },
     bookmarks: { bookmarks: indexByQuestionId(await selectBookmarks(connection)) },
   };
 }

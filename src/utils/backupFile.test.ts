@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { parseBackup, serializeBackup } from './backupFile';
-import { EMPTY_STUDY_DATA } from './backupSchema';
+import { EMPTY_STUDY_DATA } from './studyData';
 import {
   BACKUP_TIMESTAMP,
   createBackupText,

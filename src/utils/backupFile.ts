@@ -10,7 +10,7 @@ const FORMAT_NAME = 'kamosu-backup';
 const FORMAT_VERSION = 1;
 const JSON_OBJECT_START = /^\{\s*("|$)/;
 
-export type BackupError =
+type BackupError =
   | { cause: 'empty' | 'truncated' | 'foreign' | 'newerFormat' | 'tooLarge' | 'unreadable' }
   | { cause: 'invalidValue'; path: string };
 

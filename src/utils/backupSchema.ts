@@ -1,38 +1,16 @@
 import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
 
-import { ANSWER_MODES, type Answer } from './answer';
+import { ANSWER_MODES } from './answer';
 import { CHOICE_INDEXES } from './bank';
-import type { Bookmark } from './bookmark';
-import type { LocalDay } from './localDay';
-import { getMemoLength, MAX_MEMO_LENGTH, normalizeMemoText, type Memo } from './memo';
-import { EXAM_TYPES, getTimeLimitMs, type ExamResult } from './mockExam';
-import type { ReviewState } from './reviewState';
+import { getMemoLength, MAX_MEMO_LENGTH, normalizeMemoText } from './memo';
+import { EXAM_TYPES, getTimeLimitMs } from './mockExam';
 import { INITIAL_SCHEDULE, MAX_INTERVAL_DAYS, MIN_EASINESS } from './sm2';
-import type { Streak } from './streak';
-
-/** Everything that a backup file holds. Entitlements are never part of it. */
-export type StudyData = {
-  examDate: LocalDay | null;
-  streak: Streak | null;
-  reviewStates: ReviewState[];
-  memos: Memo[];
-  bookmarks: Bookmark[];
-  examResults: ExamResult[];
-  answerLog: Answer[];
-};
+import type { StudyData } from './studyData';
 
 export type Backup = StudyData & { createdAt: string };
 
-export const EMPTY_STUDY_DATA: StudyData = {
-  examDate: null,
-  streak: null,
-  reviewStates: [],
-  memos: [],
-  bookmarks: [],
-  examResults: [],
-  answerLog: [],
-};
+const SHORTEST_MONTH_LENGTH = 28;
 
 const questionIdSchema = v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/));
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -124,9 +102,7 @@ function createUniqueRowsSchema<Row extends { questionId: string }>(
 
 /** The ISO patterns accept any day up to 31 in any month. */
 function startsWithCalendarDate(text: string): boolean {
-  return isExists(
-    Number(text.slice(0, 4)),
-    Number(text.slice(5, 7)) - 1,
-    Number(text.slice(8, 10)),
-  );
+  const day = Number(text.slice(8, 10));
+  if (day <= SHORTEST_MONTH_LENGTH) return true;
+  return isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day);
 }

@@ -36,7 +36,7 @@ export function createBank(chapters: Chapter[], questions: Question[]): Bank {
   return { chapters, questions, questionsById };
 }
 
-/** The only locking rule: sets, lists and due counts are all built from the returned bank. */
+/** Sets, lists and due counts are all built from the returned bank. */
 export function getUnlockedBank(bank: Bank, unlockAll: boolean): Bank {
   if (unlockAll) return bank;
   const freeChapters = bank.chapters.filter((chapter) => chapter.free);

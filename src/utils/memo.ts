@@ -5,6 +5,11 @@ export const MAX_MEMO_LENGTH = 1000;
 
 export type Memo = { questionId: string; text: string; updatedAt: string };
 
+/** Typed text that is not stored yet. */
+export type MemoDraft = { text: string; status: 'saving' | 'failed' };
+
+export type MemoSaveStatus = MemoDraft['status'] | 'saved';
+
 export function getMemoLength(typedText: string): number {
   return Array.from(trimMemoText(typedText)).length;
 }

@@ -85,6 +85,10 @@ export function calculateScore(items: readonly ScoredItem[]): ExamScore {
   return { correctCount, totalCount: items.length, percent, isPassed: percent >= PASS_PERCENT };
 }
 
+export function countAnswersToPass({ correctCount, totalCount }: ExamScore): number {
+  return Math.ceil((totalCount * PASS_PERCENT) / 100) - correctCount;
+}
+
 /** Leaves out the chapters that the exam did not draw from. */
 export function calculateChapterScores(
   items: readonly ScoredItem[],

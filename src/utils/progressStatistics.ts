@@ -9,12 +9,16 @@ export const CALENDAR_WEEK_COUNT = 16;
 export const DAYS_PER_WEEK = 7;
 const WEAKEST_TOPIC_COUNT = 3;
 
-export type DayCount = { localDay: LocalDay; count: number };
+export type DailyCount = { localDay: LocalDay; count: number };
 
 export type TopicAccuracy = { topic: Topic; correctRatio: number; answerCount: number };
 
 /** Counts the reviews that fall due on each of the next seven days. Today includes overdue ones. */
-export function calculateReviewForecast({ bank, reviewStates, today }: StudySnapshot): DayCount[] {
+export function calculateReviewForecast({
+  bank,
+  reviewStates,
+  today,
+}: StudySnapshot): DailyCount[] {
   const states = findReviewStates(bank.questions, reviewStates);
   return listLocalDays(today, DAYS_PER_WEEK).map((localDay) => ({
     localDay,
@@ -29,7 +33,7 @@ export function calculateReviewForecast({ bank, reviewStates, today }: StudySnap
 export function listCalendarDays(
   answerCountsByDay: ReadonlyMap<LocalDay, number>,
   today: LocalDay,
-): DayCount[] {
+): DailyCount[] {
   const pastDayCount = (CALENDAR_WEEK_COUNT - 1) * DAYS_PER_WEEK + parseLocalDay(today).getDay();
   return listLocalDays(addLocalDays(today, -pastDayCount), pastDayCount + 1).map((localDay) => ({
     localDay,

@@ -14,6 +14,7 @@ export type SearchField = {
 
 export type SearchResult = {
   question: Question;
+  words: readonly string[];
   /** The field that matched a word which the stem lacks; otherwise the memo, if there is one. */
   detailField?: SearchField;
 };
@@ -42,6 +43,7 @@ export function searchQuestions(
     if (wordFields.every((field) => field !== undefined)) {
       results.push({
         question,
+        words,
         detailField:
           wordFields.find(({ type }) => type !== 'stem') ??
           fields.find(({ type }) => type === 'memo'),

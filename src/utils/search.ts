@@ -1,7 +1,8 @@
 /** Offsets into the original text; `end` is exclusive. */
 export type MatchRange = { start: number; end: number };
 
-const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
+const ACCENTED_LATIN = /[\u0300-\u036f\u00c0-\u024f\u1e00-\u1eff]+/g;
+const DIACRITICS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 /** Unicode does not decompose stroked letters, curly quotes or the older kanji for koji. */
@@ -31,8 +32,7 @@ export function splitSearchWords(query: string): string[] {
 /** Finds the normalized `words` in the original `text`. Ranges are sorted and do not overlap. */
 export function findMatchRanges(text: string, words: readonly string[]): MatchRange[] {
   const characters = text.match(CHARACTER_WITH_MARKS) ?? [];
-  const foldedCharacters = characters.map(foldCharacter);
-  const matchedOffsets = findMatchedOffsets(foldedCharacters.join(''), words);
+  const matchedOffsets = findMatchedOffsets(characters.map(foldCharacter).join(''), words);
 
   const ranges: MatchRange[] = [];
   let start = 0;
@@ -79,10 +79,9 @@ function foldCharacter(character: string): string {
 function foldText(text: string): string {
   return (
     text
-      .normalize('NFKD')
-      .replace(LATIN_DIACRITICS, '')
-      // Recomposes voicing marks, so that か does not match が.
-      .normalize('NFC')
+      // NFKC composes voicing marks, so that か does not match が.
+      .normalize('NFKC')
+      .replace(ACCENTED_LATIN, (letters) => letters.normalize('NFD').replace(DIACRITICS, ''))
       .toLowerCase()
       .replace(KATAKANA, (kana) =>
         String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),

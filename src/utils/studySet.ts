@@ -1,4 +1,4 @@
-import type { Bank } from './bank';
+import type { Bank, Question } from './bank';
 import type { StudySource } from './studySource';
 
 export type SetAnswer = {
@@ -23,6 +23,15 @@ export function getMissedIds({ questionIds, answers }: StudySet): string[] {
 /** The first pass, followed by each missed question once. */
 export function getQueue(studySet: StudySet): string[] {
   return [...studySet.questionIds, ...getMissedIds(studySet)];
+}
+
+export function findQueuedQuestion(
+  studySet: StudySet,
+  queueIndex: number,
+  bank: Bank,
+): Question | undefined {
+  const questionId = getQueue(studySet)[queueIndex];
+  return questionId === undefined ? undefined : bank.questionsById.get(questionId);
 }
 
 export function isSetFinished(studySet: StudySet): boolean {

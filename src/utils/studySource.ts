@@ -49,10 +49,11 @@ export function selectQuestionIds(
       return getIds(getChapterQuestions(bank, source.chapterId));
     case 'topic':
       return getIds(getTopicQuestions(bank, source.chapterId, source.topicId));
-    case 'random': {
-      const pool = bank.questions.filter(({ chapter }) => source.chapterIds.includes(chapter));
-      return shuffleArray(getIds(pool), random).slice(0, source.setSize);
-    }
+    case 'random':
+      return shuffleArray(getRandomPoolIds(bank, source.chapterIds), random).slice(
+        0,
+        source.setSize,
+      );
     case 'bookmarks': {
       const pool = bookmarkedIds.filter((questionId) => bank.questionsById.has(questionId));
       return shuffleArray(pool, random);
@@ -60,6 +61,10 @@ export function selectQuestionIds(
     case 'weak':
       return getWeakIds(snapshot).slice(0, WEAK_SET_SIZE);
   }
+}
+
+export function getRandomPoolIds(bank: Bank, chapterIds: readonly number[]): string[] {
+  return getIds(bank.questions.filter(({ chapter }) => chapterIds.includes(chapter)));
 }
 
 /** Counts the new or due questions that `source` has left, for Result's "Continue". */

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { EMPTY_STUDY_DATA } from '../../src/utils/backupSchema';
+import { EMPTY_STUDY_DATA } from '../../src/utils/studyData';
 import {
   BACKUP_TIMESTAMP,
   createAnswerLog,

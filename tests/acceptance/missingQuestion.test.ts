@@ -1,4 +1,4 @@
-import type { StudyData } from '../../src/utils/backupSchema';
+import type { StudyData } from '../../src/utils/studyData';
 import {
   answerQuestions,
   getDisplayedQuestion,

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Answer } from '../../src/utils/answer';
-import type { StudyData } from '../../src/utils/backupSchema';
 import type { ExamResult } from '../../src/utils/mockExam';
+import type { StudyData } from '../../src/utils/studyData';
 import { answerQuestion, pressButton } from '../support/interactions';
 import { renderExam, submitExam } from '../support/mockExam';
 import { renderApp } from '../support/renderApp';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { StudyData } from '../../src/utils/backupSchema';
+import type { StudyData } from '../../src/utils/studyData';
 import { getDisplayedQuestion, pressButton, queryButton } from '../support/interactions';
 import { renderApp, waitForIdle } from '../support/renderApp';
 import { buyProduct, getOpenChapterCount, revokePurchase } from '../support/serviceInteractions';

@@ -71,7 +71,10 @@ describe('searching', () => {
   });
 
   it.each(['麹', 'こうじ', 'koji'])('finds the term 麹 by %s in Japanese', async (query) => {
-    await renderSearch({ languageCode: 'ja' });
+    const bookmarks = [{ questionId: 'c1-004', createdAt: '2027-10-09T03:00:00.000Z' }];
+    await renderSearch({ languageCode: 'ja', studyData: { bookmarks } });
+    // The list renders only its first rows here, so the filter leaves this question alone in it.
+    await pressRadio('ブックマーク');
 
     await typeQuery(query);
 

@@ -6,7 +6,7 @@ import { WALKTHROUGH_START_TIME } from '../../scripts/screenshots/walkthrough';
 import { walkthroughs } from '../../scripts/screenshots/walkthroughs';
 
 for (const [name, runWalkthrough] of Object.entries(walkthroughs)) {
-  test(`axe finds nothing serious in the ${name} walkthrough`, async ({ app, page }) => {
+  test(`axe finds nothing serious in ${name}`, async ({ app, page }) => {
     // Text that is fading in would be measured at partial opacity.
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await page.clock.install({ time: WALKTHROUGH_START_TIME });

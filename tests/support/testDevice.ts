@@ -7,8 +7,8 @@ import { createSeededRandom } from '../../dev/seededRandom';
 import { migrateDatabase } from '../../src/state/database/migrations';
 import { writeStudyData } from '../../src/state/database/studyData';
 import type { Services } from '../../src/state/services/services';
-import { EMPTY_STUDY_DATA, type StudyData } from '../../src/utils/backupSchema';
 import type { ProductId } from '../../src/utils/entitlements';
+import { EMPTY_STUDY_DATA, type StudyData } from '../../src/utils/studyData';
 
 export type DeviceOptions = {
   /** Stored before the app starts. */

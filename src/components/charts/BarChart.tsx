@@ -16,7 +16,7 @@ export type Bar = {
   valueLabel: string;
   axisLabel: string;
   /** The bar's part of the chart's text equivalent. */
-  spokenLabel: string;
+  accessibilityLabel: string;
   color: ColorName;
 };
 
@@ -42,7 +42,7 @@ export function BarChart({
     <View
       accessible
       role="img"
-      aria-label={bars.map((bar) => bar.spokenLabel).join(' ')}
+      aria-label={bars.map((bar) => bar.accessibilityLabel).join(' ')}
       style={styles.chart}
     >
       <View style={styles.columns}>

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { CALENDAR_WEEK_COUNT, DAYS_PER_WEEK, type DayCount } from '../../utils/progressStatistics';
+import {
+  CALENDAR_WEEK_COUNT,
+  DAYS_PER_WEEK,
+  type DailyCount,
+} from '../../utils/progressStatistics';
 import { useTheme } from '../theme/theme';
 
 const CELL_PITCH = 20;
@@ -20,7 +24,7 @@ const LEVELS = [
 
 type CalendarHeatmapProps = {
   /** Starts on a Sunday. Each week is a column. */
-  days: DayCount[];
+  days: DailyCount[];
 };
 
 /**

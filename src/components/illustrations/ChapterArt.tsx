@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -16,10 +16,7 @@ const DRAWINGS = [KojiMold, MisoBarrel, MountainAndCrock, WineAndCheese, Amphora
 type ChapterArtProps = { chapterId: number; size: number };
 
 /** The chapter's drawing on a tile of the chapter's color. */
-export const ChapterArt = memo(function ChapterArt({
-  chapterId,
-  size,
-}: ChapterArtProps): ReactElement {
+export function ChapterArt({ chapterId, size }: ChapterArtProps): ReactElement {
   const backgroundColor = useTheme().colors[getChapterColorName(chapterId)];
   const Drawing = DRAWINGS[chapterId - 1];
   return (
@@ -35,6 +32,6 @@ export const ChapterArt = memo(function ChapterArt({
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

@@ -5,7 +5,7 @@ import { usePlatformComponents } from './platformComponents';
 
 const LOAD_TIMEOUT_MS = 3000;
 
-/** Takes no space until the ad has loaded, and gives up silently on a slow or failed one. */
+/** Takes no space until the ad has loaded, and unmounts it on error or after LOAD_TIMEOUT_MS. */
 export function AdPlacement({ onOpenUnlock }: { onOpenUnlock: () => void }): ReactElement | null {
   const { AdSlot } = usePlatformComponents();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');

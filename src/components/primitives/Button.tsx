@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.control,
   },
+  // Stays transparent when disabled.
   plain: { minHeight: 46, backgroundColor: 'transparent' },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 
 /** Fits a two-word label at 100% text. */
@@ -8,7 +9,7 @@ const MIN_BUTTON_WIDTH = 132;
 
 /** Lays buttons out at equal widths, and stacks them when their labels would not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
-  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_BUTTON_WIDTH * useTheme().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(

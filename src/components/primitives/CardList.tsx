@@ -1,15 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useContentPadding } from './ScrollArea';
 import { createStylesHook } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
 
+/** Small batches keep a screen's first frame short. */
+export const ROW_BATCH_SIZE = 3;
+
 type CardListProps<Item> = {
   items: readonly Item[];
   /** By default the item's `id`, else its index. */
   getKey?: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
+  /** Each new value scrolls the list to the top. */
+  scrollKey?: string;
   header?: ReactNode;
   footer?: ReactNode;
 };
@@ -19,12 +24,20 @@ export function CardList<Item>({
   items,
   getKey,
   renderRow,
+  scrollKey,
   header,
   footer,
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
+  const listRef = useRef<FlatList<Item>>(null);
+
+  useEffect(() => {
+    if (scrollKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollKey]);
+
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
@@ -43,9 +56,9 @@ export function CardList<Item>({
       }
       ListFooterComponent={<View style={[styles.section, styles.footer]}>{footer}</View>}
       contentContainerStyle={useContentPadding()}
-      initialNumToRender={7}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      initialNumToRender={ROW_BATCH_SIZE}
+      maxToRenderPerBatch={ROW_BATCH_SIZE}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

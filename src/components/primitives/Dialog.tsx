@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
@@ -44,6 +45,7 @@ export function Dialog({ title, children, actions, onDismiss }: DialogProps): Re
             {children}
           </ScrollView>
           <View style={styles.actions}>{actions}</View>
+          <DoubleTapGuard key={title} />
         </View>
       </View>
     </Modal>

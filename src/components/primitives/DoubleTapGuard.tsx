@@ -7,8 +7,8 @@ const GUARD_DURATION_MS = 400;
 const GUARD_HEIGHT = 80;
 
 /**
- * Absorbs touches over the footer for a moment after it mounts, so that the second tap of a double
- * tap on "Next" cannot reach the choice or button that has taken its position.
+ * Absorbs touches over the footer for GUARD_DURATION_MS after it mounts, so that the second tap of
+ * a double tap cannot reach the control that has replaced the tapped button.
  */
 export function DoubleTapGuard(): ReactElement | null {
   const insets = useSafeAreaInsets();

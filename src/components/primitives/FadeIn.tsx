@@ -1,15 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import Animated, { css } from 'react-native-reanimated';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useTheme } from '../theme/theme';
 import { MOTION_DURATION_MS } from '../theme/tokens';
 
-const animation = {
-  animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
-  animationDuration: MOTION_DURATION_MS,
-};
-
 export function FadeIn({ children }: { children: ReactNode }): ReactElement {
-  const { isReducedMotion } = useTheme();
-  return <Animated.View style={isReducedMotion ? undefined : animation}>{children}</Animated.View>;
+  const opacity = useSharedValue(useTheme().isReducedMotion ? 1 : 0);
+
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: MOTION_DURATION_MS }));
+  }, [opacity]);
+
+  return <Animated.View style={{ opacity }}>{children}</Animated.View>;
 }

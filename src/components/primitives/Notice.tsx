@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from '../theme/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
+import { useAnnouncement } from '../useAnnouncement';
 
 type NoticeProps = {
   tone: 'success' | 'warning';
@@ -19,10 +20,11 @@ type NoticeProps = {
 export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = tone === 'success' ? colors.successMuted : colors.accentMuted;
+  useAnnouncement(title);
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} color={tone === 'success' ? 'success' : 'accentText'} />
-      <View aria-live="polite" style={styles.body}>
+      <View style={styles.body}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textMuted">
           {message}

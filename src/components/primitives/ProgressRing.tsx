@@ -15,7 +15,7 @@ type ProgressRingProps = {
   size: number;
   /** The text equivalent of the ring and its children. */
   label: string;
-  color?: ColorName;
+  color: ColorName;
   children: ReactNode;
 };
 
@@ -23,19 +23,18 @@ export function ProgressRing({
   ratio,
   size,
   label,
-  color = 'accent',
+  color,
   children,
 }: ProgressRingProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isReducedMotion } = useTheme();
   const animatedRatio = useSharedValue(0);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - animatedRatio.get()),
   }));
 
   useEffect(() => {
-    // withTiming jumps to the end value when reduced motion is on.
-    animatedRatio.set(withTiming(ratio, { duration: MOTION_DURATION_MS }));
-  }, [animatedRatio, ratio]);
+    animatedRatio.set(withTiming(ratio, { duration: isReducedMotion ? 0 : MOTION_DURATION_MS }));
+  }, [animatedRatio, ratio, isReducedMotion]);
 
   return (
     <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>

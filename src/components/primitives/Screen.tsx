@@ -1,4 +1,4 @@
-import type { Key, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,8 +16,8 @@ type ScreenProps = {
   overlay?: ReactNode;
   /** False when the content is a list that scrolls itself. */
   isScrollable?: boolean;
-  /** A new key remounts the content, scrolled to the top. */
-  contentKey?: Key;
+  /** Each new value scrolls the content to the top. */
+  pageIndex?: number;
 };
 
 /** Owns the safe areas, scrolling, keyboard avoidance and the toast's position. */
@@ -27,15 +27,16 @@ export function Screen({
   footer,
   overlay,
   isScrollable = true,
-  contentKey,
+  pageIndex,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentBottomInset = footer ? 0 : insets.bottom;
   return (
-    // The header is inside this view, so it needs no keyboardVerticalOffset.
     <KeyboardAvoidingView
       behavior={Platform.OS === 'ios' ? 'padding' : 'height'}
+      // The keyboard covers the bottom inset. The header is inside this view and needs no offset.
+      keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
       <View
@@ -47,7 +48,7 @@ export function Screen({
         {header}
         <View style={styles.body}>
           <BottomInsetContext value={contentBottomInset}>
-            {isScrollable ? <ScrollArea key={contentKey}>{children}</ScrollArea> : children}
+            {isScrollable ? <ScrollArea pageIndex={pageIndex}>{children}</ScrollArea> : children}
           </BottomInsetContext>
           <Toast bottomInset={contentBottomInset} />
         </View>

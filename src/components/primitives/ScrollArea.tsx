@@ -3,6 +3,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
@@ -23,11 +24,19 @@ export function useContentPadding(): ViewStyle {
   return { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom };
 }
 
-export function ScrollArea({ children }: { children: ReactNode }): ReactElement {
+type ScrollAreaProps = { pageIndex?: number; children: ReactNode };
+
+export function ScrollArea({ pageIndex, children }: ScrollAreaProps): ReactElement {
   const { isReducedMotion } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState<number>();
+
+  useLayoutEffect(() => {
+    if (scrollOffsetRef.current === 0) return;
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    scrollOffsetRef.current = 0;
+  }, [pageIndex]);
 
   const revealLayout = useCallback(
     ({ y, height }: LayoutRectangle) => {
@@ -36,6 +45,7 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactElement 
       const targetOffset = Math.min(y - spacing.xs, y + height + spacing.md - viewportHeight);
       if (targetOffset > scrollOffsetRef.current) {
         scrollViewRef.current?.scrollTo({ y: targetOffset, animated: !isReducedMotion });
+        scrollOffsetRef.current = targetOffset;
       }
     },
     [viewportHeight, isReducedMotion],

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 
-export type Stat = { label: string; value: string; suffix?: string; icon?: ReactNode };
+type Stat = { label: string; value: string; suffix?: string; icon?: ReactNode };
 
 export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
   const styles = useStyles();

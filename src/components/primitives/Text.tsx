@@ -20,16 +20,27 @@ export function Text({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors, typography } = useTheme();
-  const isLargeType = LARGE_TYPE_VARIANTS.includes(variant);
+  const { colors, typography, fontScale } = useTheme();
+  const typeStyle = typography[variant];
+  const maxScale =
+    maxFontSizeMultiplier ??
+    (LARGE_TYPE_VARIANTS.includes(variant) ? MAX_LARGE_TYPE_FONT_SCALE : MAX_FONT_SCALE);
+  // Android does not apply maxFontSizeMultiplier to lineHeight, so the cap is applied here.
+  const isCapped = fontScale > maxScale;
   return (
     <NativeText
-      maxFontSizeMultiplier={isLargeType ? MAX_LARGE_TYPE_FONT_SCALE : MAX_FONT_SCALE}
+      allowFontScaling={!isCapped}
+      maxFontSizeMultiplier={maxScale}
       style={[
-        typography[variant],
+        typeStyle,
+        isCapped && {
+          fontSize: typeStyle.fontSize * maxScale,
+          lineHeight: typeStyle.lineHeight * maxScale,
+        },
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,

@@ -11,7 +11,7 @@ import { useTheme } from '../theme/theme';
 
 type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
-/** A control that sinks and dims while it is pressed. */
+/** A control that translates down and dims while it is pressed. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
   const { isReducedMotion } = useTheme();
   return (

@@ -12,7 +12,7 @@ import { Text } from '../primitives/Text';
 import { createStylesHook } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 
-/** Out of reach, so that a drag to the right stays with the stack's swipe-back gesture. */
+/** Exceeds the screen width, so a drag to the right is left to the stack's swipe-back gesture. */
 const RIGHTWARD_DRAG_THRESHOLD = 1000;
 
 type BookmarkRowProps = {

@@ -53,7 +53,7 @@ type ChoiceButtonProps = {
   status: ChoiceStatus;
   letter?: string;
   /** `radio` where the choice can be changed afterwards. */
-  role?: 'button' | 'radio' | 'group';
+  role: 'button' | 'radio' | 'group';
   /** Without it the choice is disabled. */
   onPress?: () => void;
 };
@@ -62,17 +62,17 @@ export function ChoiceButton({
   text,
   status,
   letter,
-  role = 'button',
+  role,
   onPress,
 }: ChoiceButtonProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { background, border, badge, onBadge, icon } = APPEARANCE_BY_STATUS[status];
-  const hasVerdict = status === 'correct' || status === 'wrong';
+  const isGraded = status === 'correct' || status === 'wrong';
   return (
     <Touchable
       role={role}
-      aria-label={hasVerdict ? t(`question.${status}Choice`, { text }) : text}
+      aria-label={isGraded ? t(`question.${status}Choice`, { text }) : text}
       aria-checked={role === 'radio' ? status === 'selected' : undefined}
       disabled={!onPress}
       onPress={onPress}

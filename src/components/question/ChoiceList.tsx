@@ -34,7 +34,7 @@ export function ChoiceList({
     >
       {choiceOrder.map((choiceIndex, displayIndex) => (
         <ChoiceButton
-          key={choiceIndex}
+          key={displayIndex}
           role={choiceRole}
           letter={LETTERS[displayIndex]}
           text={getChoiceText(question, choiceIndex)}

@@ -1,43 +1,50 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAutosave } from './useAutosave';
-import { getMemoLength, MAX_MEMO_LENGTH } from '../../utils/memo';
+import { getMemoLength, MAX_MEMO_LENGTH, type MemoSaveStatus } from '../../utils/memo';
 import { Button } from '../primitives/Button';
 import { Card } from '../primitives/Card';
 import { Icon } from '../primitives/Icon';
 import { ScrollTarget } from '../primitives/ScrollArea';
-import { MAX_FONT_SCALE, Text } from '../primitives/Text';
-import { createStylesHook, useTheme } from '../theme/theme';
+import { Text } from '../primitives/Text';
+import { TextField } from '../primitives/TextField';
+import { useTheme } from '../theme/theme';
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
+import { useAnnouncement } from '../useAnnouncement';
 
 const COUNTER_THRESHOLD = 900;
+/** Four lines, which fit between the header and a keyboard. A longer memo scrolls inside. */
+const EXPANDED_HEIGHT = 96;
 
 type MemoFieldProps = {
-  savedText: string;
-  /** Text that was typed earlier and could not be saved. */
-  unsavedText: string | undefined;
-  /** Must be stable. Resolves to false when the write fails. */
-  onSave: (text: string) => Promise<boolean>;
+  initialText: string;
+  saveStatus: MemoSaveStatus;
+  /** Must be stable. */
+  onSave: (text: string) => void;
 };
 
-/** Reads its text props once, so it must be keyed by question. */
-export function MemoField({ savedText, unsavedText, onSave }: MemoFieldProps): ReactElement {
+/** Must be keyed by question. */
+export function MemoField({ initialText, saveStatus, onSave }: MemoFieldProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors, typography } = useTheme();
-  const [initialText] = useState(unsavedText ?? savedText);
-  const [length, setLength] = useState(() => getMemoLength(initialText));
+  const { typography } = useTheme();
+  const [text, setText] = useState(initialText);
   const [isFocused, setIsFocused] = useState(false);
-  const { saveStatus, scheduleSave, flushSave } = useAutosave(onSave, unsavedText);
+  const { isSaveScheduled, scheduleSave, flushSave } = useAutosave(onSave);
+  const length = getMemoLength(text);
+  const limitWarning =
+    length > MAX_MEMO_LENGTH ? t('memo.overLimit', { count: length - MAX_MEMO_LENGTH }) : undefined;
+  const isSavedWhole = saveStatus === 'saved' && !isSaveScheduled && length > 0 && !limitWarning;
+  const titleColor = isFocused ? 'primary' : 'textMuted';
+  useAnnouncement(limitWarning);
 
   return (
     <ScrollTarget isActive={isFocused}>
       <Card>
         <View style={styles.titleLine}>
-          <Icon name="create-outline" color={isFocused ? 'primary' : 'textMuted'} size={17} />
-          <Text variant="caption" color={isFocused ? 'primary' : 'textMuted'} style={styles.title}>
+          <Icon name="create-outline" color={titleColor} size={17} />
+          <Text variant="caption" color={titleColor} style={styles.title}>
             {t('memo.title')}
           </Text>
           {length >= COUNTER_THRESHOLD && (
@@ -45,7 +52,7 @@ export function MemoField({ savedText, unsavedText, onSave }: MemoFieldProps): R
               {t('memo.counter', { length, maxLength: MAX_MEMO_LENGTH })}
             </Text>
           )}
-          {saveStatus === 'saved' && length > 0 && length <= MAX_MEMO_LENGTH && (
+          {isSavedWhole && (
             <Text variant="caption" color="textMuted">
               {t('memo.saved')}
             </Text>
@@ -56,39 +63,36 @@ export function MemoField({ savedText, unsavedText, onSave }: MemoFieldProps): R
             </Text>
           )}
         </View>
-        {length > MAX_MEMO_LENGTH && (
-          <Text aria-live="polite" variant="caption" color="danger">
-            {t('memo.overLimit', { count: length - MAX_MEMO_LENGTH })}
+        {limitWarning !== undefined && (
+          <Text variant="caption" color="danger">
+            {limitWarning}
           </Text>
         )}
-        {/* `value` and `maxLength` both interrupt IME composition on iOS. */}
-        <TextInput
+        <TextField
           multiline
           aria-label={t('memo.title')}
-          defaultValue={initialText}
+          text={text}
           placeholder={t('memo.placeholder')}
-          placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[typography.body, styles.input]}
-          onChangeText={(text) => {
-            setLength(getMemoLength(text));
-            scheduleSave(text);
+          style={[typography.body, styles.input, (isFocused || length > 0) && styles.expandedInput]}
+          onChangeText={(typedText) => {
+            setText(typedText);
+            scheduleSave(typedText);
           }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
-            void flushSave();
+            flushSave();
           }}
         />
         {saveStatus === 'failed' && (
-          <Button variant="secondary" label={t('memo.retry')} onPress={flushSave} />
+          <Button variant="secondary" label={t('memo.retry')} onPress={() => onSave(text)} />
         )}
       </Card>
     </ScrollTarget>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -96,14 +100,7 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: spacing.sm,
   },
   title: { flexGrow: 1 },
-  input: {
-    minHeight: MIN_TARGET_SIZE,
-    // A longer memo scrolls inside the field, so the card fits between the header and a keyboard.
-    maxHeight: 120,
-    padding: 0,
-    color: colors.text,
-    textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-}));
+  input: { minHeight: MIN_TARGET_SIZE, maxHeight: EXPANDED_HEIGHT, textAlignVertical: 'top' },
+  // An uncontrolled input does not grow with its text on iOS.
+  expandedInput: { minHeight: EXPANDED_HEIGHT },
+});

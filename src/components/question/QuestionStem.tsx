@@ -1,15 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '../primitives/Text';
 import { spacing } from '../theme/tokens';
+import { useAnnouncement } from '../useAnnouncement';
 
 export function QuestionStem({ stem }: { stem: string }): ReactElement {
   // The next question replaces this one on the same screen, which screen readers do not report.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(stem);
-  }, [stem]);
-
+  useAnnouncement(stem);
   return (
     <Text role="heading" variant="title" style={styles.stem}>
       {stem}

@@ -1,56 +1,45 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-const TYPING_PAUSE_MS = 600;
-
-export type SaveStatus = 'editing' | 'saved' | 'failed';
+const AUTOSAVE_DEBOUNCE_MS = 600;
 
 type Autosave = {
-  saveStatus: SaveStatus;
+  isSaveScheduled: boolean;
   scheduleSave: (text: string) => void;
-  flushSave: () => Promise<void>;
+  flushSave: () => void;
 };
 
 /**
- * Saves after a typing pause, on an app state change and on unmount, since none of the last two
- * fires onBlur. `saveText` must be stable. `failedText` is text that an earlier save failed to store.
+ * Saves after a typing pause. Also saves on an app state change and on unmount, since neither
+ * fires onBlur. `saveText` must be stable.
  */
-export function useAutosave(
-  saveText: (text: string) => Promise<boolean>,
-  failedText: string | undefined,
-): Autosave {
-  const [saveStatus, setSaveStatus] = useState<SaveStatus>(
-    failedText === undefined ? 'saved' : 'failed',
-  );
-  const pendingTextRef = useRef(failedText);
+export function useAutosave(saveText: (text: string) => void): Autosave {
+  const [isSaveScheduled, setIsSaveScheduled] = useState(false);
+  const scheduledTextRef = useRef<string>(undefined);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const flushSave = useCallback(async () => {
+  const flushSave = useCallback(() => {
     clearTimeout(timerRef.current);
-    const text = pendingTextRef.current;
-    if (text === undefined) return;
-    pendingTextRef.current = undefined;
-    const isSaved = await saveText(text);
-    const hasNewerText = pendingTextRef.current !== undefined;
-    if (hasNewerText) return;
-    if (!isSaved) pendingTextRef.current = text;
-    setSaveStatus(isSaved ? 'saved' : 'failed');
+    if (scheduledTextRef.current === undefined) return;
+    saveText(scheduledTextRef.current);
+    scheduledTextRef.current = undefined;
+    setIsSaveScheduled(false);
   }, [saveText]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', flushSave);
     return () => {
       subscription.remove();
-      void flushSave();
+      flushSave();
     };
   }, [flushSave]);
 
   function scheduleSave(text: string): void {
-    pendingTextRef.current = text;
-    setSaveStatus('editing');
+    scheduledTextRef.current = text;
+    setIsSaveScheduled(true);
     clearTimeout(timerRef.current);
-    timerRef.current = setTimeout(flushSave, TYPING_PAUSE_MS);
+    timerRef.current = setTimeout(flushSave, AUTOSAVE_DEBOUNCE_MS);
   }
 
-  return { saveStatus, scheduleSave, flushSave };
+  return { isSaveScheduled, scheduleSave, flushSave };
 }

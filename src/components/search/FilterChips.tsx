@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,10 +8,7 @@ import { spacing } from '../theme/tokens';
 
 type FilterChipsProps = { selectedFilter: SearchFilter; onSelect: (filter: SearchFilter) => void };
 
-export const FilterChips = memo(function FilterChips({
-  selectedFilter,
-  onSelect,
-}: FilterChipsProps): ReactElement {
+export function FilterChips({ selectedFilter, onSelect }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('search.filterLabel')} style={styles.chips}>
@@ -25,7 +22,7 @@ export const FilterChips = memo(function FilterChips({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingLeft: spacing.lg },

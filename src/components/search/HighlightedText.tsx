@@ -4,7 +4,7 @@ import { findMatchRanges } from '../../utils/search';
 import { Text } from '../primitives/Text';
 import { createStylesHook } from '../theme/theme';
 
-type HighlightedTextProps = { text: string; words: string[]; isCaption?: boolean };
+type HighlightedTextProps = { text: string; words: readonly string[]; isCaption?: boolean };
 
 export function HighlightedText({
   text,

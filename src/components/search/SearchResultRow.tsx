@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HighlightedText } from './HighlightedText';
@@ -20,13 +20,11 @@ const ICON_BY_FIELD_TYPE: Record<SearchField['type'], IconName> = {
 
 type SearchResultRowProps = {
   result: SearchResult;
-  words: string[];
   onPress: (questionId: string) => void;
 };
 
-export const SearchResultRow = memo(function SearchResultRow({
-  result: { question, detailField },
-  words,
+export function SearchResultRow({
+  result: { question, words, detailField },
   onPress,
 }: SearchResultRowProps): ReactElement {
   const excerptLength = EXCERPT_LENGTH_BY_LANGUAGE[useTheme().language];
@@ -48,6 +46,6 @@ export const SearchResultRow = memo(function SearchResultRow({
       )}
     </QuestionRow>
   );
-});
+}
 
 const styles = StyleSheet.create({ detail: { flexDirection: 'row', gap: 6 } });

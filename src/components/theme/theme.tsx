@@ -1,6 +1,14 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { darkColors, lightColors, type Colors } from './tokens';
@@ -16,9 +24,10 @@ type Theme = {
   colors: Colors;
   language: Language;
   typography: Typography;
+  fontScale: number;
   /** A narrow screen or enlarged text: rows of four wrap to two. */
   isCompact: boolean;
-  /** Side-by-side text stacks, and decoration gives way. */
+  /** Side-by-side text stacks, and decoration is hidden. */
   isLargeText: boolean;
   isReducedMotion: boolean;
 };
@@ -29,13 +38,14 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const isDark = useColorScheme() === 'dark';
   const language = getSupportedLanguage(useTranslation().i18n.language);
   const { width, fontScale } = useWindowDimensions();
-  const isReducedMotion = useReducedMotion();
+  const isReducedMotion = useIsReducedMotion();
   const theme = useMemo(
     () => ({
       isDark,
       colors: isDark ? darkColors : lightColors,
       language,
       typography: typographyByLanguage[language],
+      fontScale,
       isCompact: width / fontScale < COMPACT_WIDTH,
       isLargeText: fontScale >= LARGE_FONT_SCALE,
       isReducedMotion,
@@ -43,6 +53,19 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
     [isDark, language, width, fontScale, isReducedMotion],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+/** Reanimated's hook gives the value at launch only. */
+function useIsReducedMotion(): boolean {
+  const [isReducedMotion, setIsReducedMotion] = useState(useReducedMotion());
+  useEffect(() => {
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsReducedMotion,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isReducedMotion;
 }
 
 export function useTheme(): Theme {

@@ -34,7 +34,7 @@ const englishTypography = StyleSheet.create({
 
 export type TextVariant = keyof typeof englishTypography;
 
-export type Typography = Record<TextVariant, TextStyle>;
+export type Typography = Record<TextVariant, TextStyle & { fontSize: number; lineHeight: number }>;
 
 /** The bundled fonts have no Japanese glyphs, so Japanese uses the system font. */
 const japaneseTypography = StyleSheet.create<Typography>({

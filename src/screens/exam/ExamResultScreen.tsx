@@ -18,6 +18,7 @@ import { getChoiceText } from '../../utils/bank';
 import {
   calculateChapterScores,
   calculateScore,
+  countAnswersToPass,
   formatDuration,
   PASS_PERCENT,
 } from '../../utils/mockExam';
@@ -32,8 +33,8 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
   const { openQuestion } = useStudyNavigation();
   const bank = useUnlockedBank();
   const chapterScores = calculateChapterScores(items, useFullBank());
-  const { correctCount, totalCount, percent, isPassed } = calculateScore(items);
-  const shortfallCount = Math.ceil((totalCount * PASS_PERCENT) / 100) - correctCount;
+  const examScore = calculateScore(items);
+  const { correctCount, totalCount, percent, isPassed } = examScore;
   const misses = items.flatMap(({ questionId, chosenIndex, isCorrect }) => {
     const question = bank.questionsById.get(questionId);
     return question && !isCorrect ? { question, chosenIndex } : [];
@@ -47,7 +48,9 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
         isSuccess={isPassed}
         headline={isPassed ? t('exam.passed') : t('exam.notPassed')}
         caption={
-          isPassed ? t('exam.passedCaption') : t('exam.shortfall', { count: shortfallCount })
+          isPassed
+            ? t('exam.passedCaption')
+            : t('exam.shortfall', { count: countAnswersToPass(examScore) })
         }
       />
       <StatRow

@@ -12,7 +12,7 @@ import { Screen } from '../../components/primitives/Screen';
 import { ChoiceList } from '../../components/question/ChoiceList';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { QuestionStem } from '../../components/question/QuestionStem';
-import { showExamItem, submitExam, updateExamItem } from '../../state/actions/mockExam';
+import { saveCurrentExamIndex, submitExam, updateExamItem } from '../../state/actions/mockExam';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { countBlankItems, getTimeLimitMs } from '../../utils/mockExam';
@@ -28,6 +28,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
     stores.exam,
     (state) => state.exam !== null && state.elapsedMs >= getTimeLimitMs(state.exam.type),
   );
+  const [currentIndex, setCurrentIndex] = useState(exam?.currentIndex ?? 0);
   const [dialogStep, setDialogStep] = useState<ExamDialogStep | null>(null);
 
   const submitAndShowResult = useCallback(async () => {
@@ -39,13 +40,17 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
     if (isExpired) void submitAndShowResult();
   }, [isExpired, submitAndShowResult]);
 
-  const item = exam?.items[exam.currentIndex];
+  // Moving between questions does not wait for the write.
+  useEffect(() => {
+    void saveCurrentExamIndex(stores, currentIndex);
+  }, [stores, currentIndex]);
+
+  const item = exam?.items[currentIndex];
   const question = item && bank.questionsById.get(item.questionId);
   if (!exam || !item || !question) return null;
 
-  const { currentIndex, items } = exam;
   // An expired exam stays on screen only if its automatic submission failed.
-  const shouldOfferSubmit = currentIndex === items.length - 1 || isExpired;
+  const shouldOfferSubmit = currentIndex === exam.items.length - 1 || isExpired;
 
   const requestSubmit = (): void => {
     if (countBlankItems(exam) > 0 && !isExpired && dialogStep !== 'confirmBlanks') {
@@ -58,7 +63,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
 
   const jumpToItem = (itemIndex: number): void => {
     setDialogStep(null);
-    void showExamItem(stores, itemIndex);
+    setCurrentIndex(itemIndex);
   };
 
   const header = (
@@ -96,12 +101,17 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
 
   return (
     <Screen
-      contentKey={currentIndex}
+      pageIndex={currentIndex}
       header={header}
       footer={footer}
       overlay={shouldOfferSubmit && <DoubleTapGuard />}
     >
-      <QuestionCounter index={currentIndex} totalCount={items.length} color="primary" height={8} />
+      <QuestionCounter
+        index={currentIndex}
+        totalCount={exam.items.length}
+        color="primary"
+        height={8}
+      />
       <QuestionStem stem={question.stem} />
       <ChoiceList
         question={question}

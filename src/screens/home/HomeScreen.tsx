@@ -37,8 +37,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const answerCount = useAnswerCount();
   const examPlan = calculateExamPlan(useSettings().examDate, snapshot);
   const { bank, reviewStates, today } = snapshot;
-  const { dueCount, reachedCount } = countQuestions(bank.questions, reviewStates, today);
-  const chapterCounts = { openCount: bank.chapters.length, totalCount: fullBank.chapters.length };
+  const counts = countQuestions(bank.questions, reviewStates, today);
+  const chapterCounts = {
+    unlockedCount: bank.chapters.length,
+    totalCount: fullBank.chapters.length,
+  };
 
   const header = (
     <View style={styles.header}>
@@ -66,7 +69,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <Screen header={header}>
-      <TodayCard snapshot={snapshot} examPlan={examPlan} />
+      <TodayCard snapshot={snapshot} counts={counts} examPlan={examPlan} />
       <ResumeSetCard />
       <ResumeExamCard />
       {examPlan.phase === 'past' && (
@@ -78,11 +81,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <StatRow
         stats={[
           { label: t('stats.streak'), value: `${streak}`, icon: <StreakIcon streak={streak} /> },
-          { label: t('stats.dueToday'), value: `${dueCount}` },
+          { label: t('stats.dueToday'), value: `${counts.dueCount}` },
           { label: t('stats.answers', { count: answerCount }), value: `${answerCount}` },
           {
             label: t('stats.reached'),
-            value: `${reachedCount}`,
+            value: `${counts.reachedCount}`,
             suffix: `/${fullBank.questions.length}`,
           },
         ]}
@@ -91,7 +94,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <SectionHeader
         title={t('home.chapters')}
         detail={
-          chapterCounts.openCount < chapterCounts.totalCount
+          chapterCounts.unlockedCount < chapterCounts.totalCount
             ? t('home.openChapters', chapterCounts)
             : undefined
         }

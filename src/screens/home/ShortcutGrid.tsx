@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,7 @@ const SHORTCUTS = [
   { routeName: 'ExamSetup', icon: 'timer-outline', labelKey: 'exam.title' },
 ] as const;
 
-export const ShortcutGrid = memo(function ShortcutGrid(): ReactElement {
+export function ShortcutGrid(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact } = useTheme();
@@ -37,7 +37,7 @@ export const ShortcutGrid = memo(function ShortcutGrid(): ReactElement {
       ))}
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -8,26 +8,25 @@ import { useEntitlementFlags, useFullBank } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';
 import type { ExamPlan } from '../../utils/examPlan';
 import { calculateRatio } from '../../utils/math';
-import { countQuestions } from '../../utils/reviewState';
+import type { QuestionCounts } from '../../utils/reviewState';
 import type { StudySnapshot } from '../../utils/studySource';
 import { useStackNavigation } from '../navigation/routes';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-type TodayCardProps = { snapshot: StudySnapshot; examPlan: ExamPlan };
+type TodayCardProps = { snapshot: StudySnapshot; counts: QuestionCounts; examPlan: ExamPlan };
 
-export function TodayCard({ snapshot, examPlan }: TodayCardProps): ReactElement {
+export function TodayCard({ snapshot, counts, examPlan }: TodayCardProps): ReactElement {
+  const { totalCount, reachedCount, dueCount } = counts;
   const { t } = useTranslation();
   const stores = useStores();
   const navigation = useStackNavigation();
   const { startQuiz, startNextQuiz } = useStudyNavigation();
   const { unlockAll } = useEntitlementFlags();
   const bankSize = useFullBank().questions.length;
-  const { overline, headline, captions, nothingDueMessage } = useTodayText(snapshot, examPlan);
-  const { bank, reviewStates, today } = snapshot;
-  const { totalCount, reachedCount, dueCount } = countQuestions(
-    bank.questions,
-    reviewStates,
-    today,
+  const { overline, headline, captions, nothingDueMessage } = useTodayText(
+    snapshot,
+    dueCount,
+    examPlan,
   );
 
   const reviewAction: HeroAction = {

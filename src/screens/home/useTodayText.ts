@@ -5,7 +5,7 @@ import { useDateFormatter } from '../../components/useDateFormatter';
 import { useEntitlementFlags } from '../../state/hooks';
 import type { ExamPlan } from '../../utils/examPlan';
 import { parseLocalDay } from '../../utils/localDay';
-import { findEarliestDueDate, findReviewStates, getDueCount } from '../../utils/reviewState';
+import { findEarliestDueDate, findReviewStates } from '../../utils/reviewState';
 import { NEW_SET_SIZE, type StudySnapshot } from '../../utils/studySource';
 
 /** An allowance for reading the question and its explanation. */
@@ -21,14 +21,13 @@ type TodayText = {
 
 export function useTodayText(
   { bank, reviewStates, today }: StudySnapshot,
+  dueCount: number,
   examPlan: ExamPlan,
 ): TodayText {
   const { t } = useTranslation();
   const { formatDate, formatDueDay } = useDateFormatter();
   const { unlockAll } = useEntitlementFlags();
-  const states = findReviewStates(bank.questions, reviewStates);
-  const dueCount = getDueCount(states, today);
-  const nextDueDate = findEarliestDueDate(states);
+  const nextDueDate = findEarliestDueDate(findReviewStates(bank.questions, reviewStates));
   const countdown = describeCountdown(examPlan, t);
   const advice = describeAdvice(examPlan, dueCount, t);
   const overline = countdown ?? formatDate(parseLocalDay(today), 'weekdayMonthDay');

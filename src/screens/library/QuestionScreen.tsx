@@ -19,10 +19,7 @@ import { BookmarkButton } from '../shared/BookmarkButton';
 import { QuestionMemo } from '../shared/QuestionMemo';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
-export function QuestionScreen({
-  navigation,
-  route,
-}: ScreenProps<'Question'>): ReactElement | null {
+export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement | null {
   const { questionId } = route.params;
   const { t } = useTranslation();
   const { formatDueDay } = useDateFormatter();

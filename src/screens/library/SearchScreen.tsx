@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSearchResults } from './useSearchResults';
 import { Button } from '../../components/primitives/Button';
-import { CardList } from '../../components/primitives/CardList';
 import { ChipButton } from '../../components/primitives/Chip';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Screen } from '../../components/primitives/Screen';
-import { Text } from '../../components/primitives/Text';
 import { FilterChips } from '../../components/search/FilterChips';
 import { SearchInput } from '../../components/search/SearchInput';
-import { SearchResultRow } from '../../components/search/SearchResultRow';
+import { SearchResultList } from '../../components/search/SearchResultList';
 import { spacing } from '../../components/theme/tokens';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { SearchFilter } from '../../utils/questionSearch';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { UnlockLink } from '../shared/UnlockLink';
@@ -26,6 +25,9 @@ export function SearchScreen(): ReactElement {
   // The field is uncontrolled, so a new key is what gives it new text.
   const [fieldKey, setFieldKey] = useState(0);
   const { words, results, lockedMatchCount } = useSearchResults(query, filter);
+  useAnnouncement(
+    words.length > 0 ? t('search.resultCount', { count: results.length }) : undefined,
+  );
 
   function replaceQuery(nextQuery: string): void {
     setQuery(nextQuery);
@@ -41,7 +43,7 @@ export function SearchScreen(): ReactElement {
             words.length > 0 ? t('search.noFilteredResults') : t(`search.emptyFilter.${filter}`)
           }
         >
-          <View>
+          <View style={styles.action}>
             <Button
               variant="plain"
               label={t('search.clearFilter')}
@@ -91,19 +93,11 @@ export function SearchScreen(): ReactElement {
   return (
     <Screen header={header} isScrollable={results.length === 0}>
       {results.length > 0 ? (
-        <CardList
-          key={`${filter} ${words.join(' ')}`}
-          items={results}
-          getKey={(result) => result.question.id}
-          renderRow={(result) => (
-            <SearchResultRow result={result} words={words} onPress={openQuestion} />
-          )}
-          header={
-            <Text aria-live="polite" variant="caption" color="textMuted">
-              {t('search.resultCount', { count: results.length })}
-            </Text>
-          }
+        <SearchResultList
+          results={results}
+          searchKey={`${filter} ${query}`}
           footer={unlockLink}
+          onPress={openQuestion}
         />
       ) : (
         <>
@@ -116,6 +110,7 @@ export function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  action: { alignSelf: 'stretch' },
   suggestions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,9 +5,11 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import type { RouteParams } from './routes';
-import { ToastScope, ToastTimer } from './toastScope';
+import { ScreenLayout } from './ScreenLayout';
+import { ToastTimer } from './ToastTimer';
 import { useTheme } from '../../components/theme/theme';
 import { useStores } from '../../state/storesContext';
 import { isRelock } from '../../utils/entitlements';
@@ -57,11 +59,13 @@ export function RootNavigator(): ReactElement {
       }}
     >
       <Stack.Navigator
-        screenLayout={({ children }) => <ToastScope>{children}</ToastScope>}
+        screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },
           animation: isReducedMotion ? 'none' : undefined,
+          // Without an animation, the stack would turn swipe back off.
+          gestureEnabled: Platform.OS === 'ios',
         }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />

@@ -18,7 +18,10 @@ export function ForecastCard({ snapshot }: { snapshot: StudySnapshot }): ReactEl
     value: count,
     valueLabel: `${count}`,
     axisLabel: formatDate(parseLocalDay(localDay), 'weekday'),
-    spokenLabel: t('progress.forecastBar', { day: formatDueDay(localDay, snapshot.today), count }),
+    accessibilityLabel: t('progress.forecastBar', {
+      day: formatDueDay(localDay, snapshot.today),
+      count,
+    }),
     color: localDay === snapshot.today ? 'accent' : 'primary',
   }));
   return (

@@ -27,7 +27,10 @@ export function MockScores(): ReactElement {
       value: percent,
       valueLabel: `${percent}%`,
       axisLabel: formatDate(new Date(submittedAt), 'numericMonthDay'),
-      spokenLabel: t(isPassed ? 'progress.passedBar' : 'progress.notPassedBar', { day, percent }),
+      accessibilityLabel: t(isPassed ? 'progress.passedBar' : 'progress.notPassedBar', {
+        day,
+        percent,
+      }),
       color: isPassed ? 'success' : 'accent',
     };
   });

@@ -7,6 +7,7 @@ import { ReadinessCard } from './ReadinessCard';
 import { StudyCalendarCard } from './StudyCalendarCard';
 import { WeakestTopics } from './WeakestTopics';
 import { RowCard } from '../../components/primitives/Card';
+import { Deferred } from '../../components/primitives/Deferred';
 import { Screen } from '../../components/primitives/Screen';
 import { useStudySnapshot } from '../../state/hooks';
 import { ExamDateRow } from '../shared/ExamDateRow';
@@ -22,9 +23,11 @@ export function ProgressScreen(): ReactElement {
         <ExamDateRow />
       </RowCard>
       <ForecastCard snapshot={snapshot} />
-      <StudyCalendarCard today={snapshot.today} />
-      <WeakestTopics snapshot={snapshot} />
-      <MockScores />
+      <Deferred>
+        <StudyCalendarCard today={snapshot.today} />
+        <WeakestTopics snapshot={snapshot} />
+        <MockScores />
+      </Deferred>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { UnlockOffer } from './UnlockOffer';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Screen } from '../../components/primitives/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useEntitlementFlags } from '../../state/hooks';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -15,6 +16,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>): Reac
   const [initialFlags] = useState(flags);
   const hasJustUnlocked =
     (flags.unlockAll && !initialFlags.unlockAll) || (flags.noAds && !initialFlags.noAds);
+  useAnnouncement(hasJustUnlocked ? t('purchases.completed') : undefined);
   const header = <ScreenHeader backStyle="close" />;
 
   if (!hasJustUnlocked && !flags.noAds) {
@@ -22,6 +24,8 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>): Reac
   }
 
   function leaveUnlock(): void {
+    // After a double tap, the first call has already left this screen.
+    if (!navigation.isFocused()) return;
     if (route.params) {
       navigation.replace('Chapter', route.params);
     } else {

@@ -1,13 +1,13 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { MemoField } from '../../components/question/MemoField';
 import { saveMemo } from '../../state/actions/memos';
-import { useStores } from '../../state/storesContext';
+import { useScreenStore, useStores } from '../../state/storesContext';
 
 export function QuestionMemo({ questionId }: { questionId: string }): ReactElement {
   const stores = useStores();
-  // No subscription: once mounted, the field owns its text.
-  const [{ memos, unsavedTexts }] = useState(stores.memos.getState);
+  const memo = useScreenStore(stores.memos, (state) => state.memos.get(questionId));
+  const draft = useScreenStore(stores.memos, (state) => state.drafts.get(questionId));
   const saveText = useCallback(
     (text: string) => saveMemo(stores, questionId, text),
     [stores, questionId],
@@ -15,8 +15,8 @@ export function QuestionMemo({ questionId }: { questionId: string }): ReactEleme
   return (
     <MemoField
       key={questionId}
-      savedText={memos.get(questionId)?.text ?? ''}
-      unsavedText={unsavedTexts.get(questionId)}
+      initialText={(draft ?? memo)?.text ?? ''}
+      saveStatus={draft?.status ?? 'saved'}
       onSave={saveText}
     />
   );

@@ -10,8 +10,7 @@ import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { recordAnswer } from '../../state/actions/studySet';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { findQuestions } from '../../utils/bank';
-import { getQueue, isSetFinished } from '../../utils/studySet';
+import { findQueuedQuestion, getQueue, isSetFinished } from '../../utils/studySet';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -23,10 +22,10 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
   const studySet = useScreenStore(stores.studySet, (state) => state.studySet);
   // Stays on an answered question, showing its feedback, until "Next".
   const [queueIndex, setQueueIndex] = useState(studySet?.answers.length ?? 0);
+
   if (!studySet) return null;
 
-  const queue = findQuestions(bank, getQueue(studySet));
-  const question = queue[queueIndex];
+  const question = findQueuedQuestion(studySet, queueIndex, bank);
   const answer = studySet.answers[queueIndex];
   if (!question) return null;
 
@@ -42,18 +41,24 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
 
   const header = (
     <ScreenHeader backStyle="close" trailing={<BookmarkButton questionId={question.id} />}>
-      <QuestionCounter index={queueIndex} totalCount={queue.length} color="accent" height={12} />
+      <QuestionCounter
+        index={queueIndex}
+        totalCount={getQueue(studySet).length}
+        color="accent"
+        height={12}
+      />
     </ScreenHeader>
   );
 
   return (
     <Screen
-      contentKey={`${queueIndex}-${question.id}`}
+      pageIndex={queueIndex}
       header={header}
       footer={answer && <Button label={t('common.next')} onPress={showNext} />}
       overlay={!answer && <DoubleTapGuard />}
     >
       <QuizQuestion
+        key={queueIndex}
         question={question}
         chosenIndex={answer?.chosenIndex}
         isFirstPass={queueIndex < studySet.questionIds.length}

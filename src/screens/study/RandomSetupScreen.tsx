@@ -12,7 +12,7 @@ import { SelectionMark } from '../../components/primitives/SelectionMark';
 import { Text } from '../../components/primitives/Text';
 import { useEntitlementFlags, useUnlockedBank } from '../../state/hooks';
 import { useRandomOptions } from '../../state/useRandomOptions';
-import { RANDOM_SET_SIZES } from '../../utils/studySource';
+import { getRandomPoolIds, RANDOM_SET_SIZES } from '../../utils/studySource';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { UnlockLink } from '../shared/UnlockLink';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
@@ -26,7 +26,7 @@ export function RandomSetupScreen(): ReactElement {
   const chapterIds = bank.chapters
     .map(({ id }) => id)
     .filter((id) => !excludedChapterIds.includes(id));
-  const poolSize = bank.questions.filter(({ chapter }) => chapterIds.includes(chapter)).length;
+  const poolSize = getRandomPoolIds(bank, chapterIds).length;
 
   function toggleChapter(chapterId: number): void {
     saveOptions({

@@ -9,10 +9,9 @@ import {
 } from '../../utils/backupFile';
 import type { Backup } from '../../utils/backupSchema';
 import { getLocalDay } from '../../utils/localDay';
+import type { ProgressListener } from '../../utils/progressListener';
 import { readStudyData } from '../database/studyData';
 import type { Stores } from '../stores';
-
-type ProgressListener = (ratio: number) => void;
 
 export async function exportBackup(stores: Stores, onProgress: ProgressListener): Promise<void> {
   const { backupFiles, clock } = stores.services;

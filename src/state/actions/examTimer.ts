@@ -4,7 +4,7 @@ import { updateElapsedTime } from '../database/mockExam';
 import type { Stores } from '../stores';
 
 const TICK_INTERVAL_MS = 1000;
-/** The most exam time that a crash can give back. */
+/** The maximum `elapsedMs` lost in a crash. */
 const SAVE_INTERVAL_MS = 5000;
 
 /**

@@ -1,35 +1,37 @@
 import { commitChange } from './commitChange';
-import { normalizeMemoText } from '../../utils/memo';
+import { normalizeMemoText, type MemoDraft } from '../../utils/memo';
 import { replaceEntry } from '../../utils/questionMap';
 import { deleteMemo, upsertMemo } from '../database/memos';
 import type { Stores } from '../stores';
 
-/** An empty text deletes the memo. If the write fails, the text stays in `unsavedTexts`. */
-export function saveMemo(stores: Stores, questionId: string, typedText: string): Promise<boolean> {
+/** An empty text deletes the memo. If the write fails, the text is kept as a failed draft. */
+export async function saveMemo(
+  stores: Stores,
+  questionId: string,
+  typedText: string,
+): Promise<void> {
   const text = normalizeMemoText(typedText);
   const updatedAt = stores.services.clock.getNow().toISOString();
   const memo = text === '' ? null : { questionId, text, updatedAt };
-  setUnsavedText(stores, questionId, text);
+  const draft: MemoDraft = { text, status: 'saving' };
+  setDraft(stores, questionId, draft);
 
-  return commitChange(stores, async (connection) => {
+  const isSaved = await commitChange(stores, async (connection) => {
     await (memo ? upsertMemo(connection, memo) : deleteMemo(connection, questionId));
-    return () => {
-      const { memos, unsavedTexts } = stores.memos.getState();
-      stores.memos.setState({ memos: replaceEntry(memos, questionId, memo) });
-      const isLatestText = unsavedTexts.get(questionId) === text;
-      if (isLatestText) setUnsavedText(stores, questionId, null);
-    };
+    const memos = replaceEntry(stores.memos.getState().memos, questionId, memo);
+    return () => stores.memos.setState({ memos });
   });
+
+  const isLatestDraft = stores.memos.getState().drafts.get(questionId) === draft;
+  if (isLatestDraft) setDraft(stores, questionId, isSaved ? null : { text, status: 'failed' });
 }
 
-export function retryUnsavedMemos(stores: Stores): void {
-  for (const [questionId, text] of stores.memos.getState().unsavedTexts) {
-    void saveMemo(stores, questionId, text);
+export function retryFailedMemos(stores: Stores): void {
+  for (const [questionId, { text, status }] of stores.memos.getState().drafts) {
+    if (status === 'failed') void saveMemo(stores, questionId, text);
   }
 }
 
-function setUnsavedText(stores: Stores, questionId: string, text: string | null): void {
-  stores.memos.setState(({ unsavedTexts }) => ({
-    unsavedTexts: replaceEntry(unsavedTexts, questionId, text),
-  }));
+function setDraft(stores: Stores, questionId: string, draft: MemoDraft | null): void {
+  stores.memos.setState(({ drafts }) => ({ drafts: replaceEntry(drafts, questionId, draft) }));
 }

@@ -16,10 +16,10 @@ import { getEntitlementFlags, getStudySnapshot } from '../selectors';
 import type { Stores } from '../stores';
 
 /** Replaces the unfinished exam. Resolves to false if `type` is locked or the write failed. */
-export async function startExam(stores: Stores, type: ExamType): Promise<boolean> {
-  if (isExamLocked(type, getEntitlementFlags(stores).unlockAll)) return false;
+export function startExam(stores: Stores, type: ExamType): Promise<boolean> {
   const { clock, random } = stores.services;
   return commitChange(stores, async (connection) => {
+    if (isExamLocked(type, getEntitlementFlags(stores).unlockAll)) return null;
     const exam = createMockExam(type, getStudySnapshot(stores, clock.getNow()).bank, random);
     await replaceMockExam(connection, exam);
     return () => stores.exam.setState({ exam, elapsedMs: 0 });
@@ -37,15 +37,14 @@ export function updateExamItem(
   }));
 }
 
-export function showExamItem(stores: Stores, itemIndex: number): Promise<void> {
+export function saveCurrentExamIndex(stores: Stores, itemIndex: number): Promise<void> {
   return updateExam(stores, (exam) => ({ ...exam, currentIndex: itemIndex }));
 }
 
 /** Resolves to null if the exam was already submitted or the write failed. */
 export async function submitExam(stores: Stores): Promise<ExamResult | null> {
   const now = stores.services.clock.getNow();
-  let committedResult: ExamResult | null = null;
-  await commitChange(stores, async (connection) => {
+  const isSubmitted = await commitChange(stores, async (connection) => {
     const { exam, elapsedMs, results } = stores.exam.getState();
     if (!exam) return null;
 
@@ -69,10 +68,9 @@ export async function submitExam(stores: Stores): Promise<ExamResult | null> {
     return () => {
       stores.progress.setState(progress);
       stores.exam.setState({ exam: null, elapsedMs: 0, results: [...results, result] });
-      committedResult = result;
     };
   });
-  return committedResult;
+  return isSubmitted ? (stores.exam.getState().results.at(-1) ?? null) : null;
 }
 
 async function updateExam(stores: Stores, changeExam: (exam: MockExam) => MockExam): Promise<void> {

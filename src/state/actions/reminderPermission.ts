@@ -25,7 +25,8 @@ export async function refreshReminderPermission(stores: Stores): Promise<void> {
     await updateSettings(stores, { notificationPermission: 'granted' });
   }
   if (!isGranted && reminderEnabled) {
-    await updateSettings(stores, { notificationPermission: 'denied', reminderEnabled: false });
+    const changes = { notificationPermission: 'denied', reminderEnabled: false } as const;
+    if (!(await updateSettings(stores, changes))) return;
     showToast(stores, {
       tone: 'info',
       text: stores.i18n.t('reminder.withdrawn'),

@@ -1,6 +1,7 @@
 import { commitChange } from './commitChange';
 import { showToast } from './toast';
-import { EMPTY_STUDY_DATA, type StudyData } from '../../utils/backupSchema';
+import type { ProgressListener } from '../../utils/progressListener';
+import { EMPTY_STUDY_DATA, type StudyData } from '../../utils/studyData';
 import { writeStudyData } from '../database/studyData';
 import type { Stores } from '../stores';
 import { readStudyState } from '../studyState';
@@ -16,7 +17,7 @@ export async function resetProgress(stores: Stores): Promise<void> {
 export function replaceStudyData(
   stores: Stores,
   studyData: StudyData,
-  onProgress?: (ratio: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<boolean> {
   return commitChange(stores, async (connection) => {
     await writeStudyData(connection, studyData, onProgress);

@@ -1,18 +1,18 @@
 import { commitChange } from './commitChange';
 import { writeAnswers } from './writeAnswers';
 import { createAnswer } from '../../utils/answer';
-import { findQuestions } from '../../utils/bank';
 import { getBookmarkedIds } from '../../utils/bookmark';
 import {
   appendAnswer,
+  findQueuedQuestion,
   getMissedIds,
-  getQueue,
   restrictSetToBank,
   type StudySet,
 } from '../../utils/studySet';
 import {
   ANSWER_MODE_BY_SOURCE_TYPE,
   selectQuestionIds,
+  type StudySnapshot,
   type StudySource,
 } from '../../utils/studySource';
 import { replaceStudySet } from '../database/studySet';
@@ -21,25 +21,16 @@ import type { Stores } from '../stores';
 
 /** Replaces the unfinished set. Resolves to false if `source` is empty or the write failed. */
 export function startStudySet(stores: Stores, source: StudySource): Promise<boolean> {
-  const { clock, random } = stores.services;
-  const now = clock.getNow();
   const bookmarkedIds = getBookmarkedIds(stores.bookmarks.getState().bookmarks);
-  const questionIds = selectQuestionIds(
-    source,
-    getStudySnapshot(stores, now),
-    bookmarkedIds,
-    random,
+  return saveNewSet(stores, source, (snapshot) =>
+    selectQuestionIds(source, snapshot, bookmarkedIds, stores.services.random),
   );
-  return saveNewSet(stores, { source, questionIds, answers: [] }, now);
 }
 
 export function startRetrySet(stores: Stores, finishedSet: StudySet): Promise<boolean> {
-  const retrySet = {
-    source: finishedSet.source,
-    questionIds: getMissedIds(finishedSet),
-    answers: [],
-  };
-  return saveNewSet(stores, retrySet, stores.services.clock.getNow());
+  return saveNewSet(stores, finishedSet.source, ({ bank }) =>
+    getMissedIds(restrictSetToBank(finishedSet, bank)),
+  );
 }
 
 /** Does nothing unless `queueIndex` is the next unanswered question, so a second tap is ignored. */
@@ -53,7 +44,7 @@ export async function recordAnswer(
     const { studySet } = stores.studySet.getState();
     if (studySet?.answers.length !== queueIndex) return null;
     const { bank, reviewStates, today } = getStudySnapshot(stores, now);
-    const question = findQuestions(bank, getQueue(studySet))[queueIndex];
+    const question = findQueuedQuestion(studySet, queueIndex, bank);
     if (!question) return null;
 
     const mode = ANSWER_MODE_BY_SOURCE_TYPE[studySet.source.type];
@@ -74,17 +65,16 @@ export async function recordAnswer(
   });
 }
 
-async function saveNewSet(stores: Stores, newSet: StudySet, now: Date): Promise<boolean> {
-  let isStarted = false;
-  await commitChange(stores, async (connection) => {
-    // A relock may have been committed since the questions were selected.
-    const studySet = restrictSetToBank(newSet, getStudySnapshot(stores, now).bank);
+function saveNewSet(
+  stores: Stores,
+  source: StudySource,
+  selectIds: (snapshot: StudySnapshot) => string[],
+): Promise<boolean> {
+  const now = stores.services.clock.getNow();
+  return commitChange(stores, async (connection) => {
+    const studySet = { source, questionIds: selectIds(getStudySnapshot(stores, now)), answers: [] };
     if (studySet.questionIds.length === 0) return null;
     await replaceStudySet(connection, studySet);
-    return () => {
-      stores.studySet.setState({ studySet });
-      isStarted = true;
-    };
+    return () => stores.studySet.setState({ studySet });
   });
-  return isStarted;
 }

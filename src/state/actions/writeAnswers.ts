@@ -33,7 +33,7 @@ export async function writeAnswers(
 
   await insertAnswers(connection, answers);
   await upsertReviewStates(connection, changedStates);
-  await replaceStreak(connection, streak);
+  if (streak !== progress.streak) await replaceStreak(connection, streak);
 
   const todayAnswerCount = (progress.answerCountsByDay.get(today) ?? 0) + answers.length;
   return {

@@ -1,9 +1,8 @@
 import type { SqlConnection } from './connection';
-import { replaceAllRows, selectRows, upsertRows, type Table } from './table';
+import { BATCH_SIZE, replaceAllRows, selectRows, upsertRows, type Table } from './table';
 import type { Answer } from '../../utils/answer';
 import type { LocalDay } from '../../utils/localDay';
-
-const READ_BATCH_SIZE = 5000;
+import type { ProgressListener } from '../../utils/progressListener';
 
 const table: Table<Answer> = {
   name: 'AnswerLog',
@@ -24,7 +23,7 @@ export function insertAnswers(connection: SqlConnection, answers: Answer[]): Pro
 export function replaceAnswerLog(
   connection: SqlConnection,
   answers: Answer[],
-  onProgress?: (ratio: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   return replaceAllRows(connection, table, answers, onProgress);
 }
@@ -37,8 +36,8 @@ export async function selectAnsweredIds(
 ): Promise<Set<string>> {
   const rows = await connection.getAllAsync<{ questionId: string }>(
     `SELECT DISTINCT questionId FROM AnswerLog
-     WHERE localDay = ? AND questionId IN (${questionIds.map(() => '?').join(', ')})`,
-    [localDay, ...questionIds],
+     WHERE localDay = ? AND questionId IN (SELECT value FROM json_each(?))`,
+    [localDay, JSON.stringify(questionIds)],
   );
   return new Set(rows.map((row) => row.questionId));
 }
@@ -57,7 +56,7 @@ export async function selectAnswerCountsByDay(
 /** For backups only: no screen loads the whole log. */
 export async function selectAnswerLog(
   connection: SqlConnection,
-  onProgress?: (ratio: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<Answer[]> {
   const [lastRow] = await connection.getAllAsync<{ id: number }>(
     'SELECT id FROM AnswerLog ORDER BY id DESC LIMIT 1',
@@ -65,8 +64,8 @@ export async function selectAnswerLog(
   );
   const lastId = lastRow?.id ?? 0;
   const batches: Answer[][] = [];
-  for (let startId = 0; startId < lastId; startId += READ_BATCH_SIZE) {
-    const endId = Math.min(lastId, startId + READ_BATCH_SIZE);
+  for (let startId = 0; startId < lastId; startId += BATCH_SIZE) {
+    const endId = Math.min(lastId, startId + BATCH_SIZE);
     const clause = 'WHERE id > ? AND id <= ? ORDER BY id';
     batches.push(await selectRows(connection, table, clause, [startId, endId]));
     onProgress?.(endId / lastId);

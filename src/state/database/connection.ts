@@ -1,6 +1,6 @@
-export type SqlValue = string | number | boolean | null;
+export type SqlValue = string | number;
 
-/** The part of expo-sqlite's SQLiteDatabase that the app uses. */
+/** The methods of expo-sqlite's SQLiteDatabase that the app uses. */
 export interface SqlConnection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;

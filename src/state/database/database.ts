@@ -1,13 +1,16 @@
 import type { SqlConnection } from './connection';
 import { migrateDatabase } from './migrations';
 
-/** Writes a change, and returns the function that publishes it, or null if nothing changed. */
+/** Writes a change, and returns the function that publishes it, or null if there is none. */
 export type Transaction = (connection: SqlConnection) => Promise<(() => void) | null>;
 
 export interface Database {
   runReads<Result>(read: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
-  /** Publishes after the commit and before the next task, so every task sees current stores. */
-  runTransaction(transaction: Transaction): Promise<void>;
+  /**
+   * Publishes after the commit and before the next task, so every task sees current stores.
+   * Resolves to whether a change was published.
+   */
+  runTransaction(transaction: Transaction): Promise<boolean>;
 }
 
 export async function prepareDatabase(connection: SqlConnection): Promise<Database> {
@@ -39,6 +42,7 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
       enqueueTask(async () => {
         const publishChange = await runInTransaction(transaction);
         publishChange?.();
+        return publishChange !== null;
       }),
   };
 }

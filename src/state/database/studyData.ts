@@ -8,11 +8,12 @@ import { replaceReviewStates, selectReviewStates } from './reviewStates';
 import { replaceSettings, selectSettings } from './settings';
 import { replaceStreak, selectStreak } from './streak';
 import { replaceStudySet } from './studySet';
-import type { StudyData } from '../../utils/backupSchema';
+import type { ProgressListener } from '../../utils/progressListener';
+import type { StudyData } from '../../utils/studyData';
 
 export async function readStudyData(
   connection: SqlConnection,
-  onProgress?: (ratio: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<StudyData> {
   return {
     examDate: (await selectSettings(connection)).examDate,
@@ -29,7 +30,7 @@ export async function readStudyData(
 export async function writeStudyData(
   connection: SqlConnection,
   studyData: StudyData,
-  onProgress?: (ratio: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   const settings = await selectSettings(connection);
   await replaceSettings(connection, { ...settings, examDate: studyData.examDate });

@@ -1,4 +1,8 @@
 import type { SqlConnection, SqlValue } from './connection';
+import type { ProgressListener } from '../../utils/progressListener';
+
+/** Long reads and writes report progress after this many rows. */
+export const BATCH_SIZE = 2000;
 
 /** SQLite stores a `boolean` column as 0 or 1 and a `json` column as text. */
 type ColumnType = 'scalar' | 'boolean' | 'json';
@@ -26,19 +30,18 @@ export async function selectRows<Row extends RowFields>(
   return rows as Row[];
 }
 
-/** Uses one statement. SQLite binds at most 32,766 values, so callers batch longer lists. */
+/** Binds the rows as one JSON array, so that any number of them shares one prepared statement. */
 export async function upsertRows<Row extends RowFields>(
   connection: SqlConnection,
   table: Table<Row>,
   rows: readonly Row[],
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const columns = Object.entries(table.columns);
-  const rowPlaceholder = `(${columns.map(() => '?').join(', ')})`;
+  const columnNames = Object.keys(table.columns);
+  const extractions = columnNames.map((_, columnIndex) => `value ->> ${columnIndex}`);
   await connection.runAsync(
-    `INSERT OR REPLACE INTO ${table.name} (${Object.keys(table.columns).join(', ')})
-     VALUES ${rows.map(() => rowPlaceholder).join(', ')}`,
-    rows.flatMap((row) => columns.map(([name, type]) => encodeValue(row[name], type))),
+    `INSERT OR REPLACE INTO ${table.name} (${columnNames.join(', ')})
+     SELECT ${extractions.join(', ')} FROM json_each(?)`,
+    [JSON.stringify(rows.map((row) => columnNames.map((columnName) => row[columnName])))],
   );
 }
 
@@ -69,22 +72,17 @@ export async function replaceAllRows<Row extends RowFields>(
   connection: SqlConnection,
   table: Table<Row>,
   rows: readonly Row[],
-  onProgress?: (ratio: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<void> {
-  const batchSize = 1000;
   await deleteAllRows(connection, table);
-  for (let startIndex = 0; startIndex < rows.length; startIndex += batchSize) {
-    await upsertRows(connection, table, rows.slice(startIndex, startIndex + batchSize));
-    onProgress?.(Math.min(1, (startIndex + batchSize) / rows.length));
+  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
+    await upsertRows(connection, table, rows.slice(startIndex, startIndex + BATCH_SIZE));
+    onProgress?.(Math.min(1, (startIndex + BATCH_SIZE) / rows.length));
   }
 }
 
 async function deleteAllRows(connection: SqlConnection, table: { name: string }): Promise<void> {
   await connection.execAsync(`DELETE FROM ${table.name}`);
-}
-
-function encodeValue(value: unknown, columnType: ColumnType): SqlValue {
-  return columnType === 'json' ? JSON.stringify(value) : (value as SqlValue);
 }
 
 function decodeValue(value: unknown, columnType: ColumnType): unknown {

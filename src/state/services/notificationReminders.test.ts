@@ -8,6 +8,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
 }));
 
@@ -19,10 +21,14 @@ const BODIES = [
 ];
 
 /** The system's pending requests, which outlive an app restart. */
-let pendingRequests: { date: Date; body: unknown }[];
+let pendingRequests: { identifier: string; date: Date; body: unknown }[];
 
 function getPendingDates() {
   return pendingRequests.map((request) => request.date);
+}
+
+async function removeRequest(identifier: string) {
+  pendingRequests = pendingRequests.filter((request) => request.identifier !== identifier);
 }
 
 beforeEach(() => {
@@ -33,12 +39,19 @@ beforeEach(() => {
     await Promise.resolve();
     pendingRequests = [];
   });
-  notificationsMock.scheduleNotificationAsync.mockImplementation(async ({ content, trigger }) => {
+  (Notifications.getAllScheduledNotificationsAsync as jest.Mock).mockImplementation(
+    async () => pendingRequests,
+  );
+  notificationsMock.cancelScheduledNotificationAsync.mockImplementation(removeRequest);
+  notificationsMock.scheduleNotificationAsync.mockImplementation(async (request) => {
+    const { identifier = '', content, trigger } = request;
     const date = new Date((trigger as Notifications.DateTriggerInput).date);
     // iOS converts the date to an interval, and rejects one that is not positive.
     const intervalMs = date.getTime() - Date.now();
     if (intervalMs <= 0) throw new Error(`intervalMs must be positive, received ${intervalMs}`);
-    return `request-${pendingRequests.push({ date, body: content.body })}`;
+    await removeRequest(identifier);
+    pendingRequests.push({ identifier, date, body: content.body });
+    return identifier;
   });
 });
 
@@ -46,7 +59,7 @@ describe('scheduleReminders', () => {
   it('schedules each body at the local reminderTime of its fireDay', async () => {
     await createNotificationReminders().scheduleReminders('20:00', BODIES);
 
-    expect(pendingRequests).toEqual([
+    expect(pendingRequests).toMatchObject([
       { date: new Date('2027-10-12T20:00+09:00'), body: '3 reviews due today' },
       { date: new Date('2027-10-13T20:00+09:00'), body: '7 reviews due today' },
     ]);
@@ -68,6 +81,16 @@ describe('scheduleReminders', () => {
       name: 'Kamosu',
       importance: Notifications.AndroidImportance.DEFAULT,
     });
+  });
+
+  it('keeps the previous notifications when a rebuild is interrupted', async () => {
+    const reminders = createNotificationReminders();
+    await reminders.scheduleReminders('20:00', BODIES);
+    notificationsMock.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Injected fault'));
+
+    await reminders.scheduleReminders('20:00', BODIES).catch(() => undefined);
+
+    expect(pendingRequests).toHaveLength(2);
   });
 
   it('replaces the previous schedule', async () => {

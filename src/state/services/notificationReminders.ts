@@ -19,17 +19,21 @@ export function createNotificationReminders(): Reminders {
   return { scheduleReminders, cancelReminders, getPermission, requestPermission };
 }
 
+/** Overwrites each day's notification in turn, so an interrupted rebuild leaves the rest intact. */
 async function scheduleReminders(
   reminderTime: string,
   notificationBodies: NotificationBody[],
 ): Promise<void> {
   await createChannel();
-  await cancelReminders();
+  const previousRequests = await Notifications.getAllScheduledNotificationsAsync();
+  const obsoleteIds = new Set(previousRequests.map((request) => request.identifier));
   for (const { fireDay, text } of notificationBodies) {
     const date = getFireDate(fireDay, reminderTime);
     // iOS rejects a date that has passed since the bodies were built.
     if (date.getTime() <= Date.now()) continue;
+    obsoleteIds.delete(fireDay);
     await Notifications.scheduleNotificationAsync({
+      identifier: fireDay,
       content: { body: text, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -37,6 +41,9 @@ async function scheduleReminders(
         channelId: CHANNEL_ID,
       },
     });
+  }
+  for (const identifier of obsoleteIds) {
+    await Notifications.cancelScheduledNotificationAsync(identifier);
   }
 }
 

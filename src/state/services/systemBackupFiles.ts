@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { BackupFiles } from './backupFiles';
 
@@ -15,7 +16,9 @@ export const systemBackupFiles: BackupFiles = {
 
   async pickFile() {
     // No type filter: mail and cloud apps report JSON under several MIME types.
-    const asset = (await getDocumentAsync()).assets?.[0];
+    // Android reads the original file. On iOS only a copy in the cache is readable.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'ios' });
+    const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
     return { byteCount: file.size, readText: () => file.text() };

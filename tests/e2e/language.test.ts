@@ -1,0 +1,14 @@
+import { expect } from '@playwright/test';
+
+import { test } from './fixtures';
+
+test('a change of language reaches the screen under Settings', async ({ app, page }) => {
+  await app.launchApp();
+  await app.pressButton('Settings');
+  await app.pressRow('Language');
+
+  await page.getByRole('radio', { name: '日本語' }).click();
+  await app.pressButton('戻る');
+
+  await expect(app.getRow('発酵の基礎')).toBeVisible();
+});
