@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     borderRadius: radius.hero,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2, paddingRight: spacing.xs },
 });

@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
+    paddingVertical: 2,
   },
 });

@@ -39,7 +39,7 @@ export function Header({
       )}
       <View style={styles.center}>
         {title !== undefined && (
-          <Text role="heading" variant="heading" isCentered>
+          <Text role="heading" variant="heading" isCentered maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         )}

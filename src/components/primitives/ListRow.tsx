@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type AccessibilityProps } from 'react-native';
 
 import { Icon } from './Icon';
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 
 export type ListRowProps = AccessibilityProps & {
   children: ReactNode;
+  /** Decorative: hidden at large text sizes. */
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -22,9 +23,10 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.body}>{children}</View>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" color="textMuted" size={18} />}
