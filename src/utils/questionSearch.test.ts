@@ -4,6 +4,7 @@ import { indexByQuestionId } from './questionMap';
 import { createExcerpt, searchQuestions } from './questionSearch';
 import { splitSearchWords } from './search';
 import { createQuestion } from '../../tests/support/syntheticBank';
+import { createMemo } from '../../tests/support/testData';
 
 const QUESTION = createQuestion('c1-001', {
   stem: 'Which enzyme breaks down starch?',
@@ -11,10 +12,6 @@ const QUESTION = createQuestion('c1-001', {
   explanation: 'Starch becomes sugar by saccharification.',
   terms: [{ text: '麹', kana: 'こうじ', romaji: 'kōji' }],
 });
-
-function createMemo(text: string): Memo {
-  return { questionId: 'c1-001', text, updatedAt: '2027-10-10T03:00:00.000Z' };
-}
 
 function runSearch(query: string, questions: Question[], memos: Memo[] = []) {
   return searchQuestions(questions, indexByQuestionId(memos), splitSearchWords(query));
@@ -42,22 +39,22 @@ describe('searchQuestions fields', () => {
   ])('finds %s in the %s and returns that field', (query, type, text) => {
     const questions = [QUESTION, createQuestion('c1-002')];
 
-    const results = runSearch(query, questions, [createMemo('Amazake too')]);
+    const results = runSearch(query, questions, [createMemo('c1-001', 'Amazake too')]);
 
     expect(results).toMatchObject([{ question: { id: 'c1-001' }, detailField: { type, text } }]);
   });
 
   it('returns the memo as the detail of a stem match', () => {
-    const results = runSearch('enzyme', [QUESTION], [createMemo('Amazake too')]);
+    const results = runSearch('enzyme', [QUESTION], [createMemo('c1-001', 'Amazake too')]);
 
     expect(results[0]?.detailField?.text).toBe('Amazake too');
   });
 
   it.each([
-    ['edited', [createMemo('Mirin too')]],
+    ['edited', [createMemo('c1-001', 'Mirin too')]],
     ['deleted', []],
   ])('no longer finds the text of a memo that was %s after a search', (_name, nextMemos) => {
-    runSearch('amazake', [QUESTION], [createMemo('Amazake too')]);
+    runSearch('amazake', [QUESTION], [createMemo('c1-001', 'Amazake too')]);
 
     expect(runSearch('amazake', [QUESTION], nextMemos)).toEqual([]);
   });
@@ -99,7 +96,11 @@ describe('searchQuestions text matching', () => {
   });
 
   it('lets the words match in different fields', () => {
-    const results = runSearch('enzyme lipase amazake', [QUESTION], [createMemo('Amazake too')]);
+    const results = runSearch(
+      'enzyme lipase amazake',
+      [QUESTION],
+      [createMemo('c1-001', 'Amazake too')],
+    );
 
     expect(results).toHaveLength(1);
   });

@@ -3,21 +3,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_STUDY_DATA } from '../support/backupData';
 import { allowConsoleOutput } from '../support/consoleGuard';
 import { getButton, pressButton } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
-import type { DeviceOptions } from '../support/testDevice';
+import { renderSettings } from '../support/settings';
 
 const EXPECTED_FAILURE_TEXT =
   "Couldn't save the backup. Check your phone's free space and try again.";
 
-async function renderSettings(options: DeviceOptions = {}) {
-  const device = await renderApp({ studyData: SAMPLE_STUDY_DATA, ...options });
-  await pressButton('Settings');
-  return device;
-}
+const studyData = SAMPLE_STUDY_DATA;
 
 describe('Save a backup', () => {
   it('shares one versioned, dated JSON file with all study data', async () => {
-    const { backupFiles } = await renderSettings();
+    const { backupFiles } = await renderSettings({ studyData });
     jest.setSystemTime(new Date('2027-10-10T01:30:00.000Z'));
 
     await pressButton('Save a backup');
@@ -33,7 +28,7 @@ describe('Save a backup', () => {
   });
 
   it('names the file for the local day, not the UTC day', async () => {
-    const { backupFiles } = await renderSettings({ now: '2027-10-10T00:30' });
+    const { backupFiles } = await renderSettings({ studyData, now: '2027-10-10T00:30' });
 
     await pressButton('Save a backup');
 
@@ -41,7 +36,10 @@ describe('Save a backup', () => {
   });
 
   it('excludes entitlements', async () => {
-    const { backupFiles, database } = await renderSettings({ ownedProductId: 'unlock_all_no_ads' });
+    const { backupFiles, database } = await renderSettings({
+      studyData,
+      ownedProductId: 'unlock_all_no_ads',
+    });
 
     await pressButton('Save a backup');
 
@@ -50,7 +48,7 @@ describe('Save a backup', () => {
   });
 
   it('shares one file for a double tap', async () => {
-    const { backupFiles } = await renderSettings();
+    const { backupFiles } = await renderSettings({ studyData });
 
     fireEvent.press(getButton('Save a backup'));
     await pressButton(/Save a backup/);
@@ -60,7 +58,7 @@ describe('Save a backup', () => {
 
   it('shows an error and shares no partial file when a read fails', async () => {
     allowConsoleOutput(/Injected fault/);
-    const { backupFiles, database } = await renderSettings();
+    const { backupFiles, database } = await renderSettings({ studyData });
     database.shouldFail = (sql) => sql.includes('FROM AnswerLog');
 
     await pressButton('Save a backup');
@@ -71,7 +69,7 @@ describe('Save a backup', () => {
 
   it('shows an error when the file cannot be shared', async () => {
     allowConsoleOutput(/shareFile failed/);
-    const { backupFiles } = await renderSettings();
+    const { backupFiles } = await renderSettings({ studyData });
     backupFiles.shareFile = () => Promise.reject(new Error('shareFile failed'));
 
     await pressButton('Save a backup');

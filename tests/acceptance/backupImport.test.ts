@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { EMPTY_STUDY_DATA } from '../../src/utils/studyData';
 import {
@@ -9,21 +9,16 @@ import {
 } from '../support/backupData';
 import { allowConsoleOutput } from '../support/consoleGuard';
 import { pressButton, queryButton } from '../support/interactions';
-import { renderApp, waitForIdle } from '../support/renderApp';
+import { setReminderToggle } from '../support/serviceInteractions';
+import { importPickedFile, renderSettings } from '../support/settings';
 import { createReviewState } from '../support/testData';
 import type { DeviceOptions } from '../support/testDevice';
 
 /** Opens Settings on a device whose file picker returns `fileText`. */
 async function renderWithPickedText(fileText: string, options: DeviceOptions = {}) {
-  const device = await renderApp(options);
+  const device = await renderSettings(options);
   device.backupFiles.setPickedText(fileText);
-  await pressButton('Settings');
   return device;
-}
-
-async function importPickedFile() {
-  await pressButton('Load a backup');
-  await pressButton('Replace');
 }
 
 describe('the import confirmation', () => {
@@ -116,8 +111,7 @@ describe('Replace', () => {
 
   it('reschedules the reminder with the imported due counts', async () => {
     const { reminders } = await renderWithPickedText(createBackupText());
-    fireEvent(screen.getByLabelText('Daily reminder'), 'valueChange', true);
-    await waitForIdle();
+    await setReminderToggle(true);
 
     await importPickedFile();
 

@@ -8,13 +8,11 @@ import {
 } from '../support/backupData';
 import { allowConsoleOutput } from '../support/consoleGuard';
 import { getButton, pressButton, queryButton } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { renderSettings } from '../support/settings';
 
-async function renderSettingsWith120Answers() {
+function renderSettingsWith120Answers() {
   const studyData = { ...SAMPLE_STUDY_DATA, answerLog: createAnswerLog(120) };
-  const device = await renderApp({ studyData });
-  await pressButton('Settings');
-  return device;
+  return renderSettings({ studyData });
 }
 
 describe('Load a backup', () => {

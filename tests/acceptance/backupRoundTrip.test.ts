@@ -8,6 +8,7 @@ import {
 } from '../support/backupData';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { importPickedFile, renderSettings, resetProgress } from '../support/settings';
 import { createReviewState } from '../support/testData';
 import type { TestDevice } from '../support/testDevice';
 
@@ -20,14 +21,12 @@ async function exportFileText({ backupFiles }: TestDevice) {
 
 async function importFileText({ backupFiles }: TestDevice, fileText: string) {
   backupFiles.setPickedText(fileText);
-  await pressButton('Load a backup');
-  await pressButton('Replace');
+  await importPickedFile();
 }
 
 async function runRoundTrip(device: TestDevice) {
   const fileText = await exportFileText(device);
-  await pressButton('Reset progress');
-  await pressButton('Reset');
+  await resetProgress();
   expect(device.database.getRows('AnswerLog')).toHaveLength(0);
   await importFileText(device, fileText);
 }
@@ -89,8 +88,7 @@ describe('import on a second device', () => {
     const fileText = await exportFileText(sourceDevice);
     screen.unmount();
     setTimeZone('Pacific/Honolulu');
-    const targetDevice = await renderApp();
-    await pressButton('Settings');
+    const targetDevice = await renderSettings();
 
     await importFileText(targetDevice, fileText);
 

@@ -1,12 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   answerQuestion,
   answerQuestions,
-  getButton,
   getChoice,
   getDisplayedQuestion,
   pressButton,
+  pressButtonTwice,
   queryButton,
 } from '../support/interactions';
 import { advanceTime, launchApp, renderApp, waitForIdle } from '../support/renderApp';
@@ -18,16 +18,6 @@ import {
   renderReviewSet,
 } from '../support/studyLoop';
 import { createTestDevice } from '../support/testDevice';
-
-/** Delivers both presses before React renders the effect of the first. */
-async function pressButtonTwice(name: string) {
-  const button = getButton(name);
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await waitForIdle();
-}
 
 async function renderWithWriteLatency(latencyMs: number) {
   const device = await createTestDevice({ studyData: {} });

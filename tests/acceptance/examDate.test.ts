@@ -1,28 +1,13 @@
-import IosDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
+import { confirmPickerValue } from '../support/dateTimePicker';
 import { answerQuestions, getButton, pressButton } from '../support/interactions';
-import { advanceTime, renderApp, restartApp, resumeAppAt, waitForIdle } from '../support/renderApp';
-import {
-  createReviewState,
-  listQuestionIds,
-  TODAY,
-  TOMORROW,
-  YESTERDAY,
-} from '../support/testData';
+import { advanceTime, renderApp, restartApp, resumeAppAt } from '../support/renderApp';
+import { createReviewStates } from '../support/studyLoop';
+import { createReviewState, TODAY, TOMORROW, YESTERDAY } from '../support/testData';
 
 /** 13 days after TODAY, which leaves 10 days for new questions. */
 const EXAM_DATE = '2027-10-23';
-
-async function pickDate(localDay: string) {
-  const date = new Date(`${localDay}T00:00`);
-  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
-  const picker = Platform.OS === 'ios' ? IosDateTimePicker : DateTimePickerAndroid.open;
-  const [pickerProps] = jest.mocked(picker).mock.lastCall!;
-  await act(async () => pickerProps.onValueChange?.(event, date));
-  await (Platform.OS === 'ios' ? pressButton('Done') : waitForIdle());
-}
 
 describe('setting the exam date', () => {
   it('is optional', async () => {
@@ -36,7 +21,7 @@ describe('setting the exam date', () => {
     await pressButton(screenName);
     await pressButton(/^Exam date/);
 
-    await pickDate(EXAM_DATE);
+    await confirmPickerValue(`${EXAM_DATE}T00:00`);
     await pressButton('Go back');
 
     expect(screen.getByText('13 days to your exam')).toBeOnTheScreen();
@@ -46,7 +31,7 @@ describe('setting the exam date', () => {
     const device = await renderApp();
     await pressButton('Settings');
     await pressButton(/^Exam date/);
-    await pickDate('2028-02-29');
+    await confirmPickerValue('2028-02-29T00:00');
 
     await restartApp(device);
     await pressButton('Settings');
@@ -119,7 +104,7 @@ describe('the daily target of new questions', () => {
   });
 
   it('comes after the due reviews', async () => {
-    const reviewStates = listQuestionIds(1, 10).map((questionId) => createReviewState(questionId));
+    const reviewStates = createReviewStates(1, 10);
 
     await renderApp({ studyData: { examDate: EXAM_DATE, reviewStates } });
 
@@ -156,7 +141,7 @@ describe('Home from three days before the exam', () => {
     await renderApp({ studyData: { examDate: YESTERDAY } });
     await pressButton('Set a new exam date');
 
-    await pickDate('2027-11-09');
+    await confirmPickerValue('2027-11-09T00:00');
 
     expect(screen.getByText('30 days to your exam')).toBeOnTheScreen();
   });

@@ -6,9 +6,10 @@ import {
   getButton,
   getDisplayedQuestion,
   pressButton,
+  pressButtonTwice,
 } from '../support/interactions';
 import { renderExam, resumeExam, submitExam } from '../support/mockExam';
-import { resumeAppAt, waitForIdle } from '../support/renderApp';
+import { resumeAppAt } from '../support/renderApp';
 import { createReviewState, getQuestion, TODAY, TOMORROW, YESTERDAY } from '../support/testData';
 
 describe('submitting a mock exam with blanks', () => {
@@ -131,11 +132,8 @@ describe('the answers of a submitted mock exam', () => {
 describe('the submission transaction', () => {
   it('runs once for a double tap on "Submit"', async () => {
     const { database } = await renderExam({ correctCount: 20, currentIndex: 19 });
-    const submitButton = getButton('Submit');
 
-    fireEvent.press(submitButton);
-    fireEvent.press(submitButton);
-    await waitForIdle();
+    await pressButtonTwice('Submit');
 
     expect(database.getRows('AnswerLog')).toHaveLength(20);
     expect(database.getRows('ExamResult')).toHaveLength(1);

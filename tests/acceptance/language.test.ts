@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   answerQuestion,
@@ -9,8 +9,9 @@ import {
   pressRadio,
 } from '../support/interactions';
 import { renderExam } from '../support/mockExam';
-import { renderApp, restartApp, setAppState, waitForIdle } from '../support/renderApp';
-import { createReviewState, getQuestion, TODAY, TOMORROW } from '../support/testData';
+import { renderApp, restartApp, setAppState } from '../support/renderApp';
+import { enableReminder } from '../support/serviceInteractions';
+import { createMemo, createReviewState, getQuestion, TODAY, TOMORROW } from '../support/testData';
 import type { TestDevice } from '../support/testDevice';
 
 /** Starts and ends on Home. */
@@ -110,12 +111,7 @@ describe('switching the language', () => {
   });
 
   it('keeps a memo, under the translated explanation', async () => {
-    const memo = {
-      questionId: 'c1-001',
-      text: 'Bread counts',
-      updatedAt: `${TODAY}T00:00:00.000Z`,
-    };
-    await renderApp({ studyData: { memos: [memo] } });
+    await renderApp({ studyData: { memos: [createMemo('c1-001', 'Bread counts')] } });
 
     await switchToJapanese();
     await pressButton('新しい問題');
@@ -142,11 +138,17 @@ describe('switching the language during a set', () => {
     expect(screen.getByLabelText('2/300 学習済み')).toBeOnTheScreen();
   });
 
-  it('keeps the position and the appended misses, and translates the question', async () => {
+  it('keeps the position and the appended misses', async () => {
     await switchToJapanese();
     await pressButton(/^続きから/);
 
     expect(screen.getByText('3/12')).toBeOnTheScreen();
+  });
+
+  it('translates the current question', async () => {
+    await switchToJapanese();
+    await pressButton(/^続きから/);
+
     expect(screen.getByText(getQuestion('c1-003', 'ja').stem)).toBeOnTheScreen();
     expect(screen.getByText('第1章 発酵とは')).toBeOnTheScreen();
   });
@@ -159,9 +161,7 @@ describe('the reminder', () => {
   ])('is rescheduled in the language chosen %s', async (_description, changeLanguage) => {
     const reviewStates = [createReviewState('c1-001', { dueDate: TOMORROW })];
     const device = await renderApp({ studyData: { reviewStates } });
-    await pressButton('Settings');
-    fireEvent(screen.getByLabelText('Daily reminder'), 'valueChange', true);
-    await waitForIdle();
+    await enableReminder();
     await pressButton('Go back');
 
     await changeLanguage(device);

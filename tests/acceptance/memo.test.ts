@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { answerQuestion, pressButton } from '../support/interactions';
 import { advanceTime, restartApp, setAppState } from '../support/renderApp';
 import {
-  createMemo,
+  AUTOSAVE_WAIT_MS,
   createReviewStates,
   getMemoField,
   pressQuestionRow,
@@ -11,8 +11,8 @@ import {
   renderQuestionView,
   renderReviewSet,
   typeMemo,
-  TYPING_PAUSE_MS,
 } from '../support/studyLoop';
+import { createMemo } from '../support/testData';
 
 async function renderAnsweredQuestion() {
   const device = await renderNewSet();
@@ -61,18 +61,21 @@ describe('a memo', () => {
     expect(database.getRows('Memo')).toMatchObject([{ text: 'Bread\ncounts too' }]);
   });
 
-  it('is saved after a typing pause, and says so', async () => {
+  it('is saved after the autosave debounce, with the label "Saved"', async () => {
     const { database } = await renderAnsweredQuestion();
     typeMemo('Bread counts too');
 
-    await advanceTime(TYPING_PAUSE_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
 
     expect(database.getRows('Memo')).toMatchObject([{ text: 'Bread counts too' }]);
     expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 
-  it('is not called saved while its write is pending', async () => {
+  it('stops showing "Saved" while an autosave is pending', async () => {
     await renderAnsweredQuestion();
+    typeMemo('Bread');
+    await advanceTime(AUTOSAVE_WAIT_MS);
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
 
     typeMemo('Bread counts too');
 
@@ -96,7 +99,7 @@ describe('a memo', () => {
 
     await pressButton('Next');
     await answerQuestion('correct');
-    await advanceTime(TYPING_PAUSE_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
 
     expect(getMemoField()).toHaveDisplayValue('');
     expect(database.getRows('Memo')).toHaveLength(1);
@@ -129,10 +132,10 @@ describe('IME composition', () => {
   it('stores exactly the converted text after an autosave of its reading', async () => {
     const { database } = await renderAnsweredQuestion();
     typeMemo('こうじ');
-    await advanceTime(TYPING_PAUSE_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
 
     typeMemo('麹');
-    await advanceTime(TYPING_PAUSE_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
 
     expect(database.getRows('Memo')).toMatchObject([{ text: '麹' }]);
   });
@@ -143,7 +146,7 @@ describe('IME composition', () => {
     const initialField = getMemoField();
 
     typeMemo('こうじ');
-    await advanceTime(TYPING_PAUSE_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
 
     expect(initialField).toBeOnTheScreen();
     expect(initialField).toHaveProp('defaultValue', '');
@@ -172,7 +175,7 @@ describe('the limit of 1,000 code points', () => {
     const { database } = await renderAnsweredQuestion();
 
     typeMemo(`${'麹'.repeat(999)}🍶🍶`);
-    await advanceTime(TYPING_PAUSE_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
 
     expect(database.getRows('Memo')).toMatchObject([{ text: `${'麹'.repeat(999)}🍶` }]);
   });
@@ -181,7 +184,7 @@ describe('the limit of 1,000 code points', () => {
     await renderAnsweredQuestion();
 
     typeMemo('a'.repeat(1002));
-    await advanceTime(TYPING_PAUSE_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
 
     expect(screen.getByText(/the last 2 characters will not be saved/)).toBeOnTheScreen();
     expect(screen.queryByText('Saved')).toBeNull();

@@ -1,4 +1,5 @@
 import type { StudyData } from '../../src/utils/studyData';
+import { createLoggedAnswer } from '../support/backupData';
 import {
   answerQuestions,
   getDisplayedQuestion,
@@ -7,8 +8,6 @@ import {
 } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
 import {
-  createBookmarks,
-  createMemo,
   createReviewStates,
   getHeading,
   getListedQuestionIds,
@@ -16,7 +15,7 @@ import {
   getStat,
   renderReviewSet,
 } from '../support/studyLoop';
-import { createReviewState, YESTERDAY } from '../support/testData';
+import { createBookmarks, createMemo, createReviewState } from '../support/testData';
 import type { TestDevice } from '../support/testDevice';
 
 const MISSING_ID = 'c1-999';
@@ -25,16 +24,7 @@ const studyData: Partial<StudyData> = {
   reviewStates: [createReviewState(MISSING_ID, { timesWrong: 1 }), createReviewState('c1-001')],
   bookmarks: createBookmarks([MISSING_ID, 'c1-001']),
   memos: [createMemo(MISSING_ID, 'Old hint')],
-  answerLog: [
-    {
-      questionId: MISSING_ID,
-      mode: 'chapter',
-      localDay: YESTERDAY,
-      answeredAt: '2027-10-09T03:00:00.000Z',
-      chosenIndex: 0,
-      correct: false,
-    },
-  ],
+  answerLog: [createLoggedAnswer(MISSING_ID, { correct: false })],
 };
 
 describe('a question that is missing from the bank', () => {
@@ -60,14 +50,20 @@ describe('a question that is missing from the bank', () => {
     expect(getDisplayedQuestion().id).toBe('c1-001');
   });
 
-  it('is left out of Bookmarks and its set', async () => {
-    const { database } = await renderApp({ studyData });
+  it('is left out of Bookmarks', async () => {
+    await renderApp({ studyData });
 
     await pressButton('Bookmarks');
-    const listedIds = getListedQuestionIds();
+
+    expect(getListedQuestionIds()).toEqual(['c1-001']);
+  });
+
+  it('is left out of the bookmark set', async () => {
+    const { database } = await renderApp({ studyData });
+    await pressButton('Bookmarks');
+
     await pressButton('Study bookmarks');
 
-    expect(listedIds).toEqual(['c1-001']);
     expect(database.getRows('StudySet')).toMatchObject([{ questionIds: '["c1-001"]' }]);
   });
 

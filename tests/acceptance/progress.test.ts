@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Answer } from '../../src/utils/answer';
 import type { ExamResult } from '../../src/utils/mockExam';
 import type { StudyData } from '../../src/utils/studyData';
+import { createLoggedAnswer } from '../support/backupData';
 import { answerQuestion, pressButton } from '../support/interactions';
 import { renderExam, submitExam } from '../support/mockExam';
 import { renderApp } from '../support/renderApp';
@@ -19,16 +19,9 @@ async function renderProgress(studyData: Partial<StudyData> = {}) {
   await pressButton('Progress');
 }
 
-function createLoggedAnswer(localDay: string): Answer {
+function createAnswerOnDay(localDay: string) {
   const answeredAt = new Date(`${localDay}T08:00`).toISOString();
-  return {
-    questionId: 'c1-001',
-    chosenIndex: 0,
-    correct: false,
-    answeredAt,
-    localDay,
-    mode: 'review',
-  };
+  return createLoggedAnswer('c1-001', { localDay, answeredAt, chosenIndex: 0, correct: false });
 }
 
 function createExamResult(localDay: string, correctCount: number): ExamResult {
@@ -73,7 +66,7 @@ describe('the study calendar', () => {
   it('counts each study day of the last 16 weeks once', async () => {
     const localDays = ['2027-01-05', '2027-08-01', YESTERDAY, YESTERDAY, TODAY];
 
-    await renderProgress({ answerLog: localDays.map(createLoggedAnswer) });
+    await renderProgress({ answerLog: localDays.map(createAnswerOnDay) });
 
     expect(screen.getByText('3 study days in the last 16 weeks')).toBeOnTheScreen();
   });
@@ -95,7 +88,7 @@ describe('the study calendar', () => {
   });
 
   it('opens without a query on AnswerLog', async () => {
-    const { database } = await renderApp({ studyData: { answerLog: [createLoggedAnswer(TODAY)] } });
+    const { database } = await renderApp({ studyData: { answerLog: [createAnswerOnDay(TODAY)] } });
     database.statements = [];
 
     await pressButton('Progress');

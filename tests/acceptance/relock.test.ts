@@ -3,8 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { StudyData } from '../../src/utils/studyData';
 import { getDisplayedQuestion, pressButton, queryButton } from '../support/interactions';
 import { renderApp, waitForIdle } from '../support/renderApp';
+import { typeQuery } from '../support/search';
 import { buyProduct, getOpenChapterCount, revokePurchase } from '../support/serviceInteractions';
-import { createReviewState, getQuestion } from '../support/testData';
+import { getMemoField, getStat } from '../support/studyLoop';
+import { createBookmarks, createMemo, createReviewState, getQuestion } from '../support/testData';
 
 const FREE_ID = 'c1-001';
 const PAID_ID = 'c2-001';
@@ -17,8 +19,8 @@ const STUDY_DATA: Partial<StudyData> = {
     createReviewState(FREE_ID),
     createReviewState(PAID_ID, { repetitions: 0, timesWrong: 1 }),
   ],
-  memos: [{ questionId: PAID_ID, text: MEMO_TEXT, updatedAt: TIMESTAMP }],
-  bookmarks: [FREE_ID, PAID_ID].map((questionId) => ({ questionId, createdAt: TIMESTAMP })),
+  memos: [createMemo(PAID_ID, MEMO_TEXT)],
+  bookmarks: createBookmarks([FREE_ID, PAID_ID]),
   examResults: [
     {
       type: 'full',
@@ -35,8 +37,7 @@ function renderUnlockedApp() {
 
 async function searchQuestions(query: string) {
   await pressButton('Search');
-  fireEvent.changeText(screen.getByPlaceholderText('Questions and memos'), query);
-  await waitForIdle();
+  await typeQuery(query);
 }
 
 async function openExamResult() {
@@ -64,8 +65,8 @@ describe('a chapter that is locked again', () => {
 
     await revokePurchase(device, 'unlock_all');
 
-    expect(screen.getByLabelText('1 due today')).toBeOnTheScreen();
-    expect(screen.getByLabelText('1/300 reached')).toBeOnTheScreen();
+    expect(getStat('1 due today')).toBeOnTheScreen();
+    expect(getStat('1/300 reached')).toBeOnTheScreen();
   });
 
   it.each([
@@ -104,8 +105,8 @@ describe('a chapter that is locked again', () => {
     await buyProduct('unlock_all');
     await openPaidQuestion();
 
-    expect(screen.getByLabelText('1 missed')).toBeOnTheScreen();
-    expect(screen.getByLabelText('My memo')).toHaveDisplayValue(MEMO_TEXT);
+    expect(getStat('1 missed')).toBeOnTheScreen();
+    expect(getMemoField()).toHaveDisplayValue(MEMO_TEXT);
   });
 });
 
@@ -123,7 +124,7 @@ describe('a relock', () => {
   it('saves the memo that was being typed', async () => {
     const device = await renderUnlockedApp();
     await openPaidQuestion();
-    fireEvent.changeText(screen.getByLabelText('My memo'), 'Edited text');
+    fireEvent.changeText(getMemoField(), 'Edited text');
 
     await revokePurchase(device, 'unlock_all');
     await waitForIdle();
@@ -141,6 +142,7 @@ describe('a relock', () => {
 
     await revokePurchase(device, 'unlock_all');
 
+    expect(getOpenChapterCount()).toBe(1);
     expect(queryButton(/^Resume/)).toBeNull();
     expect(device.database.getRows(tableName)).toEqual([]);
   });

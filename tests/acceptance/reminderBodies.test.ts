@@ -1,5 +1,6 @@
 import { renderApp } from '../support/renderApp';
 import { enableReminder } from '../support/serviceInteractions';
+import { createReviewStates } from '../support/studyLoop';
 import { createReviewState, listQuestionIds } from '../support/testData';
 import type { DeviceOptions } from '../support/testDevice';
 
@@ -16,7 +17,7 @@ describe('the notification text', () => {
     [2, '2 reviews due today'],
     [50, '50 reviews due today'],
   ])('for %i due is "%s"', async (dueCount, expectedText) => {
-    const reviewStates = listQuestionIds(1, dueCount).map((id) => createReviewState(id));
+    const reviewStates = createReviewStates(1, dueCount);
 
     const bodies = await scheduleBodies({ studyData: { reviewStates } });
 

@@ -10,7 +10,8 @@ import {
   returnToForeground,
   setReminderToggle,
 } from '../support/serviceInteractions';
-import { createReviewState, listQuestionIds, TODAY } from '../support/testData';
+import { createReviewStates } from '../support/studyLoop';
+import { TODAY } from '../support/testData';
 
 const DENIED_MESSAGE = 'Notifications are off for Kamosu';
 
@@ -30,7 +31,7 @@ async function renderAppAndWithdrawPermission() {
 
 describe('acceptance check 11: reminder', () => {
   it('schedules the due count at 20:00 when permission is granted', async () => {
-    const reviewStates = listQuestionIds(1, 3).map((questionId) => createReviewState(questionId));
+    const reviewStates = createReviewStates(1, 3);
     const device = await renderApp({ studyData: { reviewStates } });
 
     await enableReminder();
@@ -59,13 +60,22 @@ describe('the permission prompt', () => {
     expect(reminders.promptCount).toBe(0);
   });
 
-  it('is shown when the toggle goes on, and not when it goes off', async () => {
+  it('is shown when the toggle is turned on', async () => {
     const { reminders } = await renderApp();
 
     await enableReminder();
-    await setReminderToggle(false);
 
     expect(reminders.promptCount).toBe(1);
+  });
+
+  it('is not shown when the toggle is turned off', async () => {
+    const { reminders } = await renderApp();
+    await enableReminder();
+    reminders.promptCount = 0;
+
+    await setReminderToggle(false);
+
+    expect(reminders.promptCount).toBe(0);
   });
 
   it('holds the toggle on, with nothing scheduled, until it is answered', async () => {

@@ -11,15 +11,15 @@ import {
   revokePurchase,
   setReminderToggle,
 } from '../support/serviceInteractions';
-import { createReviewState, listQuestionIds } from '../support/testData';
+import { resetProgress } from '../support/settings';
+import { createReviewStates } from '../support/studyLoop';
 import type { DeviceOptions, TestDevice } from '../support/testDevice';
 
 const REBUILD_DURATION_MS = 20_000;
 
 /** Ends on Home, with 4 free and 2 paid questions due today. */
 async function renderAppWithReminder(options: DeviceOptions = {}) {
-  const questionIds = [...listQuestionIds(1, 4), ...listQuestionIds(2, 2)];
-  const reviewStates = questionIds.map((questionId) => createReviewState(questionId));
+  const reviewStates = [...createReviewStates(1, 4), ...createReviewStates(2, 2)];
   const device = await renderApp({ ...options, studyData: { reviewStates } });
   await enableReminder();
   await pressButton('Go back');
@@ -88,8 +88,7 @@ describe('the reminder is rescheduled', () => {
     const device = await renderAppWithReminder();
     await pressButton('Settings');
 
-    await pressButton('Reset progress');
-    await pressButton('Reset');
+    await resetProgress();
 
     expect(getNextNotification(device)?.text).toBe('No reviews due — try some new questions.');
   });

@@ -2,36 +2,23 @@ import IosDateTimePicker, { DateTimePickerAndroid } from '@react-native-communit
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { confirmPickerValue, emitPickerChange, getPickerProps } from '../support/dateTimePicker';
 import { getButton, pressButton } from '../support/interactions';
 import { renderApp, restartApp, waitForIdle } from '../support/renderApp';
 import { enableReminder, getNextNotification } from '../support/serviceInteractions';
+import { renderSettings } from '../support/settings';
 import { TODAY, TOMORROW } from '../support/testData';
 
 const isIos = Platform.OS === 'ios';
 
-function getPickerProps() {
-  return isIos
-    ? screen.UNSAFE_getByType(IosDateTimePicker).props
-    : jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
-}
-
-/** iOS reports every movement of the wheel. Android reports only the press of its OK button. */
-async function emitValueChange(time: string) {
-  const date = new Date(`${TODAY}T${time}`);
-  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 540 } };
-  await act(async () => getPickerProps().onValueChange(event, date));
-  await waitForIdle();
-}
-
 async function confirmTime(time: string) {
   await pressButton('Time');
-  await emitValueChange(time);
-  if (isIos) await pressButton('Done');
+  await confirmPickerValue(`${TODAY}T${time}`);
 }
 
 async function cancelPicker(unconfirmedTime: string) {
   if (isIos) {
-    await emitValueChange(unconfirmedTime);
+    await emitPickerChange(`${TODAY}T${unconfirmedTime}`);
     await pressButton('Cancel');
   } else {
     const { value, onDismiss, onChange } = getPickerProps();
@@ -43,8 +30,7 @@ async function cancelPicker(unconfirmedTime: string) {
 
 describe('the reminder time picker', () => {
   it('is the inline wheel on iOS and the system dialog on Android', async () => {
-    await renderApp();
-    await pressButton('Settings');
+    await renderSettings();
 
     await pressButton('Time');
 
@@ -53,8 +39,7 @@ describe('the reminder time picker', () => {
   });
 
   it('opens in time mode at the stored time', async () => {
-    await renderApp();
-    await pressButton('Settings');
+    await renderSettings();
     await confirmTime('07:05');
 
     await pressButton('Time');
@@ -77,8 +62,7 @@ describe('the reminder time picker', () => {
   });
 
   it('keeps a confirmed time after a restart', async () => {
-    const device = await renderApp();
-    await pressButton('Settings');
+    const device = await renderSettings();
     await confirmTime('07:05');
 
     await restartApp(device);
@@ -99,8 +83,7 @@ describe('the reminder time picker', () => {
   });
 
   it('neither prompts nor schedules while the reminder is off', async () => {
-    const { reminders } = await renderApp();
-    await pressButton('Settings');
+    const { reminders } = await renderSettings();
 
     await confirmTime('07:05');
 

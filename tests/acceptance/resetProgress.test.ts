@@ -5,18 +5,14 @@ import { allowConsoleOutput } from '../support/consoleGuard';
 import { answerQuestion, pressButton, queryButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getStoredProductIds, setReminderToggle } from '../support/serviceInteractions';
-import type { TestDevice } from '../support/testDevice';
+import { renderSettings, resetProgress } from '../support/settings';
+import { getMemoField, getStat } from '../support/studyLoop';
+import type { DeviceOptions, TestDevice } from '../support/testDevice';
 
-async function renderSettings() {
-  const device = await renderApp({ ownedProductId: 'unlock_all', studyData: SAMPLE_STUDY_DATA });
-  await pressButton('Settings');
-  return device;
-}
-
-async function resetProgress() {
-  await pressButton('Reset progress');
-  await pressButton('Reset');
-}
+const DEVICE_OPTIONS: DeviceOptions = {
+  ownedProductId: 'unlock_all',
+  studyData: SAMPLE_STUDY_DATA,
+};
 
 function listNonEmptyTables({ database }: TestDevice) {
   return Object.entries(database.dumpTables())
@@ -26,7 +22,7 @@ function listNonEmptyTables({ database }: TestDevice) {
 
 describe('the reset dialog', () => {
   it('names what is deleted and what stays', async () => {
-    await renderSettings();
+    await renderSettings(DEVICE_OPTIONS);
 
     await pressButton('Reset progress');
 
@@ -37,7 +33,7 @@ describe('the reset dialog', () => {
   });
 
   it('closes without a change on Cancel', async () => {
-    const { database } = await renderSettings();
+    const { database } = await renderSettings(DEVICE_OPTIONS);
     const expectedTables = database.dumpTables();
     await pressButton('Reset progress');
 
@@ -48,7 +44,7 @@ describe('the reset dialog', () => {
   });
 
   it('closes with a confirmation on Reset', async () => {
-    await renderSettings();
+    await renderSettings(DEVICE_OPTIONS);
 
     await resetProgress();
 
@@ -59,42 +55,49 @@ describe('the reset dialog', () => {
 
 describe('a reset', () => {
   it('empties every table except Entitlement and Settings', async () => {
-    const device = await renderSettings();
+    const device = await renderSettings(DEVICE_OPTIONS);
 
     await resetProgress();
 
     expect(listNonEmptyTables(device)).toEqual(['Entitlement', 'Settings']);
   });
 
-  it('keeps the purchase and the value of every setting', async () => {
-    const device = await renderSettings();
-    await setReminderToggle(true);
+  it('keeps the purchase', async () => {
+    const device = await renderSettings(DEVICE_OPTIONS);
 
     await resetProgress();
 
     expect(getStoredProductIds(device)).toEqual(['unlock_all']);
+  });
+
+  it('keeps the value of every setting', async () => {
+    const device = await renderSettings(DEVICE_OPTIONS);
+    await setReminderToggle(true);
+
+    await resetProgress();
+
     expect(device.database.getRows('Settings')).toMatchObject([
       { reminderEnabled: 1, notificationPermission: 'granted', examDate: '2027-11-28' },
     ]);
   });
 
-  it('returns Home to an empty record', async () => {
-    await renderSettings();
+  it("sets each of Home's statistics to 0", async () => {
+    await renderSettings(DEVICE_OPTIONS);
 
     await resetProgress();
     await pressButton('Go back');
 
-    expect(screen.getByLabelText('0 day streak')).toBeOnTheScreen();
-    expect(screen.getByLabelText('0 due today')).toBeOnTheScreen();
-    expect(screen.getByLabelText('0 answers')).toBeOnTheScreen();
-    expect(screen.getByLabelText('0/300 reached')).toBeOnTheScreen();
+    expect(getStat('0 day streak')).toBeOnTheScreen();
+    expect(getStat('0 due today')).toBeOnTheScreen();
+    expect(getStat('0 answers')).toBeOnTheScreen();
+    expect(getStat('0/300 reached')).toBeOnTheScreen();
   });
 
   it.each([
     ['Bookmarks', 'Study bookmarks'],
     ['Mock exam', 'Past results'],
   ])('clears the list on %s without a restart', async (screenName, listText) => {
-    await renderSettings();
+    await renderSettings(DEVICE_OPTIONS);
 
     await resetProgress();
     await pressButton('Go back');
@@ -104,14 +107,14 @@ describe('a reset', () => {
   });
 
   it('clears the memos without a restart', async () => {
-    await renderSettings();
+    await renderSettings(DEVICE_OPTIONS);
 
     await resetProgress();
     await pressButton('Go back');
     await pressButton('Start new');
     await answerQuestion('correct');
 
-    expect(screen.getByLabelText('My memo')).toHaveDisplayValue('');
+    expect(getMemoField()).toHaveDisplayValue('');
   });
 
   it.each([
@@ -133,7 +136,7 @@ describe('a reset', () => {
     'deletes nothing and shows an error when %s fails',
     async (failingSql) => {
       allowConsoleOutput(/Injected fault/);
-      const { database } = await renderSettings();
+      const { database } = await renderSettings(DEVICE_OPTIONS);
       const expectedTables = database.dumpTables();
       database.shouldFail = (sql) => sql.includes(failingSql);
 
@@ -141,7 +144,7 @@ describe('a reset', () => {
       await pressButton('Go back');
 
       expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn't save that/);
-      expect(screen.getByLabelText('5 answers')).toBeOnTheScreen();
+      expect(getStat('5 answers')).toBeOnTheScreen();
       expect(database.dumpTables()).toEqual(expectedTables);
     },
   );

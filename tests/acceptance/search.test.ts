@@ -2,14 +2,21 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { lightColors } from '../../src/components/theme/tokens';
 import { getButton, pressButton, pressRadio } from '../support/interactions';
-import { renderApp, waitForIdle } from '../support/renderApp';
-import { banks, createReviewState, getQuestion } from '../support/testData';
+import { renderApp } from '../support/renderApp';
+import { typeQuery } from '../support/search';
+import { getMemoField } from '../support/studyLoop';
+import {
+  banks,
+  createBookmarks,
+  createMemo,
+  createReviewState,
+  getQuestion,
+} from '../support/testData';
 import type { DeviceOptions } from '../support/testDevice';
 
 const INTRO_MESSAGE = 'Find any question, explanation, Japanese term or memo.';
 const NO_RESULTS_MESSAGE = 'Nothing matches. Try fewer words, or one of these.';
 const HIGHLIGHT_STYLE = { backgroundColor: lightColors.accentMuted };
-const TIMESTAMP = '2027-10-09T03:00:00.000Z';
 
 const studyData = {
   reviewStates: [
@@ -18,21 +25,16 @@ const studyData = {
     createReviewState('c1-020', { timesWrong: 0 }),
   ],
   memos: [
-    { questionId: 'c1-001', text: 'Mnemonic: Emmental', updatedAt: TIMESTAMP },
-    { questionId: 'c1-014', text: `99% sure it's "blue" [p.12]`, updatedAt: TIMESTAMP },
-    { questionId: 'c2-001', text: 'Flashcard', updatedAt: TIMESTAMP },
+    createMemo('c1-001', 'Mnemonic: Emmental'),
+    createMemo('c1-014', `99% sure it's "blue" [p.12]`),
+    createMemo('c2-001', 'Flashcard'),
   ],
-  bookmarks: ['c1-003', 'c1-019'].map((questionId) => ({ questionId, createdAt: TIMESTAMP })),
+  bookmarks: createBookmarks(['c1-003', 'c1-019']),
 };
 
 async function renderSearch(options: DeviceOptions = {}) {
   await renderApp({ studyData, ...options });
   await pressButton(/^(Search|検索)$/);
-}
-
-async function typeQuery(query: string) {
-  fireEvent.changeText(screen.getByRole('searchbox'), query);
-  await waitForIdle();
 }
 
 /** The list is virtualized, so only the ids of its first rows are returned. */
@@ -71,9 +73,9 @@ describe('searching', () => {
   });
 
   it.each(['麹', 'こうじ', 'koji'])('finds the term 麹 by %s in Japanese', async (query) => {
-    const bookmarks = [{ questionId: 'c1-004', createdAt: '2027-10-09T03:00:00.000Z' }];
+    const bookmarks = createBookmarks(['c1-004']);
     await renderSearch({ languageCode: 'ja', studyData: { bookmarks } });
-    // The list renders only its first rows here, so the filter leaves this question alone in it.
+    // The list is virtualized. The filter keeps c1-004 within the rendered rows.
     await pressRadio('ブックマーク');
 
     await typeQuery(query);
@@ -116,7 +118,7 @@ describe('searching', () => {
     await typeQuery('mnemonic');
     await pressButton(/Mnemonic/);
 
-    fireEvent.changeText(screen.getByLabelText('My memo'), 'A new mnemonic');
+    fireEvent.changeText(getMemoField(), 'A new mnemonic');
     await pressButton('Go back');
 
     expect(screen.getByText('A new mnemonic')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { PurchaseOutcome } from '../../dev/FakeBilling';
-import { getButton, pressButton, pressRadio } from '../support/interactions';
-import { advanceTime, renderApp, restartApp, waitForIdle } from '../support/renderApp';
+import { getButton, pressButton, pressButtonTwice, pressRadio } from '../support/interactions';
+import { advanceTime, renderApp, restartApp } from '../support/renderApp';
 import {
   completePurchase,
   getOpenChapterCount,
@@ -33,13 +33,8 @@ describe('a purchase in progress', () => {
     const { billing } = await renderApp();
     const buyProductSpy = jest.spyOn(billing, 'buyProduct');
     await openUnlock();
-    const buyButton = getButton('Buy for ¥900');
 
-    await act(async () => {
-      fireEvent.press(buyButton);
-      fireEvent.press(buyButton);
-    });
-    await waitForIdle();
+    await pressButtonTwice('Buy for ¥900');
 
     expect(buyProductSpy).toHaveBeenCalledTimes(1);
   });

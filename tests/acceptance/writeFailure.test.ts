@@ -11,7 +11,7 @@ import {
 } from '../support/interactions';
 import { advanceTime, setAppState } from '../support/renderApp';
 import {
-  createMemo,
+  AUTOSAVE_WAIT_MS,
   createReviewStates,
   getListedQuestionIds,
   getMemoField,
@@ -24,8 +24,8 @@ import {
   renderReviewSet,
   runRemoveAction,
   typeMemo,
-  TYPING_PAUSE_MS,
 } from '../support/studyLoop';
+import { createMemo } from '../support/testData';
 
 const ERROR_MESSAGE = "Couldn't save that. Check your phone's free space and try again.";
 
@@ -106,7 +106,7 @@ describe('a failed write of a memo', () => {
     const { database } = await renderQuestionView('c1-001', { studyData: { memos } });
     database.shouldFail = isCommit;
     typeMemo('New hint');
-    await advanceTime(TYPING_PAUSE_MS);
+    await advanceTime(AUTOSAVE_WAIT_MS);
     if (shouldLeaveScreen) await pressButton('Go back');
     database.shouldFail = () => false;
     return database;

@@ -2,7 +2,7 @@ import type { BackupFiles, PickedFile } from '../../src/state/services/backupFil
 
 export class FakeBackupFiles implements BackupFiles {
   readonly sharedFiles: { fileName: string; fileText: string }[] = [];
-  /** What the picker returns. Null is a closed picker. */
+  /** The result of `pickFile`. Null means that the picker was cancelled. */
   pickedFile: PickedFile | null = null;
 
   async shareFile(fileName: string, fileText: string) {

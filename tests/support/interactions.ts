@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { waitForIdle } from './renderApp';
 import { banks } from './testData';
@@ -18,6 +18,16 @@ export function queryButton(name: string | RegExp) {
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(getButton(name));
+  await waitForIdle();
+}
+
+/** Delivers both presses before React renders the effect of the first. */
+export async function pressButtonTwice(name: string) {
+  const button = getButton(name);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await waitForIdle();
 }
 

@@ -13,7 +13,7 @@ import { NativeDateTimePicker } from '../../src/components/platform/NativeDateTi
 import type { PlatformComponents } from '../../src/components/platform/platformComponents';
 import type { Services } from '../../src/state/services/services';
 
-/** Longer than a screen transition, and shorter than the memo's autosave pause. */
+/** Longer than a screen transition, and shorter than AUTOSAVE_DEBOUNCE_MS. */
 const TRANSITION_MS = 500;
 
 type Overrides = { services?: Partial<Services>; components?: Partial<PlatformComponents> };

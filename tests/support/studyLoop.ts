@@ -2,14 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getButton, pressButton } from './interactions';
 import { renderApp, waitForIdle } from './renderApp';
-import { banks, createReviewState, getQuestion, listQuestionIds } from './testData';
+import {
+  banks,
+  createBookmarks,
+  createReviewState,
+  getQuestion,
+  listQuestionIds,
+} from './testData';
 import type { DeviceOptions } from './testDevice';
-import type { Bookmark } from '../../src/utils/bookmark';
-import type { Memo } from '../../src/utils/memo';
 import type { ReviewState } from '../../src/utils/reviewState';
 
-/** Longer than the memo's autosave pause. */
-export const TYPING_PAUSE_MS = 1000;
+/** Longer than AUTOSAVE_DEBOUNCE_MS. */
+export const AUTOSAVE_WAIT_MS = 1000;
 
 /** States for the first `count` questions of a chapter. By default they are due TODAY. */
 export function createReviewStates(
@@ -18,18 +22,6 @@ export function createReviewStates(
   overrides: Partial<ReviewState> = {},
 ) {
   return listQuestionIds(chapterId, count).map((id) => createReviewState(id, overrides));
-}
-
-/** Each bookmark is one minute older than the one before it. */
-export function createBookmarks(questionIds: string[]): Bookmark[] {
-  return questionIds.map((questionId, index) => ({
-    questionId,
-    createdAt: new Date(Date.UTC(2027, 9, 9, 3, -index)).toISOString(),
-  }));
-}
-
-export function createMemo(questionId: string, text: string): Memo {
-  return { questionId, text, updatedAt: '2027-10-09T03:00:00.000Z' };
 }
 
 /** Opens the app and presses Home's "Start new". */

@@ -1,5 +1,7 @@
 import { bundledContent, loadBanks } from '../../src/state/bank';
+import type { Bookmark } from '../../src/utils/bookmark';
 import type { Language } from '../../src/utils/language';
+import type { Memo } from '../../src/utils/memo';
 import type { ReviewState } from '../../src/utils/reviewState';
 
 export const YESTERDAY = '2027-10-09';
@@ -39,4 +41,16 @@ export function createReviewState(
     firstAnsweredDay: YESTERDAY,
     ...overrides,
   };
+}
+
+/** Each bookmark is one minute older than the one before it. */
+export function createBookmarks(questionIds: string[]): Bookmark[] {
+  return questionIds.map((questionId, index) => ({
+    questionId,
+    createdAt: new Date(Date.UTC(2027, 9, 9, 3, -index)).toISOString(),
+  }));
+}
+
+export function createMemo(questionId: string, text: string): Memo {
+  return { questionId, text, updatedAt: '2027-10-09T03:00:00.000Z' };
 }

@@ -4,6 +4,7 @@ import { createStoreBilling } from './createStoreBilling';
 import { createAppStoreFixture, PURCHASE } from './testSupport/appStoreFixture';
 import { EXPECTED_STORE_ERROR, EXPECTED_UNREACHABLE_ERROR } from './testSupport/expectedErrors';
 import type { AppStoreModule } from '../../../../modules/store-billing';
+import { allowConsoleOutput } from '../../../../tests/support/consoleGuard';
 
 jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
 
@@ -12,10 +13,8 @@ const rejectCall = () => Promise.reject(new Error('native call failed'));
 
 beforeEach(() => {
   getNetworkState.mockResolvedValue({ isInternetReachable: true });
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  allowConsoleOutput(/native call failed/);
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 describe.each(['getProducts', 'buyProduct', 'restorePurchases', 'getOwnedProductIds'] as const)(
   '%s',

@@ -16,6 +16,7 @@ import {
   USER_CANCELED,
 } from './testSupport/playStoreFixture';
 import type { PlayPurchasesResponse, PlayStoreModule } from '../../../../modules/store-billing';
+import { allowConsoleOutput } from '../../../../tests/support/consoleGuard';
 
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isInternetReachable: true }),
@@ -100,7 +101,7 @@ describe('buyProduct', () => {
   });
 
   it('reports a store error when the launch rejects', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    allowConsoleOutput(/MissingActivity/);
     const launchBillingFlow = jest.fn().mockRejectedValue(new Error('MissingActivity'));
     const { result } = await runPurchase([], { launchBillingFlow });
     expect(result).toEqual(EXPECTED_STORE_ERROR);

@@ -6,15 +6,11 @@ import {
   NETWORK_ERROR,
   OK,
 } from './testSupport/playStoreFixture';
+import { allowConsoleOutput } from '../../../../tests/support/consoleGuard';
 
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isInternetReachable: true }),
 }));
-
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
 
 describe('the Play connection', () => {
   it('shares one attempt between concurrent calls', async () => {
@@ -41,7 +37,7 @@ describe('the Play connection', () => {
   });
 
   it('recovers after a rejected attempt', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    allowConsoleOutput(/ReactContextLost/);
     const startConnection = jest
       .fn()
       .mockRejectedValueOnce(new Error('ReactContextLost'))

@@ -14,12 +14,11 @@ import type {
   PlayProductsResponse,
   PlayPurchasesResponse,
 } from '../../../../modules/store-billing';
+import { allowConsoleOutput } from '../../../../tests/support/consoleGuard';
 
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isInternetReachable: true }),
 }));
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('getProducts', () => {
   function getProducts(response: PlayProductsResponse) {
@@ -141,15 +140,15 @@ describe('finishPurchase', () => {
   });
 
   it('logs the response code of a failed acknowledgement', async () => {
-    const logWarning = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    allowConsoleOutput(/acknowledgePurchase returned/);
     const { billing, acknowledgePurchase } = createFixture(createPurchasesResponse());
     acknowledgePurchase.mockResolvedValue(NETWORK_ERROR);
     await billing.finishPurchase(PURCHASE);
-    expect(logWarning).toHaveBeenCalledWith(expect.stringContaining('responseCode 12'));
+    expect(console.warn).toHaveBeenCalledWith(expect.stringContaining('responseCode 12'));
   });
 
   it('repeats a failed acknowledgement on the next call', async () => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    allowConsoleOutput(/acknowledgePurchase returned/);
     const { billing, acknowledgePurchase } = createFixture(createPurchasesResponse());
     acknowledgePurchase.mockResolvedValueOnce(NETWORK_ERROR);
     await billing.finishPurchase(PURCHASE);
