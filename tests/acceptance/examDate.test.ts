@@ -63,6 +63,17 @@ describe('the daily target of new questions', () => {
     },
   );
 
+  it('says "Done for today" when it is met and no review is due', async () => {
+    const reviewStates = createReviewStates(1, 30, { firstAnsweredDay: TODAY, dueDate: TOMORROW });
+
+    await renderApp({
+      ownedProductId: 'unlock_all',
+      studyData: { examDate: EXAM_DATE, reviewStates },
+    });
+
+    expect(screen.getByRole('heading', { name: 'Done for today' })).toBeOnTheScreen();
+  });
+
   it('is every unseen question, 4 days before the exam', async () => {
     await renderApp({ studyData: { examDate: '2027-10-14' } });
 
@@ -71,7 +82,7 @@ describe('the daily target of new questions', () => {
 
   it.each([
     { answerCount: 2, expectedText: '3 new today to stay on pace' },
-    { answerCount: 5, expectedText: "You're on pace with new questions" },
+    { answerCount: 5, expectedText: 'On pace for chapter 1 of 6' },
   ])('counts down from 5 after $answerCount new answers', async ({ answerCount, expectedText }) => {
     await renderApp({ studyData: { examDate: EXAM_DATE } });
     await pressButton('Start new');

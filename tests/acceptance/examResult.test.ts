@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  answerQuestions,
   getButton,
   getDisplayedQuestion,
   getWrongIndex,
@@ -23,6 +24,23 @@ describe('the result of a mock exam', () => {
 
     expect(screen.getByRole('heading', { name: 'You passed' })).toBeOnTheScreen();
     expect(screen.getByLabelText('70% your score')).toBeOnTheScreen();
+  });
+
+  it('gives the correct answer in the row of a miss', async () => {
+    await renderExam({ questionIds: ['c1-034'], wrongCount: 1 });
+
+    await submitExam();
+
+    expect(listMissRows()[0]).toHaveTextContent(/Answer: The Maillard reaction/);
+  });
+
+  it('starts a set of the misses on "Retry missed"', async () => {
+    await renderExam({ correctCount: 18, wrongCount: 2 });
+    await submitExam();
+
+    await pressButton('Retry missed');
+
+    expect(await answerQuestions(2, 'correct')).toEqual(['c1-019', 'c1-020']);
   });
 
   it('is not a pass one answer below 70%', async () => {

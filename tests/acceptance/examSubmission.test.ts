@@ -12,6 +12,29 @@ import { renderExam, resumeExam, submitExam } from '../support/mockExam';
 import { resumeAppAt } from '../support/renderApp';
 import { createReviewState, getQuestion, TODAY, TOMORROW, YESTERDAY } from '../support/testData';
 
+describe('submitting a mock exam with a flag', () => {
+  async function submitFlaggedExam() {
+    const device = await renderExam({ correctCount: 20, currentIndex: 19 });
+    await pressButton('Flag to check later');
+    await pressButton('Submit');
+    return device;
+  }
+
+  it('opens the grid first', async () => {
+    await submitFlaggedExam();
+
+    expect(getButton('Question 20, answered, flagged')).toBeOnTheScreen();
+  });
+
+  it('goes ahead from the grid', async () => {
+    const { database } = await submitFlaggedExam();
+
+    await pressButton('Submit exam');
+
+    expect(database.getRows('ExamResult')).toHaveLength(1);
+  });
+});
+
 describe('submitting a mock exam with blanks', () => {
   it('asks first', async () => {
     const { database } = await renderExam({ correctCount: 17, currentIndex: 19 });

@@ -38,6 +38,15 @@ describe('the list of weak spots', () => {
     expect(screen.getByText(getQuestion('c1-002').stem)).toBeOnTheScreen();
   });
 
+  it('marks a question that one more correct day clears', async () => {
+    await renderWeakSpots([
+      createWeakState('c1-001', { repetitions: 1 }),
+      createWeakState('c1-002'),
+    ]);
+
+    expect(screen.getAllByText('One more correct day clears it')).toHaveLength(1);
+  });
+
   it('hides a question of a locked chapter', async () => {
     await renderWeakSpots([createWeakState('c2-001')]);
 

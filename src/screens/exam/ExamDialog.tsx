@@ -16,6 +16,16 @@ type ExamDialogProps = {
   onDismiss: () => void;
 };
 
+/** Returns the step that a submit request shows after `step`, or null if it can go ahead. */
+export function getNextDialogStep(
+  exam: MockExam,
+  step: ExamDialogStep | null,
+): ExamDialogStep | null {
+  if (step === 'confirmBlanks') return null;
+  if (countBlankItems(exam) > 0) return 'confirmBlanks';
+  return step === null && exam.items.some((item) => item.isFlagged) ? 'overview' : null;
+}
+
 /** Both steps share one Dialog: iOS cannot present a modal while another is being dismissed. */
 export function ExamDialog({
   exam,

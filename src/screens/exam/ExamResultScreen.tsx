@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Confetti } from '../../components/Confetti';
 import { ChapterScoreRow } from '../../components/exam/ChapterScoreRow';
 import { Button } from '../../components/primitives/Button';
+import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { RowCard } from '../../components/primitives/Card';
 import { CardList } from '../../components/primitives/CardList';
 import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
@@ -13,7 +14,9 @@ import { StatRow } from '../../components/primitives/StatRow';
 import { Text } from '../../components/primitives/Text';
 import { QuestionRow } from '../../components/question/QuestionRow';
 import { ScoreSummary } from '../../components/ScoreSummary';
+import { startRetrySet } from '../../state/actions/studySet';
 import { useFullBank, useUnlockedBank } from '../../state/hooks';
+import { useStores } from '../../state/storesContext';
 import { getChoiceText } from '../../utils/bank';
 import {
   calculateChapterScores,
@@ -31,6 +34,7 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
   const { type, items, durationMs } = route.params.result;
   const { t } = useTranslation();
   const { openQuestion } = useStudyNavigation();
+  const stores = useStores();
   const bank = useUnlockedBank();
   const chapterScores = calculateChapterScores(items, useFullBank());
   const examScore = calculateScore(items);
@@ -39,6 +43,11 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
     const question = bank.questionsById.get(questionId);
     return question && !isCorrect ? { question, chosenIndex } : [];
   });
+
+  async function retryMisses(): Promise<void> {
+    const missedIds = misses.map(({ question }) => question.id);
+    if (await startRetrySet(stores, { type: 'weak' }, missedIds)) navigation.navigate('Quiz');
+  }
 
   const listHeader = (
     <>
@@ -74,7 +83,16 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
     <Screen
       isScrollable={false}
       header={<ScreenHeader title={t(`exam.types.${type}`)} />}
-      footer={<Button label={t('common.home')} onPress={navigation.popToTop} />}
+      footer={
+        <ButtonRow>
+          <Button
+            variant={misses.length > 0 ? 'secondary' : 'primary'}
+            label={t('common.home')}
+            onPress={navigation.popToTop}
+          />
+          {misses.length > 0 && <Button label={t('result.retryMissed')} onPress={retryMisses} />}
+        </ButtonRow>
+      }
       overlay={
         <>
           {correctCount === totalCount && <Confetti />}
@@ -92,6 +110,9 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
               {chosenIndex === null
                 ? t('exam.leftBlank')
                 : t('exam.yourAnswer', { text: getChoiceText(question, chosenIndex) })}
+            </Text>
+            <Text variant="caption" color="success">
+              {t('quiz.answer', { text: getChoiceText(question, question.correctIndex) })}
             </Text>
           </QuestionRow>
         )}

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ExamDialog, type ExamDialogStep } from './ExamDialog';
+import { ExamDialog, getNextDialogStep, type ExamDialogStep } from './ExamDialog';
 import { ExamTimer } from './ExamTimer';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
@@ -15,7 +15,7 @@ import { QuestionStem } from '../../components/question/QuestionStem';
 import { saveCurrentExamIndex, submitExam, updateExamItem } from '../../state/actions/mockExam';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { countBlankItems, getTimeLimitMs } from '../../utils/mockExam';
+import { getTimeLimitMs } from '../../utils/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
@@ -53,12 +53,9 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
   const shouldOfferSubmit = currentIndex === exam.items.length - 1 || isExpired;
 
   const requestSubmit = (): void => {
-    if (countBlankItems(exam) > 0 && !isExpired && dialogStep !== 'confirmBlanks') {
-      setDialogStep('confirmBlanks');
-      return;
-    }
-    setDialogStep(null);
-    void submitAndShowResult();
+    const nextStep = isExpired ? null : getNextDialogStep(exam, dialogStep);
+    setDialogStep(nextStep);
+    if (nextStep === null) void submitAndShowResult();
   };
 
   const jumpToItem = (itemIndex: number): void => {

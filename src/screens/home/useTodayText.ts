@@ -29,7 +29,7 @@ export function useTodayText(
   const { unlockAll } = useEntitlementFlags();
   const nextDueDate = findEarliestDueDate(findReviewStates(bank.questions, reviewStates));
   const countdown = describeCountdown(examPlan, t);
-  const advice = describeAdvice(examPlan, dueCount, t);
+  const advice = describeAdvice(examPlan, dueCount, unlockAll, t);
   const overline = countdown ?? formatDate(parseLocalDay(today), 'weekdayMonthDay');
 
   if (!nextDueDate) {
@@ -46,7 +46,9 @@ export function useTodayText(
   const nothingDueMessage = t('home.nothingDueUntil', { day });
   if (dueCount === 0) {
     const captions = [t('question.nextReview', { day }), ...(advice ? [advice] : [])];
-    return { overline, headline: t('home.nothingDue'), captions, nothingDueMessage };
+    const isPlanMet = examPlan.phase === 'learning' && examPlan.remainingNewCount === 0;
+    const headline = isPlanMet ? t('home.doneForToday') : t('home.nothingDue');
+    return { overline, headline, captions, nothingDueMessage };
   }
   return {
     overline,
@@ -70,11 +72,16 @@ function describeCountdown(examPlan: ExamPlan, t: TFunction): string | undefined
   }
 }
 
-function describeAdvice(examPlan: ExamPlan, dueCount: number, t: TFunction): string | undefined {
+function describeAdvice(
+  examPlan: ExamPlan,
+  dueCount: number,
+  unlockAll: boolean,
+  t: TFunction,
+): string | undefined {
   switch (examPlan.phase) {
     case 'learning': {
       const newCount = examPlan.remainingNewCount;
-      if (newCount === 0) return t('examDate.onPace');
+      if (newCount === 0) return t(unlockAll ? 'examDate.onPace' : 'examDate.onPaceInFreeChapter');
       return t(dueCount > 0 ? 'examDate.newAfterReviews' : 'examDate.newToday', { newCount });
     }
     case 'finalDays':

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChapterBanner } from '../../components/ChapterBanner';
+import { ChapterFinishedNotice } from '../../components/ChapterFinishedNotice';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { RowCard } from '../../components/primitives/Card';
-import { Notice } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { StatRow } from '../../components/primitives/StatRow';
@@ -62,14 +62,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
           { label: t('stats.dueToday'), value: `${dueCount}` },
         ]}
       />
-      {isFinished && (
-        <Notice
-          tone="success"
-          icon="ribbon-outline"
-          title={t('chapter.finishedTitle')}
-          message={t('chapter.finishedMessage')}
-        />
-      )}
+      {isFinished && <ChapterFinishedNotice />}
       <SectionHeader title={t('chapter.topics')} />
       <RowCard>
         {chapter.topics.map((topic) => (

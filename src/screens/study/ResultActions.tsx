@@ -6,50 +6,74 @@ import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { startRetrySet, startStudySet } from '../../state/actions/studySet';
 import { useStores } from '../../state/storesContext';
 import { getMissedIds, type StudySet } from '../../utils/studySet';
-import { countRemainingQuestions, type StudySnapshot } from '../../utils/studySource';
+import {
+  countRemainingQuestions,
+  findNextChapterId,
+  type StudySnapshot,
+  type StudySource,
+} from '../../utils/studySource';
 import { useStackNavigation } from '../navigation/routes';
 
 type ResultActionsProps = { studySet: StudySet; snapshot: StudySnapshot };
+
+/** `remainingCount` is what the finished set's own source has left. */
+type NextSet = { source: StudySource; remainingCount: number };
 
 export function ResultActions({ studySet, snapshot }: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
   const navigation = useStackNavigation();
   const canRetry = getMissedIds(studySet).length > 0;
-  const remainingCount = countRemainingQuestions(studySet.source, snapshot);
-  const canContinue = remainingCount > 0;
+  const nextSet = findNextSet(studySet.source, snapshot);
 
   function openQuiz(isStarted: boolean): void {
     // After a double tap, the first call has already replaced this screen.
     if (isStarted && navigation.isFocused()) navigation.replace('Quiz');
   }
 
+  function getNextSetLabel({ remainingCount }: NextSet): string {
+    if (remainingCount === 0) return t('chapter.startNew');
+    // Beside "Retry missed" there is no room for the count.
+    return canRetry ? t('result.continue') : t('result.continueWithCount', { remainingCount });
+  }
+
   return (
     <>
-      {(canRetry || canContinue) && (
+      {(canRetry || nextSet) && (
         <ButtonRow>
           {canRetry && (
             <Button
               label={t('result.retryMissed')}
-              onPress={() => startRetrySet(stores, studySet).then(openQuiz)}
+              onPress={() =>
+                startRetrySet(stores, studySet.source, getMissedIds(studySet)).then(openQuiz)
+              }
             />
           )}
-          {canContinue && (
+          {nextSet && (
             <Button
               variant={canRetry ? 'secondary' : 'primary'}
-              label={
-                canRetry ? t('result.continue') : t('result.continueWithCount', { remainingCount })
-              }
-              onPress={() => startStudySet(stores, studySet.source).then(openQuiz)}
+              label={getNextSetLabel(nextSet)}
+              onPress={() => startStudySet(stores, nextSet.source).then(openQuiz)}
             />
           )}
         </ButtonRow>
       )}
       <Button
-        variant={canRetry || canContinue ? 'plain' : 'primary'}
+        variant={canRetry || nextSet ? 'plain' : 'primary'}
         label={t('common.home')}
         onPress={navigation.popToTop}
       />
     </>
   );
+}
+
+/** More of the same source; once the reviews or a chapter are done, the next new questions. */
+function findNextSet(source: StudySource, snapshot: StudySnapshot): NextSet | undefined {
+  const remainingCount = countRemainingQuestions(source, snapshot);
+  if (remainingCount > 0) return { source, remainingCount };
+  if (source.type !== 'review' && source.type !== 'new') return undefined;
+  const chapterId = findNextChapterId(snapshot);
+  return chapterId === undefined
+    ? undefined
+    : { source: { type: 'new', chapterId }, remainingCount };
 }

@@ -2,19 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ResultActions } from './ResultActions';
-import { ChapterRow } from '../../components/ChapterRow';
+import { ResultProgress } from './ResultProgress';
 import { Confetti } from '../../components/Confetti';
-import { RowCard } from '../../components/primitives/Card';
 import { CardList } from '../../components/primitives/CardList';
 import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
-import { StatRow } from '../../components/primitives/StatRow';
 import { QuestionRow } from '../../components/question/QuestionRow';
 import { ScoreSummary } from '../../components/ScoreSummary';
-import { StreakIcon } from '../../components/StreakIcon';
-import { useCurrentStreak, useStudySnapshot } from '../../state/hooks';
-import { findChapter, findQuestions, getChapterQuestions } from '../../utils/bank';
+import { useStudySnapshot } from '../../state/hooks';
+import { findQuestions } from '../../utils/bank';
 import { addLocalDays } from '../../utils/localDay';
 import { countQuestions } from '../../utils/reviewState';
 import { getMissedIds } from '../../utils/studySet';
@@ -24,11 +21,10 @@ import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 const GOOD_SCORE_RATIO = 0.6;
 
-export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): ReactElement {
+export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   const { studySet } = route.params;
   const { t } = useTranslation();
   const { openQuestion } = useStudyNavigation();
-  const streak = useCurrentStreak();
   const snapshot = useStudySnapshot();
   const { bank, reviewStates, today } = snapshot;
 
@@ -38,14 +34,6 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   const totalCount = studySet.questionIds.length;
   const correctCount = totalCount - missedCount;
   const isPerfect = missedCount === 0;
-  const newlyReachedCount = studySet.answers.filter((answer) => answer.isFirstAttempt).length;
-  const { reachedCount, dueCount: dueTomorrowCount } = countQuestions(
-    bank.questions,
-    reviewStates,
-    tomorrow,
-  );
-  const chapter =
-    studySet.source.type === 'new' ? findChapter(bank, studySet.source.chapterId) : undefined;
 
   function getSummaryText(): { headline: string; caption: string } {
     if (isPerfect) return { headline: t('result.perfect'), caption: t('result.perfectCaption') };
@@ -74,25 +62,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
 
   const listFooter = (
     <>
-      <StatRow
-        stats={[
-          { label: t('stats.streak'), value: `${streak}`, icon: <StreakIcon streak={streak} /> },
-          {
-            label: t('stats.reached'),
-            value: newlyReachedCount > 0 ? `+${newlyReachedCount}` : `${reachedCount}`,
-          },
-          { label: t('stats.dueTomorrow'), value: `${dueTomorrowCount}` },
-        ]}
-      />
-      {chapter && (
-        <RowCard>
-          <ChapterRow
-            chapter={chapter}
-            counts={countQuestions(getChapterQuestions(bank, chapter.id), reviewStates, today)}
-            onPress={() => navigation.popTo('Chapter', { chapterId: chapter.id })}
-          />
-        </RowCard>
-      )}
+      <ResultProgress studySet={studySet} snapshot={snapshot} />
       <AdBanner />
     </>
   );

@@ -48,6 +48,11 @@ export function WeakSpotsScreen(): ReactElement {
                 count: snapshot.reviewStates.get(question.id)?.timesWrong ?? 0,
               })}
             </Text>
+            {snapshot.reviewStates.get(question.id)?.repetitions === 1 && (
+              <Text variant="caption" color="success">
+                {t('weakSpots.almostCleared')}
+              </Text>
+            )}
           </QuestionRow>
         )}
       />

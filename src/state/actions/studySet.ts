@@ -2,13 +2,7 @@ import { commitChange } from './commitChange';
 import { writeAnswers } from './writeAnswers';
 import { createAnswer } from '../../utils/answer';
 import { getBookmarkedIds } from '../../utils/bookmark';
-import {
-  appendAnswer,
-  findQueuedQuestion,
-  getMissedIds,
-  restrictSetToBank,
-  type StudySet,
-} from '../../utils/studySet';
+import { appendAnswer, findQueuedQuestion } from '../../utils/studySet';
 import {
   ANSWER_MODE_BY_SOURCE_TYPE,
   selectQuestionIds,
@@ -27,9 +21,14 @@ export function startStudySet(stores: Stores, source: StudySource): Promise<bool
   );
 }
 
-export function startRetrySet(stores: Stores, finishedSet: StudySet): Promise<boolean> {
-  return saveNewSet(stores, finishedSet.source, ({ bank }) =>
-    getMissedIds(restrictSetToBank(finishedSet, bank)),
+/** Starts a set of `missedIds` whose answers are logged in the mode of `source`. */
+export function startRetrySet(
+  stores: Stores,
+  source: StudySource,
+  missedIds: string[],
+): Promise<boolean> {
+  return saveNewSet(stores, source, ({ bank }) =>
+    missedIds.filter((questionId) => bank.questionsById.has(questionId)),
   );
 }
 

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChapterFinishedNotice } from '../../components/ChapterFinishedNotice';
+import { ChapterRow } from '../../components/ChapterRow';
+import { RowCard } from '../../components/primitives/Card';
+import { StatRow } from '../../components/primitives/StatRow';
+import { StreakIcon } from '../../components/StreakIcon';
+import { useCurrentStreak } from '../../state/hooks';
+import { findChapter, getChapterQuestions, type Chapter } from '../../utils/bank';
+import { addLocalDays } from '../../utils/localDay';
+import { countQuestions } from '../../utils/reviewState';
+import type { StudySet } from '../../utils/studySet';
+import type { StudySnapshot } from '../../utils/studySource';
+import { useStackNavigation } from '../navigation/routes';
+
+type ResultProgressProps = { studySet: StudySet; snapshot: StudySnapshot };
+
+export function ResultProgress({
+  studySet: { source, answers },
+  snapshot,
+}: ResultProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const streak = useCurrentStreak();
+  const { bank, reviewStates, today } = snapshot;
+  const { reachedCount, dueCount } = countQuestions(bank.questions, reviewStates, today);
+  const tomorrowCounts = countQuestions(bank.questions, reviewStates, addLocalDays(today, 1));
+  const newlyReachedCount = answers.filter((answer) => answer.isFirstAttempt).length;
+  const chapter = source.type === 'new' ? findChapter(bank, source.chapterId) : undefined;
+  return (
+    <>
+      <StatRow
+        stats={[
+          { label: t('stats.streak'), value: `${streak}`, icon: <StreakIcon streak={streak} /> },
+          {
+            label: t('stats.reached'),
+            value: newlyReachedCount > 0 ? `+${newlyReachedCount}` : `${reachedCount}`,
+          },
+          dueCount > 0
+            ? { label: t('stats.dueToday'), value: `${dueCount}` }
+            : { label: t('stats.dueTomorrow'), value: `${tomorrowCounts.dueCount}` },
+        ]}
+      />
+      {chapter && <ChapterProgress chapter={chapter} snapshot={snapshot} />}
+    </>
+  );
+}
+
+type ChapterProgressProps = { chapter: Chapter; snapshot: StudySnapshot };
+
+function ChapterProgress({ chapter, snapshot }: ChapterProgressProps): ReactElement {
+  const navigation = useStackNavigation();
+  const questions = getChapterQuestions(snapshot.bank, chapter.id);
+  const counts = countQuestions(questions, snapshot.reviewStates, snapshot.today);
+  return (
+    <>
+      {counts.reachedCount === counts.totalCount && <ChapterFinishedNotice />}
+      <RowCard>
+        <ChapterRow
+          chapter={chapter}
+          counts={counts}
+          onPress={() => navigation.popTo('Chapter', { chapterId: chapter.id })}
+        />
+      </RowCard>
+    </>
+  );
+}
