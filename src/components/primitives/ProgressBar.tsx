@@ -20,11 +20,12 @@ export function ProgressBar({
     <View aria-hidden style={styles.track}>
       <Animated.View
         style={{
-          width: `${convertToPercent(ratio)}%`,
+          // A transform animates without a layout pass per frame.
+          transform: [{ translateX: `${convertToPercent(ratio) - 100}%` }],
           height,
           borderRadius: radius.chip,
-          backgroundColor: colors[color],
-          transitionProperty: 'width',
+          backgroundColor: ratio > 0 ? colors[color] : colors.transparent,
+          transitionProperty: 'transform',
           transitionDuration: isReducedMotion ? 0 : MOTION_DURATION_MS,
         }}
       />

@@ -1,8 +1,10 @@
 import type { SqlConnection } from './connection';
-import { BATCH_SIZE, replaceAllRows, selectRows, upsertRows, type Table } from './table';
+import { replaceAllRows, selectRows, upsertRows, type Table } from './table';
 import type { Answer } from '../../utils/answer';
 import type { LocalDay } from '../../utils/localDay';
 import type { ProgressListener } from '../../utils/progressListener';
+
+const READ_BATCH_SIZE = 5000;
 
 const table: Table<Answer> = {
   name: 'AnswerLog',
@@ -64,8 +66,8 @@ export async function selectAnswerLog(
   );
   const lastId = lastRow?.id ?? 0;
   const batches: Answer[][] = [];
-  for (let startId = 0; startId < lastId; startId += BATCH_SIZE) {
-    const endId = Math.min(lastId, startId + BATCH_SIZE);
+  for (let startId = 0; startId < lastId; startId += READ_BATCH_SIZE) {
+    const endId = Math.min(lastId, startId + READ_BATCH_SIZE);
     const clause = 'WHERE id > ? AND id <= ? ORDER BY id';
     batches.push(await selectRows(connection, table, clause, [startId, endId]));
     onProgress?.(endId / lastId);

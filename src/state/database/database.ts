@@ -15,7 +15,8 @@ export interface Database {
 
 export async function prepareDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection);
-  await connection.execAsync('PRAGMA journal_mode = WAL');
+  // A page cache of up to 16 MB shortens a large import.
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000');
 
   // withTransactionAsync shares the connection: an overlapping query would join the transaction.
   let queueTail: Promise<unknown> = Promise.resolve();

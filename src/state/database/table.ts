@@ -1,8 +1,7 @@
 import type { SqlConnection, SqlValue } from './connection';
 import type { ProgressListener } from '../../utils/progressListener';
 
-/** Long reads and writes report progress after this many rows. */
-export const BATCH_SIZE = 2000;
+const WRITE_BATCH_SIZE = 2000;
 
 /** SQLite stores a `boolean` column as 0 or 1 and a `json` column as text. */
 type ColumnType = 'scalar' | 'boolean' | 'json';
@@ -12,22 +11,25 @@ export type Table<Row> = { name: string; columns: Record<keyof Row, ColumnType> 
 
 type RowFields = Record<string, unknown>;
 
-/** `clause` follows FROM. Its values must be `?` placeholders, bound from `parameters`. */
+/**
+ * Reads the rows as one JSON array, which crosses the native boundary faster than their values.
+ * `clause` follows FROM. Its values must be `?` placeholders, bound from `parameters`.
+ */
 export async function selectRows<Row extends RowFields>(
   connection: SqlConnection,
   table: Table<Row>,
   clause = '',
   parameters: SqlValue[] = [],
 ): Promise<Row[]> {
-  const columns = Object.entries(table.columns);
-  const sql = `SELECT ${Object.keys(table.columns).join(', ')} FROM ${table.name} ${clause}`;
-  const rows = await connection.getAllAsync<RowFields>(sql, parameters);
-  for (const row of rows) {
-    for (const [columnName, columnType] of columns) {
-      row[columnName] = decodeValue(row[columnName], columnType);
-    }
-  }
-  return rows as Row[];
+  const fields = Object.entries(table.columns).map(
+    ([columnName, columnType]) => `'${columnName}', ${getJsonExpression(columnName, columnType)}`,
+  );
+  const [result] = await connection.getAllAsync<{ json: string }>(
+    `SELECT json_group_array(json_object(${fields.join(', ')})) AS json
+     FROM (SELECT * FROM ${table.name} ${clause})`,
+    parameters,
+  );
+  return JSON.parse(result?.json ?? '[]');
 }
 
 /** Binds the rows as one JSON array, so that any number of them shares one prepared statement. */
@@ -75,9 +77,9 @@ export async function replaceAllRows<Row extends RowFields>(
   onProgress?: ProgressListener,
 ): Promise<void> {
   await deleteAllRows(connection, table);
-  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
-    await upsertRows(connection, table, rows.slice(startIndex, startIndex + BATCH_SIZE));
-    onProgress?.(Math.min(1, (startIndex + BATCH_SIZE) / rows.length));
+  for (let startIndex = 0; startIndex < rows.length; startIndex += WRITE_BATCH_SIZE) {
+    await upsertRows(connection, table, rows.slice(startIndex, startIndex + WRITE_BATCH_SIZE));
+    onProgress?.(Math.min(1, (startIndex + WRITE_BATCH_SIZE) / rows.length));
   }
 }
 
@@ -85,7 +87,7 @@ async function deleteAllRows(connection: SqlConnection, table: { name: string })
   await connection.execAsync(`DELETE FROM ${table.name}`);
 }
 
-function decodeValue(value: unknown, columnType: ColumnType): unknown {
-  if (columnType === 'json') return JSON.parse(String(value));
-  return columnType === 'boolean' ? value === 1 : value;
+function getJsonExpression(columnName: string, columnType: ColumnType): string {
+  if (columnType === 'boolean') return `json(iif(${columnName}, 'true', 'false'))`;
+  return columnType === 'json' ? `json(${columnName})` : columnName;
 }
