@@ -9,9 +9,8 @@ import { radius, spacing } from '../theme/tokens';
 export const ROW_BATCH_SIZE = 3;
 
 type CardListProps<Item> = {
+  /** A row is keyed by its item's `id`, else by its index. */
   items: readonly Item[];
-  /** By default the item's `id`, else its index. */
-  getKey?: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
   /** Each new value scrolls the list to the top. */
   scrollKey?: string;
@@ -22,7 +21,6 @@ type CardListProps<Item> = {
 /** A virtualized list drawn as one card. It scrolls, so its Screen needs `isScrollable={false}`. */
 export function CardList<Item>({
   items,
-  getKey,
   renderRow,
   scrollKey,
   header,
@@ -39,7 +37,6 @@ export function CardList<Item>({
     <FlatList
       ref={listRef}
       data={items}
-      keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <View
           style={[

@@ -6,7 +6,7 @@ import { ExamResultRow } from '../../components/exam/ExamResultRow';
 import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
 import { CheckList } from '../../components/primitives/CheckList';
-import { ConfirmActions, Dialog } from '../../components/primitives/Dialog';
+import { DestructiveDialog } from '../../components/primitives/DestructiveDialog';
 import { Icon } from '../../components/primitives/Icon';
 import { OptionCard } from '../../components/primitives/OptionCard';
 import { Screen } from '../../components/primitives/Screen';
@@ -96,20 +96,14 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
         )}
       />
       {isConfirming && (
-        <Dialog
+        <DestructiveDialog
           title={t('exam.replaceTitle')}
-          onDismiss={closeDialog}
-          actions={
-            <ConfirmActions
-              isDestructive
-              confirmLabel={t('exam.replaceConfirm')}
-              onCancel={closeDialog}
-              onConfirm={openNewExam}
-            />
-          }
+          confirmLabel={t('exam.replaceConfirm')}
+          onCancel={closeDialog}
+          onConfirm={openNewExam}
         >
           <Text>{t('exam.replaceMessage')}</Text>
-        </Dialog>
+        </DestructiveDialog>
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ComparisonTable } from '../../components/ComparisonTable';
-import { ConfirmActions, Dialog } from '../../components/primitives/Dialog';
+import { DestructiveDialog } from '../../components/primitives/DestructiveDialog';
 import { TaskProgress } from '../../components/primitives/TaskProgress';
 import { Text } from '../../components/primitives/Text';
 import { useDateFormatter } from '../../components/useDateFormatter';
@@ -36,48 +36,43 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactEleme
     onClose();
   }
 
-  if (progressRatio !== null) {
-    return (
-      <Dialog title={t('backup.importing')}>
-        <TaskProgress label={t('backup.importing')} ratio={progressRatio} />
-      </Dialog>
-    );
-  }
+  const isImporting = progressRatio !== null;
   return (
-    <Dialog
-      title={t('backup.replaceTitle')}
-      onDismiss={onClose}
-      actions={
-        <ConfirmActions
-          isDestructive
-          confirmLabel={t('backup.replace')}
-          onCancel={onClose}
-          onConfirm={replaceData}
-        />
-      }
+    <DestructiveDialog
+      title={isImporting ? t('backup.importing') : t('backup.replaceTitle')}
+      isBusy={isImporting}
+      confirmLabel={t('backup.replace')}
+      onCancel={onClose}
+      onConfirm={replaceData}
     >
-      <Text>
-        {t('backup.savedAt', { date: formatDate(new Date(backup.createdAt), 'dateTime') })}
-      </Text>
-      <ComparisonTable
-        columnTitles={[t('backup.currentColumn'), t('backup.backupColumn')]}
-        rows={[
-          { label: t('backup.answers'), values: [answerCount, backup.answerLog.length] },
-          {
-            label: t('backup.reached'),
-            values: [
-              countReachedQuestions([...reviewStates.values()]),
-              countReachedQuestions(backup.reviewStates),
-            ],
-          },
-          { label: t('backup.memos'), values: [memoCount, backup.memos.length] },
-          { label: t('bookmarks.title'), values: [bookmarkCount, backup.bookmarks.length] },
-          { label: t('backup.exams'), values: [examCount, backup.examResults.length] },
-        ]}
-      />
-      <Text variant="caption" color="textMuted">
-        {t('backup.replaceWarning')}
-      </Text>
-    </Dialog>
+      {isImporting ? (
+        <TaskProgress label={t('backup.importing')} ratio={progressRatio} />
+      ) : (
+        <>
+          <Text>
+            {t('backup.savedAt', { date: formatDate(new Date(backup.createdAt), 'dateTime') })}
+          </Text>
+          <ComparisonTable
+            columnTitles={[t('backup.currentColumn'), t('backup.backupColumn')]}
+            rows={[
+              { label: t('backup.answers'), values: [answerCount, backup.answerLog.length] },
+              {
+                label: t('backup.reached'),
+                values: [
+                  countReachedQuestions([...reviewStates.values()]),
+                  countReachedQuestions(backup.reviewStates),
+                ],
+              },
+              { label: t('backup.memos'), values: [memoCount, backup.memos.length] },
+              { label: t('bookmarks.title'), values: [bookmarkCount, backup.bookmarks.length] },
+              { label: t('backup.exams'), values: [examCount, backup.examResults.length] },
+            ]}
+          />
+          <Text variant="caption" color="textMuted">
+            {t('backup.replaceWarning')}
+          </Text>
+        </>
+      )}
+    </DestructiveDialog>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmActions, Dialog } from '../../components/primitives/Dialog';
+import { DestructiveDialog } from '../../components/primitives/DestructiveDialog';
 import { IconRow } from '../../components/primitives/IconRow';
 import { Text } from '../../components/primitives/Text';
 import { resetProgress } from '../../state/actions/studyData';
@@ -27,21 +27,15 @@ export function ResetRow(): ReactElement {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <Dialog
+        <DestructiveDialog
           title={t('reset.title')}
-          onDismiss={closeDialog}
-          actions={
-            <ConfirmActions
-              isDestructive
-              confirmLabel={t('reset.confirm')}
-              onCancel={closeDialog}
-              onConfirm={confirmReset}
-            />
-          }
+          confirmLabel={t('reset.confirm')}
+          onCancel={closeDialog}
+          onConfirm={confirmReset}
         >
           <Text>{t('reset.deleted')}</Text>
           <Text color="textMuted">{t('reset.kept')}</Text>
-        </Dialog>
+        </DestructiveDialog>
       )}
     </>
   );
