@@ -52,6 +52,24 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/components/**', 'src/screens/**'],
+    ignores: ['src/components/translation.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            ...barrelImports,
+            {
+              name: 'react-i18next',
+              message: 'Import useTranslation from components/translation.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['src/utils/**'],
     rules: {
       'no-restricted-imports': [

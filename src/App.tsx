@@ -13,6 +13,7 @@ import {
 } from './components/platform/platformComponents';
 import { ThemeProvider } from './components/theme/theme';
 import { bundledFonts } from './components/theme/typography';
+import { TranslationProvider } from './components/translation';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { FailureScreen } from './screens/startup/FailureScreen';
 import { LaunchScreen } from './screens/startup/LaunchScreen';
@@ -58,7 +59,9 @@ export function App({ services, components }: AppProps): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
-          <ThemeProvider>{renderContent()}</ThemeProvider>
+          <TranslationProvider>
+            <ThemeProvider>{renderContent()}</ThemeProvider>
+          </TranslationProvider>
         </I18nextProvider>
         <StatusBar style="auto" />
       </SafeAreaProvider>

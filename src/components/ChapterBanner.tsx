@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChapterArt } from './illustrations/ChapterArt';
 import { Text } from './primitives/Text';
 import { useTheme } from './theme/theme';
 import { getChapterColorName, radius, spacing } from './theme/tokens';
+import { useTranslation } from './translation';
 import type { Chapter } from '../utils/bank';
 
 export function ChapterBanner({ chapter }: { chapter: Chapter }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from './primitives/Notice';
+import { useTranslation } from './translation';
 
 export function ChapterFinishedNotice(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChapterArt } from './illustrations/ChapterArt';
@@ -9,6 +8,7 @@ import { LabeledProgressBar } from './primitives/LabeledProgressBar';
 import { ListRow } from './primitives/ListRow';
 import { Text } from './primitives/Text';
 import { useTheme } from './theme/theme';
+import { useTranslation } from './translation';
 import type { Chapter } from '../utils/bank';
 import { calculateRatio } from '../utils/math';
 import type { QuestionCounts } from '../utils/reviewState';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing } from './primitives/ProgressRing';
 import { Text } from './primitives/Text';
 import { spacing } from './theme/tokens';
+import { useTranslation } from './translation';
 import { calculateRatio } from '../utils/math';
 
 type ScoreSummaryProps = {

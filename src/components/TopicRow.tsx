@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from './primitives/ListRow';
@@ -7,6 +6,7 @@ import { ProgressBar } from './primitives/ProgressBar';
 import { Text } from './primitives/Text';
 import { useTheme } from './theme/theme';
 import { spacing } from './theme/tokens';
+import { useTranslation } from './translation';
 import { calculateRatio } from '../utils/math';
 import type { QuestionCounts } from '../utils/reviewState';
 

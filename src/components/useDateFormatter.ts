@@ -1,9 +1,8 @@
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
-import { useTranslation } from 'react-i18next';
 
-import { useTheme } from './theme/theme';
+import { useTranslation } from './translation';
 import { countDaysBetween, parseLocalDay, type LocalDay } from '../utils/localDay';
 
 type DateFormatName =
@@ -19,8 +18,8 @@ type DateFormatter = {
 
 /** date-fns always formats Gregorian dates; Intl would follow the device's calendar setting. */
 export function useDateFormatter(): DateFormatter {
-  const { t } = useTranslation();
-  const locale = useTheme().language === 'ja' ? ja : enUS;
+  const { t, language } = useTranslation();
+  const locale = language === 'ja' ? ja : enUS;
 
   function formatDate(date: Date, formatName: DateFormatName): string {
     return format(date, t(`dateFormats.${formatName}`), { locale });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MockExam } from '../../utils/mockExam';
@@ -8,6 +7,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { createStylesHook } from '../theme/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 type ExamGridProps = { exam: MockExam; onSelect: (itemIndex: number) => void };
 

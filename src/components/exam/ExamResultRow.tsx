@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { calculateScore, type ExamResult } from '../../utils/mockExam';
 import { Chip } from '../primitives/Chip';
 import { ListRow } from '../primitives/ListRow';
 import { SplitLine } from '../primitives/SplitLine';
 import { Text } from '../primitives/Text';
+import { useTranslation } from '../translation';
 import { useDateFormatter } from '../useDateFormatter';
 
 type ExamResultRowProps = { result: ExamResult; onPress: () => void };

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../translation';
 import type { DateTimePickerProps } from './platformComponents';
 import { ConfirmActions, Dialog } from '../primitives/Dialog';
 

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../translation';
 import type { AdSlotProps } from './platformComponents';
 import { ChapterArt } from '../illustrations/ChapterArt';
 import { Icon } from '../primitives/Icon';

@@ -2,6 +2,7 @@ import IosDateTimePicker, { DateTimePickerAndroid } from '@react-native-communit
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { useTranslation } from '../translation';
 import { DialogPicker } from './DialogPicker';
 import type { DateTimePickerProps } from './platformComponents';
 import { useTheme } from '../theme/theme';
@@ -9,7 +10,8 @@ import { useTheme } from '../theme/theme';
 /** Android has a system dialog. iOS has an inline wheel, which the app's own dialog holds. */
 export function NativeDateTimePicker(props: DateTimePickerProps): ReactNode {
   const { mode, value, minimumDate, onConfirm, children } = props;
-  const { isDark, language } = useTheme();
+  const { isDark } = useTheme();
+  const { language } = useTranslation();
 
   if (Platform.OS === 'android') {
     return children(() =>

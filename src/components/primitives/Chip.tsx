@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useTheme } from '../theme/theme';
+import { useBackgroundStyles } from '../theme/colorStyles';
 import { MIN_TARGET_SIZE, radius, spacing, type ColorName } from '../theme/tokens';
 
 type ChipProps = { label: string; background?: ColorName; foreground?: ColorName; icon?: IconName };
@@ -15,9 +15,9 @@ export function Chip({
   foreground = 'text',
   icon,
 }: ChipProps): ReactElement {
-  const { colors } = useTheme();
+  const backgroundStyles = useBackgroundStyles();
   return (
-    <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+    <View style={[styles.chip, backgroundStyles[background]]}>
       {icon && <Icon name={icon} color={foreground} size={16} />}
       <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '../translation';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { DoubleTapGuard } from './DoubleTapGuard';

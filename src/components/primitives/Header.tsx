@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../translation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '../theme/theme';
+import { useTranslation } from '../translation';
 
 export function Spinner(): ReactElement {
   const { t } = useTranslation();

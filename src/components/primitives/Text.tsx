@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useTextColorStyles } from '../theme/colorStyles';
 import { useTheme } from '../theme/theme';
 import type { ColorName } from '../theme/tokens';
 import type { TextVariant } from '../theme/typography';
@@ -24,7 +25,8 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors, typography, fontScale } = useTheme();
+  const { typography, fontScale } = useTheme();
+  const colorStyles = useTextColorStyles();
   const typeStyle = typography[variant];
   const maxScale =
     maxFontSizeMultiplier ??
@@ -37,15 +39,18 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       style={[
         typeStyle,
+        colorStyles[color],
+        isCentered && styles.centered,
         isCapped && {
           fontSize: typeStyle.fontSize * maxScale,
           lineHeight: typeStyle.lineHeight * maxScale,
         },
-        { color: colors[color] },
-        isCentered && { textAlign: 'center' },
+
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

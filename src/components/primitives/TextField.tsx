@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useTranslation } from '../translation';
 import { MAX_FONT_SCALE } from './Text';
 import { useTheme } from '../theme/theme';
 
@@ -11,7 +12,8 @@ type TextFieldProps = Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength
 
 /** An uncontrolled input: `value` and `maxLength` both interrupt IME composition on iOS. */
 export function TextField(props: TextFieldProps): ReactElement {
-  const { isDark, fontScale, language } = useTheme();
+  const { isDark, fontScale } = useTheme();
+  const { language } = useTranslation();
   // A native input reverts to its defaultValue when its text style changes, so it is remounted.
   return <UncontrolledInput key={`${isDark} ${fontScale} ${language}`} {...props} />;
 }

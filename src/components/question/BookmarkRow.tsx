@@ -1,10 +1,10 @@
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { useTranslation } from '../translation';
 import { QuestionRow } from './QuestionRow';
 import type { Question } from '../../utils/bank';
 import { Icon } from '../primitives/Icon';

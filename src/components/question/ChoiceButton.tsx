@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { useTheme } from '../theme/theme';
+import { useBackgroundStyles, useBorderStyles } from '../theme/colorStyles';
 import { radius, spacing, type ColorName } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 export type ChoiceStatus = 'idle' | 'selected' | 'correct' | 'wrong' | 'dimmed';
 
@@ -66,7 +66,8 @@ export function ChoiceButton({
   onPress,
 }: ChoiceButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const backgroundStyles = useBackgroundStyles();
+  const borderStyles = useBorderStyles();
   const { background, border, badge, onBadge, icon } = APPEARANCE_BY_STATUS[status];
   const isGraded = status === 'correct' || status === 'wrong';
   return (
@@ -76,9 +77,9 @@ export function ChoiceButton({
       aria-checked={role === 'radio' ? status === 'selected' : undefined}
       disabled={!onPress}
       onPress={onPress}
-      style={[styles.choice, { backgroundColor: colors[background], borderColor: colors[border] }]}
+      style={[styles.choice, backgroundStyles[background], borderStyles[border]]}
     >
-      <View style={[styles.badge, { backgroundColor: colors[badge] }]}>
+      <View style={[styles.badge, backgroundStyles[badge]]}>
         {icon ? (
           <Icon name={icon} color={onBadge} size={20} />
         ) : (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../translation';
 import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
 import { getChoiceText, type Question } from '../../utils/bank';
 import { spacing } from '../theme/tokens';

@@ -1,8 +1,8 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { useTranslation } from '../translation';
 import { ChoiceNote } from './ChoiceNote';
 import { TermList } from './TermList';
 import { getChoiceText, type Question } from '../../utils/bank';

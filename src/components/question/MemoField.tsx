@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../translation';
 import { useAutosave } from './useAutosave';
 import { getMemoLength, MAX_MEMO_LENGTH, type MemoSaveStatus } from '../../utils/memo';
 import { Button } from '../primitives/Button';

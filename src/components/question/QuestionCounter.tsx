@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LabeledProgressBar } from '../primitives/LabeledProgressBar';
 import type { ColorName } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 type QuestionCounterProps = { index: number; totalCount: number; color: ColorName; height: number };
 

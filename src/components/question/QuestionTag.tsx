@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Question } from '../../utils/bank';
 import { Chip } from '../primitives/Chip';
 import { getChapterColorName } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 export function QuestionTag({ question }: { question: Question }): ReactElement {
   const { t } = useTranslation();

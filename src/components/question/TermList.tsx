@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Term } from '../../utils/bank';
 import type { Language } from '../../utils/language';
 import { Chip } from '../primitives/Chip';
-import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 export function TermList({ terms }: { terms: Term[] }): ReactElement {
-  const { language } = useTheme();
+  const { language } = useTranslation();
   return (
     <View style={styles.list}>
       {terms.map((term) => (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SEARCH_FILTERS, type SearchFilter } from '../../utils/questionSearch';
 import { ChipButton } from '../primitives/Chip';
 import { spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 type FilterChipsProps = { selectedFilter: SearchFilter; onSelect: (filter: SearchFilter) => void };
 

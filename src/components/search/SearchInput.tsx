@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../primitives/Icon';
@@ -7,6 +6,7 @@ import { IconButton } from '../primitives/IconButton';
 import { TextField } from '../primitives/TextField';
 import { createStylesHook } from '../theme/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 type SearchInputProps = { text: string; onChangeText: (text: string) => void; onClear: () => void };
 

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../translation';
 import { SearchResultRow } from './SearchResultRow';
 import type { SearchResult } from '../../utils/questionSearch';
 import { CardList, ROW_BATCH_SIZE } from '../primitives/CardList';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../translation';
 import { HighlightedText } from './HighlightedText';
 import { createExcerpt, type SearchField, type SearchResult } from '../../utils/questionSearch';
 import { Icon, type IconName } from '../primitives/Icon';
 import { QuestionRow } from '../question/QuestionRow';
-import { useTheme } from '../theme/theme';
 
 /** About two lines. */
 const EXCERPT_LENGTH_BY_LANGUAGE = { en: 72, ja: 36 };
@@ -27,7 +27,7 @@ export function SearchResultRow({
   result: { question, words, detailField },
   onPress,
 }: SearchResultRowProps): ReactElement {
-  const excerptLength = EXCERPT_LENGTH_BY_LANGUAGE[useTheme().language];
+  const excerptLength = EXCERPT_LENGTH_BY_LANGUAGE[useTranslation().language];
   return (
     <QuestionRow
       question={question}

@@ -7,13 +7,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useTranslation } from '../translation';
 import { darkColors, lightColors, type Colors } from './tokens';
 import { typographyByLanguage, type Typography } from './typography';
-import { getSupportedLanguage, type Language } from '../../utils/language';
 
 /** Below this width, in points at 100% text, four labelled items do not fit in one row. */
 const COMPACT_WIDTH = 360;
@@ -22,7 +21,6 @@ const LARGE_FONT_SCALE = 1.4;
 type Theme = {
   isDark: boolean;
   colors: Colors;
-  language: Language;
   typography: Typography;
   fontScale: number;
   /** A narrow screen or enlarged text: rows of four wrap to two. */
@@ -36,14 +34,13 @@ const ThemeContext = createContext<Theme | null>(null);
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const language = getSupportedLanguage(useTranslation().i18n.language);
+  const { language } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isReducedMotion = useIsReducedMotion();
   const theme = useMemo(
     () => ({
       isDark,
       colors: isDark ? darkColors : lightColors,
-      language,
       typography: typographyByLanguage[language],
       fontScale,
       isCompact: width / fontScale < COMPACT_WIDTH,

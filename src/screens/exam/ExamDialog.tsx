@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ExamGrid } from '../../components/exam/ExamGrid';
 import { ConfirmActions, Dialog } from '../../components/primitives/Dialog';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { countBlankItems, type MockExam } from '../../utils/mockExam';
 
 export type ExamDialogStep = 'overview' | 'confirmBlanks';

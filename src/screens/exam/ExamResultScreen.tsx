@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Confetti } from '../../components/Confetti';
 import { ChapterScoreRow } from '../../components/exam/ChapterScoreRow';
@@ -14,6 +13,7 @@ import { StatRow } from '../../components/primitives/StatRow';
 import { Text } from '../../components/primitives/Text';
 import { QuestionRow } from '../../components/question/QuestionRow';
 import { ScoreSummary } from '../../components/ScoreSummary';
+import { useTranslation } from '../../components/translation';
 import { startRetrySet } from '../../state/actions/studySet';
 import { useFullBank, useUnlockedBank } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';

@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExamDialog, getNextDialogStep, type ExamDialogStep } from './ExamDialog';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/primitives/Screen';
 import { ChoiceList } from '../../components/question/ChoiceList';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { QuestionStem } from '../../components/question/QuestionStem';
+import { useTranslation } from '../../components/translation';
 import { saveCurrentExamIndex, submitExam, updateExamItem } from '../../state/actions/mockExam';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';

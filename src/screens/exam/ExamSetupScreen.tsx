@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ExamResultRow } from '../../components/exam/ExamResultRow';
@@ -13,6 +12,7 @@ import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Text } from '../../components/primitives/Text';
 import { spacing } from '../../components/theme/tokens';
+import { useTranslation } from '../../components/translation';
 import { startExam } from '../../state/actions/mockExam';
 import { useEntitlementFlags } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, AppState, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/primitives/Chip';
+import { useTranslation } from '../../components/translation';
 import { runExamTimer } from '../../state/actions/examTimer';
 import { useRemainingExamMs } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ResumeSetCard } from './ResumeSetCard';
@@ -14,6 +13,7 @@ import { StatRow } from '../../components/primitives/StatRow';
 import { Text } from '../../components/primitives/Text';
 import { StreakIcon } from '../../components/StreakIcon';
 import { spacing } from '../../components/theme/tokens';
+import { useTranslation } from '../../components/translation';
 import {
   useAnswerCount,
   useCurrentStreak,

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ResumeCard } from '../../components/ResumeCard';
+import { useTranslation } from '../../components/translation';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { findChapter, type Bank } from '../../utils/bank';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/primitives/Icon';
@@ -7,6 +6,7 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { createStylesHook, useTheme } from '../../components/theme/theme';
 import { radius, spacing } from '../../components/theme/tokens';
+import { useTranslation } from '../../components/translation';
 import { useStackNavigation } from '../navigation/routes';
 
 const SHORTCUTS = [

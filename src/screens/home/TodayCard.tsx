@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTodayText } from './useTodayText';
 import { HeroCard, type HeroAction } from '../../components/HeroCard';
+import { useTranslation } from '../../components/translation';
 import { showToast } from '../../state/actions/toast';
 import { useEntitlementFlags, useFullBank } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useEntitlementFlags } from '../../state/hooks';
 import type { ExamPlan } from '../../utils/examPlan';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { BookmarkRow } from '../../components/question/BookmarkRow';
+import { useTranslation } from '../../components/translation';
 import { removeBookmarkWithUndo } from '../../state/actions/bookmarks';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/primitives/Card';
 import { Disclosure } from '../../components/primitives/Disclosure';
@@ -11,6 +10,7 @@ import { ChoiceNote } from '../../components/question/ChoiceNote';
 import { QuestionStem } from '../../components/question/QuestionStem';
 import { QuestionTag } from '../../components/question/QuestionTag';
 import { TermList } from '../../components/question/TermList';
+import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useStudySnapshot } from '../../state/hooks';
 import { getChoiceText } from '../../utils/bank';

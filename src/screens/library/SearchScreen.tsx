@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSearchResults } from './useSearchResults';
@@ -11,6 +10,7 @@ import { FilterChips } from '../../components/search/FilterChips';
 import { SearchInput } from '../../components/search/SearchInput';
 import { SearchResultList } from '../../components/search/SearchResultList';
 import { spacing } from '../../components/theme/tokens';
+import { useTranslation } from '../../components/translation';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { SearchFilter } from '../../utils/questionSearch';
 import { ScreenHeader } from '../shared/ScreenHeader';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BarChart, type Bar } from '../../components/charts/BarChart';
 import { Card } from '../../components/primitives/Card';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { parseLocalDay } from '../../utils/localDay';
 import { calculateReviewForecast } from '../../utils/progressStatistics';

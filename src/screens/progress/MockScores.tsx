@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BarChart, type Bar } from '../../components/charts/BarChart';
 import { Card, RowCard } from '../../components/primitives/Card';
@@ -7,6 +6,7 @@ import { IconTile } from '../../components/primitives/IconTile';
 import { ListRow } from '../../components/primitives/ListRow';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { calculateScore, PASS_PERCENT } from '../../utils/mockExam';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ForecastCard } from './ForecastCard';
 import { MockScores } from './MockScores';
@@ -9,6 +8,7 @@ import { WeakestTopics } from './WeakestTopics';
 import { RowCard } from '../../components/primitives/Card';
 import { Deferred } from '../../components/primitives/Deferred';
 import { Screen } from '../../components/primitives/Screen';
+import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
 import { ExamDateRow } from '../shared/ExamDateRow';
 import { ScreenHeader } from '../shared/ScreenHeader';

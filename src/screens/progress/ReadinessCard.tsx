@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/primitives/Card';
@@ -8,6 +7,7 @@ import { ProgressRing } from '../../components/primitives/ProgressRing';
 import { Text } from '../../components/primitives/Text';
 import { useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
+import { useTranslation } from '../../components/translation';
 import { useFullBank } from '../../state/hooks';
 import { PASS_PERCENT } from '../../utils/mockExam';
 import { calculateReadiness, MIN_SEEN_QUESTION_COUNT, type Readiness } from '../../utils/readiness';

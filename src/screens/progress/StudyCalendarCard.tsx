@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CalendarHeatmap } from '../../components/charts/CalendarHeatmap';
 import { Card } from '../../components/primitives/Card';
 import { SplitLine } from '../../components/primitives/SplitLine';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import type { LocalDay } from '../../utils/localDay';
 import { CALENDAR_WEEK_COUNT, listCalendarDays } from '../../utils/progressStatistics';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChapterArt } from '../../components/illustrations/ChapterArt';
@@ -10,6 +9,7 @@ import { ListRow } from '../../components/primitives/ListRow';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Text } from '../../components/primitives/Text';
 import { useTheme } from '../../components/theme/theme';
+import { useTranslation } from '../../components/translation';
 import { convertToPercent } from '../../utils/math';
 import { findWeakestTopics, MIN_TOPIC_ANSWER_COUNT } from '../../utils/progressStatistics';
 import type { StudySnapshot } from '../../utils/studySource';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChapterArt } from '../../components/illustrations/ChapterArt';
 import { CheckList } from '../../components/primitives/CheckList';
 import { Text } from '../../components/primitives/Text';
 import { spacing } from '../../components/theme/tokens';
+import { useTranslation } from '../../components/translation';
 import { useFullBank, useUnlockedBank } from '../../state/hooks';
 import { EXAM_FORMATS } from '../../utils/mockExam';
 

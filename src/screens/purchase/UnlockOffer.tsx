@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { UnlockBenefits } from './UnlockBenefits';
@@ -12,6 +11,7 @@ import { ScrollTarget } from '../../components/primitives/ScrollArea';
 import { Spinner } from '../../components/primitives/Spinner';
 import { Text } from '../../components/primitives/Text';
 import { spacing } from '../../components/theme/tokens';
+import { useTranslation } from '../../components/translation';
 import { buyProduct, restorePurchases } from '../../state/actions/purchases';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { PRODUCT_IDS, type ProductId } from '../../utils/entitlements';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { UnlockOffer } from './UnlockOffer';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Screen } from '../../components/primitives/Screen';
+import { useTranslation } from '../../components/translation';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useEntitlementFlags } from '../../state/hooks';
 import type { ScreenProps } from '../navigation/routes';

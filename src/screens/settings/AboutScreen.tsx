@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import fontLicenses from '../../../assets/fontLicenses.json';
@@ -14,6 +13,7 @@ import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Text } from '../../components/primitives/Text';
 import { createStylesHook } from '../../components/theme/theme';
 import { radius, spacing } from '../../components/theme/tokens';
+import { useTranslation } from '../../components/translation';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 const SECTIONS = ['unofficial', 'questions', 'medical', 'privacy'] as const;

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ComparisonTable } from '../../components/ComparisonTable';
 import { DestructiveDialog } from '../../components/primitives/DestructiveDialog';
 import { TaskProgress } from '../../components/primitives/TaskProgress';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { importBackup } from '../../state/actions/backup';
 import { useAnswerCount, useFullBank } from '../../state/hooks';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/primitives/Button';
@@ -9,6 +8,7 @@ import { IconRow } from '../../components/primitives/IconRow';
 import { ListRow } from '../../components/primitives/ListRow';
 import { SelectionMark } from '../../components/primitives/SelectionMark';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { updateSettings } from '../../state/actions/settings';
 import { useSettings } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ImportDialog } from './ImportDialog';
 import { Button } from '../../components/primitives/Button';
@@ -7,6 +6,7 @@ import { Dialog } from '../../components/primitives/Dialog';
 import { IconRow } from '../../components/primitives/IconRow';
 import { Spinner } from '../../components/primitives/Spinner';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { pickBackup } from '../../state/actions/backup';
 import { useStores } from '../../state/storesContext';
 import { MAX_BACKUP_MEGABYTES, type ParseResult } from '../../utils/backupFile';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconRow } from '../../components/primitives/IconRow';
 import { Spinner } from '../../components/primitives/Spinner';
+import { useTranslation } from '../../components/translation';
 import { restorePurchases } from '../../state/actions/purchases';
 import { useEntitlementFlags } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
 
 import { usePlatformComponents } from '../../components/platform/platformComponents';
 import { IconRow } from '../../components/primitives/IconRow';
 import { Notice } from '../../components/primitives/Notice';
 import { useTheme } from '../../components/theme/theme';
+import { useTranslation } from '../../components/translation';
 import { openSystemSettings, setReminderEnabled } from '../../state/actions/reminderPermission';
 import { updateSettings } from '../../state/actions/settings';
 import { useSettings, useToday } from '../../state/hooks';

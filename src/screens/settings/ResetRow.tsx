@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DestructiveDialog } from '../../components/primitives/DestructiveDialog';
 import { IconRow } from '../../components/primitives/IconRow';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { resetProgress } from '../../state/actions/studyData';
 import { useStores } from '../../state/storesContext';
 

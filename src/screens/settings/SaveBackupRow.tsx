@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconRow } from '../../components/primitives/IconRow';
 import { TaskProgress } from '../../components/primitives/TaskProgress';
+import { useTranslation } from '../../components/translation';
 import { exportBackup } from '../../state/actions/backup';
 import { useStores } from '../../state/storesContext';
 import { useAsyncAction } from '../shared/useAsyncAction';

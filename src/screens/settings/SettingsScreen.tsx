@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LanguageRow } from './LanguageRow';
 import { LoadBackupRow } from './LoadBackupRow';
@@ -11,6 +10,7 @@ import { RowCard } from '../../components/primitives/Card';
 import { IconRow } from '../../components/primitives/IconRow';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { useSettings } from '../../state/hooks';
 import type { ScreenProps } from '../navigation/routes';
 import { ExamDateRow, RemoveExamDateRow } from '../shared/ExamDateRow';

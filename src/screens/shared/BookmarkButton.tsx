@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/primitives/IconButton';
+import { useTranslation } from '../../components/translation';
 import { setBookmarked } from '../../state/actions/bookmarks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 

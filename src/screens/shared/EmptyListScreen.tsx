@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStudyNavigation } from './useStudyNavigation';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import type { IconName } from '../../components/primitives/Icon';
 import { Screen } from '../../components/primitives/Screen';
+import { useTranslation } from '../../components/translation';
 
 type EmptyListScreenProps = { header: ReactNode; icon: IconName; message: string };
 

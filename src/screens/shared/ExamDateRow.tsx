@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlatformComponents } from '../../components/platform/platformComponents';
 import { IconRow } from '../../components/primitives/IconRow';
+import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { updateSettings } from '../../state/actions/settings';
 import { useSettings, useToday } from '../../state/hooks';

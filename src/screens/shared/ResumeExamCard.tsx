@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ResumeCard } from '../../components/ResumeCard';
+import { useTranslation } from '../../components/translation';
 import { useRemainingExamMs } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { countBlankItems, formatDuration } from '../../utils/mockExam';

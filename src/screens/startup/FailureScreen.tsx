@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Screen } from '../../components/primitives/Screen';
+import { useTranslation } from '../../components/translation';
 import type { StartupFailureCause } from '../../state/useStartup';
 
 type FailureScreenProps = { cause: StartupFailureCause | 'renderFailed'; onRetry: () => void };

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChapterBanner } from '../../components/ChapterBanner';
 import { ChapterFinishedNotice } from '../../components/ChapterFinishedNotice';
@@ -10,6 +9,7 @@ import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { StatRow } from '../../components/primitives/StatRow';
 import { TopicRow } from '../../components/TopicRow';
+import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
 import { findChapter, getChapterQuestions, getTopicQuestions } from '../../utils/bank';
 import { countQuestions } from '../../utils/reviewState';

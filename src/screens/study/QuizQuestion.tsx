@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Deferred } from '../../components/primitives/Deferred';
 import type { ChoiceStatus } from '../../components/question/ChoiceButton';
@@ -7,6 +6,7 @@ import { ChoiceList } from '../../components/question/ChoiceList';
 import { FeedbackCard } from '../../components/question/FeedbackCard';
 import { QuestionStem } from '../../components/question/QuestionStem';
 import { QuestionTag } from '../../components/question/QuestionTag';
+import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useToday } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { QuizQuestion } from './QuizQuestion';
@@ -7,6 +6,7 @@ import { Button } from '../../components/primitives/Button';
 import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
 import { Screen } from '../../components/primitives/Screen';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
+import { useTranslation } from '../../components/translation';
 import { recordAnswer } from '../../state/actions/studySet';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';

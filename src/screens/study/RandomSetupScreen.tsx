@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChapterArt } from '../../components/illustrations/ChapterArt';
 import { Button } from '../../components/primitives/Button';
@@ -10,6 +9,7 @@ import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { SegmentedControl } from '../../components/primitives/SegmentedControl';
 import { SelectionMark } from '../../components/primitives/SelectionMark';
 import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
 import { useEntitlementFlags, useUnlockedBank } from '../../state/hooks';
 import { useRandomOptions } from '../../state/useRandomOptions';
 import { getRandomPoolIds, RANDOM_SET_SIZES } from '../../utils/studySource';

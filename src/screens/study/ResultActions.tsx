@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
+import { useTranslation } from '../../components/translation';
 import { startRetrySet, startStudySet } from '../../state/actions/studySet';
 import { useStores } from '../../state/storesContext';
 import { getMissedIds, type StudySet } from '../../utils/studySet';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChapterFinishedNotice } from '../../components/ChapterFinishedNotice';
 import { ChapterRow } from '../../components/ChapterRow';
 import { RowCard } from '../../components/primitives/Card';
 import { StatRow } from '../../components/primitives/StatRow';
 import { StreakIcon } from '../../components/StreakIcon';
+import { useTranslation } from '../../components/translation';
 import { useCurrentStreak } from '../../state/hooks';
 import { findChapter, getChapterQuestions, type Chapter } from '../../utils/bank';
 import { addLocalDays } from '../../utils/localDay';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ResultActions } from './ResultActions';
 import { ResultProgress } from './ResultProgress';
@@ -10,6 +9,7 @@ import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { QuestionRow } from '../../components/question/QuestionRow';
 import { ScoreSummary } from '../../components/ScoreSummary';
+import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
 import { findQuestions } from '../../utils/bank';
 import { addLocalDays } from '../../utils/localDay';

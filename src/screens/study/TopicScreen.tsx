@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
@@ -7,6 +6,7 @@ import { Chip } from '../../components/primitives/Chip';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { QuestionRow } from '../../components/question/QuestionRow';
+import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useStudySnapshot } from '../../state/hooks';
 import { getTopicQuestions } from '../../utils/bank';

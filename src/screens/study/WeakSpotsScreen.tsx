@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { QuestionRow } from '../../components/question/QuestionRow';
+import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
 import { findQuestions } from '../../utils/bank';
 import { getWeakIds, WEAK_SET_SIZE } from '../../utils/studySource';
