@@ -15,15 +15,25 @@ export type SearchField = {
 export type SearchResult = {
   question: Question;
   words: readonly string[];
+  stemWordCount: number;
   /** The field that matched a word which the stem lacks; otherwise the memo, if there is one. */
   detailField?: SearchField;
 };
 
-const EXCERPT_LEADING_LENGTH = 10;
+type SearchDocument = {
+  question: Question;
+  memo: Memo | undefined;
+  /** The stem is the first field. */
+  fields: SearchField[];
+  /** All fields in one string, so that one scan rejects a question. */
+  normalizedText: string;
+};
 
-/** Questions and memos are immutable, so each is normalized once. */
-const questionFieldsCache = new WeakMap<Question, SearchField[]>();
-const memoFieldCache = new WeakMap<Memo, SearchField>();
+const EXCERPT_LEADING_LENGTH = 10;
+const MAX_UNITS_PER_CODE_POINT = 2;
+
+/** Questions and memos are immutable, so a document is valid until its memo is replaced. */
+const documentCache = new WeakMap<Question, SearchDocument>();
 
 /**
  * Returns the questions that contain all the normalized `words`, in any of their fields.
@@ -34,55 +44,67 @@ export function searchQuestions(
   memos: ReadonlyMap<string, Memo>,
   words: readonly string[],
 ): SearchResult[] {
-  const results: (SearchResult & { stemWordCount: number })[] = [];
-  for (const question of questions) {
-    const fields = getSearchFields(question, memos.get(question.id));
-    const wordFields = words.map((word) =>
-      fields.find((field) => field.normalizedText.includes(word)),
-    );
-    if (wordFields.every((field) => field !== undefined)) {
-      results.push({
-        question,
-        words,
-        detailField:
-          wordFields.find(({ type }) => type !== 'stem') ??
-          fields.find(({ type }) => type === 'memo'),
-        stemWordCount: wordFields.filter((field) => field.type === 'stem').length,
-      });
-    }
-  }
-  return results.sort((first, second) => second.stemWordCount - first.stemWordCount);
+  return questions
+    .map((question) => getSearchDocument(question, memos.get(question.id)))
+    .filter(({ normalizedText }) => words.every((word) => normalizedText.includes(word)))
+    .map((document) => createResult(document, words))
+    .sort((first, second) => second.stemWordCount - first.stemWordCount);
 }
 
-/** The stem is the first field. */
-export function getSearchFields(question: Question, memo: Memo | undefined): SearchField[] {
-  const questionFields = questionFieldsCache.get(question) ?? createQuestionFields(question);
-  questionFieldsCache.set(question, questionFields);
-  if (!memo) return questionFields;
+export function getSearchDocument(question: Question, memo: Memo | undefined): SearchDocument {
+  const cachedDocument = documentCache.get(question);
+  if (cachedDocument && cachedDocument.memo === memo) return cachedDocument;
 
-  const memoField = memoFieldCache.get(memo) ?? createField('memo', memo.text);
-  memoFieldCache.set(memo, memoField);
-  return [...questionFields, memoField];
+  const fields = createFields(question, memo);
+  // A word has no whitespace, so it cannot match across two fields.
+  const normalizedText = fields.map((field) => field.normalizedText).join(' ');
+  const document = { question, memo, fields, normalizedText };
+  documentCache.set(question, document);
+  return document;
 }
 
 /** Returns `text` on one line, starting shortly before its first match. */
 export function createExcerpt(text: string, words: readonly string[], maxLength: number): string {
   const singleLineText = text.replace(/\s+/g, ' ');
   const matchStart = findMatchRanges(singleLineText, words)[0]?.start ?? 0;
-  const precedingLength = Array.from(singleLineText.slice(0, matchStart)).length;
-  const start = Math.max(0, precedingLength - EXCERPT_LEADING_LENGTH);
-  const codePoints = Array.from(singleLineText);
+  const leadingText = Array.from(singleLineText.slice(0, matchStart))
+    .slice(-EXCERPT_LEADING_LENGTH)
+    .join('');
+  const start = matchStart - leadingText.length;
+  const maxEnd = start + maxLength * MAX_UNITS_PER_CODE_POINT;
+  const excerpt = Array.from(singleLineText.slice(start, maxEnd)).slice(0, maxLength).join('');
   const prefix = start > 0 ? '…' : '';
-  const suffix = start + maxLength < codePoints.length ? '…' : '';
-  return prefix + codePoints.slice(start, start + maxLength).join('') + suffix;
+  const suffix = start + excerpt.length < singleLineText.length ? '…' : '';
+  return prefix + excerpt + suffix;
 }
 
-function createQuestionFields({ stem, terms, choices, explanation }: Question): SearchField[] {
+function createResult(
+  { question, fields }: SearchDocument,
+  words: readonly string[],
+): SearchResult {
+  const wordFields = words.map((word) =>
+    fields.find((field) => field.normalizedText.includes(word)),
+  );
+  return {
+    question,
+    words,
+    stemWordCount: wordFields.filter((field) => field?.type === 'stem').length,
+    detailField:
+      wordFields.find((field) => field?.type !== 'stem') ??
+      fields.find((field) => field.type === 'memo'),
+  };
+}
+
+function createFields(
+  { stem, terms, choices, explanation }: Question,
+  memo: Memo | undefined,
+): SearchField[] {
   return [
     createField('stem', stem),
     ...terms.map((term) => createField('term', `${term.text} ${term.kana} ${term.romaji}`)),
     ...choices.map((choice) => createField('choice', choice)),
     createField('explanation', explanation),
+    ...(memo ? [createField('memo', memo.text)] : []),
   ];
 }
 

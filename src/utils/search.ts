@@ -1,6 +1,9 @@
 /** Offsets into the original text; `end` is exclusive. */
 export type MatchRange = { start: number; end: number };
 
+/** One VARIABLE_LENGTH_CHARACTER: its range in the original text and in the folded text. */
+type Replacement = MatchRange & { foldedStart: number; foldedEnd: number };
+
 const ACCENTED_LATIN = /[\u0300-\u036f\u00c0-\u024f\u1e00-\u1eff]+/g;
 const DIACRITICS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
@@ -17,12 +20,13 @@ const STANDARD_FORM_BY_VARIANT: Record<string, string> = {
   麴: '麹',
 };
 const VARIANT_CHARACTERS = new RegExp(Object.keys(STANDARD_FORM_BY_VARIANT).join('|'), 'g');
-/** One code point with the diacritics and voicing marks that follow it. */
-const CHARACTER_WITH_MARKS = /[^][\u0300-\u036f\u3099\u309a\uff9e\uff9f]*/gu;
+/** A code point with diacritics or voicing marks after it, or one that is not ASCII, kana or kanji. */
+const VARIABLE_LENGTH_CHARACTER =
+  /[^][\u0300-\u036f\u3099\u309a\uff9e\uff9f]+|[^ -~\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff]/gu;
 
 /** Removes differences of case, Latin diacritics, width, kana script and spacing. */
 export function normalizeSearchText(text: string): string {
-  return foldText(text).replace(/\s+/g, ' ').trim();
+  return foldLetters(normalizeForm(text)).replace(/\s+/g, ' ').trim();
 }
 
 export function splitSearchWords(query: string): string[] {
@@ -31,61 +35,81 @@ export function splitSearchWords(query: string): string[] {
 
 /** Finds the normalized `words` in the original `text`. Ranges are sorted and do not overlap. */
 export function findMatchRanges(text: string, words: readonly string[]): MatchRange[] {
-  const characters = text.match(CHARACTER_WITH_MARKS) ?? [];
-  const matchedOffsets = findMatchedOffsets(characters.map(foldCharacter).join(''), words);
+  const { foldedText, replacements } = foldText(text);
+  const foldedRanges = words
+    .flatMap((word) => findOccurrences(foldedText, word))
+    .sort((first, second) => first.start - second.start);
 
   const ranges: MatchRange[] = [];
-  let start = 0;
-  let foldedStart = 0;
-  for (const character of characters) {
-    const end = start + character.length;
-    const foldedEnd = foldedStart + foldCharacter(character).length;
-    if (matchedOffsets.slice(foldedStart, foldedEnd).includes(true)) {
-      const lastRange = ranges.at(-1);
-      if (lastRange?.end === start) {
-        lastRange.end = end;
-      } else {
-        ranges.push({ start, end });
-      }
+  for (const foldedRange of foldedRanges) {
+    const { start } = findOriginalRange(foldedRange.start, replacements);
+    const { end } = findOriginalRange(foldedRange.end - 1, replacements);
+    const lastRange = ranges.at(-1);
+    if (lastRange && start <= lastRange.end) {
+      lastRange.end = Math.max(lastRange.end, end);
+    } else {
+      ranges.push({ start, end });
     }
-    start = end;
-    foldedStart = foldedEnd;
   }
   return ranges;
 }
 
-/** Returns, for each offset of `foldedText`, whether it is inside an occurrence of a word. */
-function findMatchedOffsets(foldedText: string, words: readonly string[]): boolean[] {
-  const matchedOffsets = new Array<boolean>(foldedText.length).fill(false);
-  for (const word of words) {
-    let offset = foldedText.indexOf(word);
-    while (offset !== -1) {
-      matchedOffsets.fill(true, offset, offset + word.length);
-      offset = foldedText.indexOf(word, offset + word.length);
-    }
+function findOccurrences(text: string, word: string): MatchRange[] {
+  const ranges: MatchRange[] = [];
+  let start = text.indexOf(word);
+  while (start !== -1) {
+    const end = start + word.length;
+    ranges.push({ start, end });
+    start = text.indexOf(word, end);
   }
-  return matchedOffsets;
+  return ranges;
+}
+
+/** Returns the range of the original character that was folded to `foldedOffset`. */
+function findOriginalRange(foldedOffset: number, replacements: Replacement[]): MatchRange {
+  const replacement = replacements.filter(({ foldedStart }) => foldedStart <= foldedOffset).at(-1);
+  if (replacement && foldedOffset < replacement.foldedEnd) return replacement;
+  const start = foldedOffset + (replacement ? replacement.end - replacement.foldedEnd : 0);
+  return { start, end: start + 1 };
+}
+
+function foldText(text: string): { foldedText: string; replacements: Replacement[] } {
+  const replacements: Replacement[] = [];
+  let lengthChange = 0;
+  const normalizedText = text.replace(VARIABLE_LENGTH_CHARACTER, (character, start: number) => {
+    const normalizedCharacter = normalizeCharacter(character);
+    const foldedStart = start + lengthChange;
+    const foldedEnd = foldedStart + normalizedCharacter.length;
+    replacements.push({ start, end: start + character.length, foldedStart, foldedEnd });
+    lengthChange += normalizedCharacter.length - character.length;
+    return normalizedCharacter;
+  });
+  return { foldedText: foldLetters(normalizedText), replacements };
 }
 
 /** On Hermes, String.prototype.normalize calls into the platform: too slow to run per character. */
-const foldedCharacterCache = new Map<string, string>();
+const normalizedCharacterCache = new Map<string, string>();
 
-function foldCharacter(character: string): string {
-  const foldedCharacter = foldedCharacterCache.get(character) ?? foldText(character);
-  foldedCharacterCache.set(character, foldedCharacter);
-  return foldedCharacter;
+function normalizeCharacter(character: string): string {
+  const normalizedCharacter = normalizedCharacterCache.get(character) ?? normalizeForm(character);
+  normalizedCharacterCache.set(character, normalizedCharacter);
+  return normalizedCharacter;
 }
 
-function foldText(text: string): string {
-  return (
-    text
-      // NFKC composes voicing marks, so that か does not match が.
-      .normalize('NFKC')
-      .replace(ACCENTED_LATIN, (letters) => letters.normalize('NFD').replace(DIACRITICS, ''))
-      .toLowerCase()
-      .replace(KATAKANA, (kana) =>
-        String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
-      )
-      .replace(VARIANT_CHARACTERS, (variant) => STANDARD_FORM_BY_VARIANT[variant] ?? variant)
-  );
+/** Removes differences of width and Latin diacritics, which can change the length of `text`. */
+function normalizeForm(text: string): string {
+  // NFKC composes voicing marks, so that か does not match が.
+  return text
+    .normalize('NFKC')
+    .replace(ACCENTED_LATIN, (letters) => letters.normalize('NFD').replace(DIACRITICS, ''));
+}
+
+/** Removes differences of case, kana script and variant form. Offsets do not change. */
+function foldLetters(normalizedText: string): string {
+  return normalizedText
+    .toLowerCase()
+    .replace(KATAKANA, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
+    )
+    .replace(VARIANT_CHARACTERS, (variant) => STANDARD_FORM_BY_VARIANT[variant] ?? variant);
 }

@@ -5,7 +5,7 @@ import { useScreenStore, useStores } from '../../state/storesContext';
 import type { Question } from '../../utils/bank';
 import type { Memo } from '../../utils/memo';
 import {
-  getSearchFields,
+  getSearchDocument,
   searchQuestions,
   type SearchFilter,
   type SearchResult,
@@ -53,7 +53,7 @@ function usePrebuiltIndex(questions: Question[], memos: ReadonlyMap<string, Memo
     function indexBatch(startIndex: number): void {
       const endIndex = startIndex + INDEX_BATCH_SIZE;
       for (const question of questions.slice(startIndex, endIndex)) {
-        getSearchFields(question, memos.get(question.id));
+        getSearchDocument(question, memos.get(question.id));
       }
       if (endIndex < questions.length) timer = setTimeout(() => indexBatch(endIndex));
     }
