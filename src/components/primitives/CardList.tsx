@@ -11,7 +11,7 @@ export const ROW_BATCH_SIZE = 3;
 type CardListProps<Item> = {
   /** A row is keyed by its item's `id`, else by its index. */
   items: readonly Item[];
-  renderRow: (item: Item) => ReactElement;
+  renderRow: (item: Item, index: number) => ReactElement;
   /** Each new value scrolls the list to the top. */
   scrollKey?: string;
   header?: ReactNode;
@@ -45,7 +45,7 @@ export function CardList<Item>({
             index === items.length - 1 && styles.lastRow,
           ]}
         >
-          {renderRow(item)}
+          {renderRow(item, index)}
         </View>
       )}
       ListHeaderComponent={

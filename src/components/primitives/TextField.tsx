@@ -1,26 +1,46 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { useTranslation } from '../translation';
 import { MAX_FONT_SCALE } from './Text';
 import { useTheme } from '../theme/theme';
+import { useTranslation } from '../translation';
 
-/** `text` is the latest typed text. It reaches the input only on mount. */
-type TextFieldProps = Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'> & {
-  text: string;
-};
+type InputProps = Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'>;
+
+type TextFieldProps = InputProps & { initialText: string; onChangeText: (text: string) => void };
 
 /** An uncontrolled input: `value` and `maxLength` both interrupt IME composition on iOS. */
-export function TextField(props: TextFieldProps): ReactElement {
+export function TextField({
+  initialText,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { isDark, fontScale } = useTheme();
   const { language } = useTranslation();
-  // A native input reverts to its defaultValue when its text style changes, so it is remounted.
-  return <UncontrolledInput key={`${isDark} ${fontScale} ${language}`} {...props} />;
+  const textRef = useRef(initialText);
+  return (
+    <UncontrolledInput
+      // A native input reverts to its defaultValue when its text style changes, so it is remounted.
+      key={`${isDark} ${fontScale} ${language}`}
+      getInitialText={() => textRef.current}
+      onChangeText={(text) => {
+        textRef.current = text;
+        onChangeText(text);
+      }}
+      {...inputProps}
+    />
+  );
 }
 
-function UncontrolledInput({ text, style, ...inputProps }: TextFieldProps): ReactElement {
+type UncontrolledInputProps = InputProps & { getInitialText: () => string };
+
+function UncontrolledInput({
+  getInitialText,
+  style,
+  ...inputProps
+}: UncontrolledInputProps): ReactElement {
   const { colors, typography } = useTheme();
-  const [initialText] = useState(text);
+  const [initialText] = useState(getInitialText);
   return (
     <TextInput
       defaultValue={initialText}

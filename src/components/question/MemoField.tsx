@@ -71,7 +71,7 @@ export function MemoField({ initialText, saveStatus, onSave }: MemoFieldProps): 
         <TextField
           multiline
           aria-label={t('memo.title')}
-          text={text}
+          initialText={initialText}
           placeholder={t('memo.placeholder')}
           style={[typography.body, styles.input, (isFocused || length > 0) && styles.expandedInput]}
           onChangeText={(typedText) => {

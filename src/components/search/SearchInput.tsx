@@ -8,9 +8,19 @@ import { createStylesHook } from '../theme/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
-type SearchInputProps = { text: string; onChangeText: (text: string) => void; onClear: () => void };
+type SearchInputProps = {
+  initialText: string;
+  hasText: boolean;
+  onChangeText: (text: string) => void;
+  onClear: () => void;
+};
 
-export function SearchInput({ text, onChangeText, onClear }: SearchInputProps): ReactElement {
+export function SearchInput({
+  initialText,
+  hasText,
+  onChangeText,
+  onClear,
+}: SearchInputProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -22,12 +32,12 @@ export function SearchInput({ text, onChangeText, onClear }: SearchInputProps): 
         aria-label={t('search.title')}
         autoCapitalize="none"
         returnKeyType="search"
-        text={text}
+        initialText={initialText}
         placeholder={t('search.placeholder')}
         onChangeText={onChangeText}
         style={styles.input}
       />
-      {text !== '' && (
+      {hasText && (
         <IconButton
           icon="close-circle"
           color="textMuted"
