@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import { Deferred } from './Deferred';
 import { useTheme } from '../theme/theme';
 import { MOTION_DURATION_MS, type ColorName } from '../theme/tokens';
 
@@ -26,6 +27,20 @@ export function ProgressRing({
   color,
   children,
 }: ProgressRingProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
+      <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.startAtTop}>
+        <Circle {...CIRCLE} fill={colors.surface} stroke={colors.surfaceMuted} />
+        <Deferred>{ratio > 0 && <AnimatedArc ratio={ratio} color={color} />}</Deferred>
+      </Svg>
+      <View style={[StyleSheet.absoluteFill, styles.center]}>{children}</View>
+    </View>
+  );
+}
+
+/** Grows from length 0, so the first frame looks the same without it. */
+function AnimatedArc({ ratio, color }: Pick<ProgressRingProps, 'ratio' | 'color'>): ReactElement {
   const { colors, isReducedMotion } = useTheme();
   const animatedRatio = useSharedValue(0);
   const arcProps = useAnimatedProps(() => ({
@@ -37,22 +52,14 @@ export function ProgressRing({
   }, [animatedRatio, ratio, isReducedMotion]);
 
   return (
-    <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
-      <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.startAtTop}>
-        <Circle {...CIRCLE} fill={colors.surface} stroke={colors.surfaceMuted} />
-        {ratio > 0 && (
-          <AnimatedCircle
-            {...CIRCLE}
-            fill="none"
-            stroke={colors[color]}
-            strokeLinecap="round"
-            strokeDasharray={CIRCUMFERENCE}
-            animatedProps={arcProps}
-          />
-        )}
-      </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.center]}>{children}</View>
-    </View>
+    <AnimatedCircle
+      {...CIRCLE}
+      fill="none"
+      stroke={colors[color]}
+      strokeLinecap="round"
+      strokeDasharray={CIRCUMFERENCE}
+      animatedProps={arcProps}
+    />
   );
 }
 

@@ -19,11 +19,11 @@ export function ProgressScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t('progress.title')} />}>
       <ReadinessCard snapshot={snapshot} />
-      <RowCard>
-        <ExamDateRow />
-      </RowCard>
-      <ForecastCard snapshot={snapshot} />
       <Deferred>
+        <RowCard>
+          <ExamDateRow />
+        </RowCard>
+        <ForecastCard snapshot={snapshot} />
         <StudyCalendarCard today={snapshot.today} />
         <WeakestTopics snapshot={snapshot} />
         <MockScores />
