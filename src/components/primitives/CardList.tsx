@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useContentPadding } from './ScrollArea';
@@ -6,14 +6,13 @@ import { createStylesHook } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
 
 /** Small batches keep a screen's first frame short. */
-export const ROW_BATCH_SIZE = 3;
+const ROW_BATCH_SIZE = 3;
 
 type CardListProps<Item> = {
   /** A row is keyed by its item's `id`, else by its index. */
   items: readonly Item[];
   renderRow: (item: Item, index: number) => ReactElement;
-  /** Each new value scrolls the list to the top. */
-  scrollKey?: string;
+  ref?: Ref<FlatList<Item>>;
   header?: ReactNode;
   footer?: ReactNode;
 };
@@ -22,20 +21,14 @@ type CardListProps<Item> = {
 export function CardList<Item>({
   items,
   renderRow,
-  scrollKey,
+  ref,
   header,
   footer,
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
-  const listRef = useRef<FlatList<Item>>(null);
-
-  useEffect(() => {
-    if (scrollKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollKey]);
-
   return (
     <FlatList
-      ref={listRef}
+      ref={ref}
       data={items}
       renderItem={({ item, index }) => (
         <View

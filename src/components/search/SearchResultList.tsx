@@ -2,60 +2,79 @@ import {
   createContext,
   useContext,
   useDeferredValue,
+  useEffect,
+  useRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
+import type { FlatList } from 'react-native';
 
 import { SearchResultRow } from './SearchResultRow';
 import type { SearchResult } from '../../utils/questionSearch';
-import { CardList, ROW_BATCH_SIZE } from '../primitives/CardList';
+import { CardList } from '../primitives/CardList';
 import { Text } from '../primitives/Text';
 import { useTranslation } from '../translation';
 
-type SearchResultListProps = {
-  results: SearchResult[];
+/** The rows that fit above the keyboard. */
+const TOP_ROW_COUNT = 3;
+/** The rows that fill a phone's screen. */
+const MAX_VISIBLE_ROW_COUNT = 8;
+
+type ListContent = { results: SearchResult[]; footer: ReactNode };
+
+type SearchResultListProps = ListContent & {
   /** Each new value scrolls the list to the top. */
-  searchKey: string;
-  footer: ReactNode;
+  query: string;
   onPress: (questionId: string) => void;
 };
 
-const LatestResultsContext = createContext<SearchResult[]>([]);
+const LatestContentContext = createContext<ListContent>({ results: [], footer: null });
 
 /**
- * A keystroke updates the count and the rows above the keyboard at once, through a context.
+ * A keystroke updates the count, the top rows and the footer at once, through a context.
  * The virtualized list, with its other rows, follows in a deferred render.
  */
-export function SearchResultList(props: SearchResultListProps): ReactElement {
-  const deferredProps = useDeferredValue(props);
-  const hasSameTopRows = countTopRows(props.results) === countTopRows(deferredProps.results);
-  const { results, searchKey, footer, onPress } = hasSameTopRows ? deferredProps : props;
+export function SearchResultList({
+  results,
+  footer,
+  query,
+  onPress,
+}: SearchResultListProps): ReactElement {
+  const listRef = useRef<FlatList<SearchResult>>(null);
+  const deferredResults = useDeferredValue(results);
+  // Only a render of the list adds or removes a row.
+  const canDeferList = countVisibleRows(results) === countVisibleRows(deferredResults);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   return (
-    <LatestResultsContext value={props.results}>
+    <LatestContentContext value={{ results, footer }}>
       <CardList
-        items={results}
-        scrollKey={searchKey}
+        ref={listRef}
+        items={canDeferList ? deferredResults : results}
         renderRow={(result, index) =>
-          index < ROW_BATCH_SIZE ? (
-            <LatestResultRow index={index} onPress={onPress} />
+          index < TOP_ROW_COUNT ? (
+            <LatestRow index={index} onPress={onPress} />
           ) : (
             <SearchResultRow result={result} onPress={onPress} />
           )
         }
-        header={<LatestResultCount />}
-        footer={footer}
+        header={<LatestCount />}
+        footer={<LatestFooter />}
       />
-    </LatestResultsContext>
+    </LatestContentContext>
   );
 }
 
-function countTopRows(results: SearchResult[]): number {
-  return Math.min(results.length, ROW_BATCH_SIZE);
+function countVisibleRows(results: SearchResult[]): number {
+  return Math.min(results.length, MAX_VISIBLE_ROW_COUNT);
 }
 
-function LatestResultCount(): ReactElement {
+function LatestCount(): ReactElement {
   const { t } = useTranslation();
-  const count = useContext(LatestResultsContext).length;
+  const count = useContext(LatestContentContext).results.length;
   return (
     <Text variant="caption" color="textMuted">
       {t('search.resultCount', { count })}
@@ -63,9 +82,13 @@ function LatestResultCount(): ReactElement {
   );
 }
 
-type LatestResultRowProps = { index: number; onPress: (questionId: string) => void };
+type LatestRowProps = { index: number; onPress: (questionId: string) => void };
 
-function LatestResultRow({ index, onPress }: LatestResultRowProps): ReactNode {
-  const result = useContext(LatestResultsContext)[index];
+function LatestRow({ index, onPress }: LatestRowProps): ReactNode {
+  const result = useContext(LatestContentContext).results[index];
   return result && <SearchResultRow result={result} onPress={onPress} />;
+}
+
+function LatestFooter(): ReactNode {
+  return useContext(LatestContentContext).footer;
 }

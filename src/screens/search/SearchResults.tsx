@@ -26,8 +26,10 @@ export function SearchResults({ searchStore }: { searchStore: SearchStore }): Re
   if (results.length > 0) {
     return (
       <SearchResultList
+        // A new filter replaces every row at once.
+        key={filter}
         results={results}
-        searchKey={`${filter} ${query}`}
+        query={query}
         footer={unlockLink}
         onPress={openQuestion}
       />

@@ -13,6 +13,7 @@ import {
 import { splitSearchWords } from '../../utils/search';
 
 const INDEX_BATCH_SIZE = 15;
+const NO_MEMOS: ReadonlyMap<string, Memo> = new Map();
 
 type SearchResults = { words: string[]; results: SearchResult[]; lockedMatchCount: number };
 
@@ -23,7 +24,12 @@ export function useSearchResults(query: string, filter: SearchFilter): SearchRes
   const { bank, reviewStates } = useStudySnapshot();
   const memos = useScreenStore(stores.memos, (state) => state.memos);
   const bookmarks = useScreenStore(stores.bookmarks, (state) => state.bookmarks);
-  usePrebuiltIndex(fullBank.questions, memos);
+  const lockedQuestions = useMemo(
+    () => fullBank.questions.filter(({ id }) => !bank.questionsById.has(id)),
+    [fullBank, bank],
+  );
+  usePrebuiltIndex(bank.questions, memos);
+  usePrebuiltIndex(lockedQuestions, NO_MEMOS);
 
   return useMemo(() => {
     const words = splitSearchWords(query);
@@ -35,15 +41,14 @@ export function useSearchResults(query: string, filter: SearchFilter): SearchRes
       withMemo: ({ id }) => memos.has(id),
       bookmarked: ({ id }) => bookmarks.has(id),
     };
-    const lockedQuestions = fullBank.questions.filter(({ id }) => !bank.questionsById.has(id));
     return {
       words,
       results: searchQuestions(bank.questions.filter(predicateByFilter[filter]), memos, words),
       // A locked chapter's progress, memos and bookmarks stay hidden.
       lockedMatchCount:
-        filter === 'all' ? searchQuestions(lockedQuestions, new Map(), words).length : 0,
+        filter === 'all' ? searchQuestions(lockedQuestions, NO_MEMOS, words).length : 0,
     };
-  }, [query, filter, fullBank, bank, reviewStates, memos, bookmarks]);
+  }, [query, filter, bank, lockedQuestions, reviewStates, memos, bookmarks]);
 }
 
 /** Normalizes the searchable text in short tasks, so that the first keystroke does not have to. */
