@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** Mounts `children` after the first frame, so that they do not delay the response to a tap. */
+/** Mounts `children` in a later, low-priority render, so that a tap gets its response first. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
   const [isMounted, setIsMounted] = useState(false);
 

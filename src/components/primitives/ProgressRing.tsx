@@ -27,22 +27,23 @@ export function ProgressRing({
   color,
   children,
 }: ProgressRingProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isReducedMotion } = useTheme();
+  const arc = ratio > 0 && <AnimatedArc ratio={ratio} color={color} />;
   return (
     <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.startAtTop}>
         <Circle {...CIRCLE} fill={colors.surface} stroke={colors.surfaceMuted} />
-        <Deferred>{ratio > 0 && <AnimatedArc ratio={ratio} color={color} />}</Deferred>
+        {isReducedMotion ? arc : <Deferred>{arc}</Deferred>}
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.center]}>{children}</View>
     </View>
   );
 }
 
-/** Grows from length 0, so the first frame looks the same without it. */
+/** Grows from length 0 unless motion is reduced, so the first frame does not need it. */
 function AnimatedArc({ ratio, color }: Pick<ProgressRingProps, 'ratio' | 'color'>): ReactElement {
   const { colors, isReducedMotion } = useTheme();
-  const animatedRatio = useSharedValue(0);
+  const animatedRatio = useSharedValue(isReducedMotion ? ratio : 0);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - animatedRatio.get()),
   }));
