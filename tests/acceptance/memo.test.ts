@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { answerQuestion, pressButton } from '../support/interactions';
-import { advanceTime, restartApp, setAppState } from '../support/renderApp';
+import { advanceTime, restartApp, setAppState, setFontScale } from '../support/renderApp';
 import {
   AUTOSAVE_WAIT_MS,
   createReviewStates,
@@ -33,6 +33,15 @@ describe('acceptance check 6: memo', () => {
     typeMemo('Bread counts too');
     await pressButton('Close');
     await openFirstQuestionFromHome();
+
+    expect(getMemoField()).toHaveDisplayValue('Bread counts too');
+  });
+
+  it('keeps the typed text when the text size changes', async () => {
+    await renderAnsweredQuestion();
+    typeMemo('Bread counts too');
+
+    await setFontScale(1.3);
 
     expect(getMemoField()).toHaveDisplayValue('Bread counts too');
   });

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { lightColors } from '../../src/components/theme/tokens';
 import { getButton, pressButton, pressRadio } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { renderApp, setFontScale } from '../support/renderApp';
 import { typeQuery } from '../support/search';
 import { getMemoField } from '../support/studyLoop';
 import {
@@ -111,6 +111,15 @@ describe('searching', () => {
     await typeQuery(query);
 
     expect(screen.getByText(expectedText)).toHaveStyle(HIGHLIGHT_STYLE);
+  });
+
+  it('keeps the typed query when the text size changes', async () => {
+    await renderSearch();
+    await typeQuery('emmental');
+
+    await setFontScale(1.3);
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('emmental');
   });
 
   it('reflects a memo edited in the Question View of a result', async () => {

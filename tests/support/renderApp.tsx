@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 
 import {
   createServices,
@@ -19,6 +19,10 @@ const TRANSITION_MS = 500;
 type Overrides = { services?: Partial<Services>; components?: Partial<PlatformComponents> };
 
 const appStateListeners = new Set<(appState: AppStateStatus) => void>();
+
+const initialWindow = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: initialWindow }));
 
 /** Installs the app on a new device and opens it. */
 export async function renderApp(options: DeviceOptions & Overrides = {}) {
@@ -52,6 +56,10 @@ export async function restartApp(device: TestDevice, overrides: Overrides = {}) 
 export async function setAppState(appState: AppStateStatus) {
   await act(async () => appStateListeners.forEach((listener) => listener(appState)));
   await waitForIdle();
+}
+
+export async function setFontScale(fontScale: number) {
+  await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
 }
 
 /** Leaves the app in the background until the local date and time `localTime`. */

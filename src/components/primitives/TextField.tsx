@@ -7,7 +7,11 @@ import { useTranslation } from '../translation';
 
 type InputProps = Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'>;
 
-type TextFieldProps = InputProps & { initialText: string; onChangeText: (text: string) => void };
+type TextFieldProps = InputProps & {
+  /** Later values are ignored. */
+  initialText: string;
+  onChangeText: (text: string) => void;
+};
 
 /** An uncontrolled input: `value` and `maxLength` both interrupt IME composition on iOS. */
 export function TextField({
@@ -22,7 +26,7 @@ export function TextField({
     <UncontrolledInput
       // A native input reverts to its defaultValue when its text style changes, so it is remounted.
       key={`${isDark} ${fontScale} ${language}`}
-      getInitialText={() => textRef.current}
+      getLatestText={() => textRef.current}
       onChangeText={(text) => {
         textRef.current = text;
         onChangeText(text);
@@ -32,15 +36,18 @@ export function TextField({
   );
 }
 
-type UncontrolledInputProps = InputProps & { getInitialText: () => string };
+type UncontrolledInputProps = InputProps & {
+  /** Called once, on mount. */
+  getLatestText: () => string;
+};
 
 function UncontrolledInput({
-  getInitialText,
+  getLatestText,
   style,
   ...inputProps
 }: UncontrolledInputProps): ReactElement {
   const { colors, typography } = useTheme();
-  const [initialText] = useState(getInitialText);
+  const [initialText] = useState(getLatestText);
   return (
     <TextInput
       defaultValue={initialText}
