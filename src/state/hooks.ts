@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { useScreenStore, useStores } from './storesContext';
 import { getUnlockedBank, type Bank } from '../utils/bank';
@@ -26,8 +25,16 @@ export function useEntitlementFlags(): EntitlementFlags {
 
 /** Includes locked chapters: never render a question's text from it. */
 export function useFullBank(): Bank {
-  const { i18n } = useTranslation();
-  return useStores().banks[getSupportedLanguage(i18n.language)];
+  const { banks, i18n } = useStores();
+  const subscribeToLanguage = useCallback(
+    (notifyChange: () => void) => {
+      i18n.on('languageChanged', notifyChange);
+      return () => i18n.off('languageChanged', notifyChange);
+    },
+    [i18n],
+  );
+  const languageCode = useSyncExternalStore(subscribeToLanguage, () => i18n.language);
+  return banks[getSupportedLanguage(languageCode)];
 }
 
 export function useUnlockedBank(): Bank {
