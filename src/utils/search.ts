@@ -1,7 +1,7 @@
 /** Offsets into the original text; `end` is exclusive. */
 export type MatchRange = { start: number; end: number };
 
-/** One VARIABLE_LENGTH_CHARACTER: its range in the original text and in the folded text. */
+/** One CHARACTER_TO_NORMALIZE: its range in the original text and in the folded text. */
 type Replacement = MatchRange & { foldedStart: number; foldedEnd: number };
 
 const ACCENTED_LATIN = /[\u0300-\u036f\u00c0-\u024f\u1e00-\u1eff]+/g;
@@ -20,13 +20,13 @@ const STANDARD_FORM_BY_VARIANT: Record<string, string> = {
   麴: '麹',
 };
 const VARIANT_CHARACTERS = new RegExp(Object.keys(STANDARD_FORM_BY_VARIANT).join('|'), 'g');
-/** A code point with diacritics or voicing marks after it, or one that is not ASCII, kana or kanji. */
-const VARIABLE_LENGTH_CHARACTER =
+/** A code point with its marks, or one that is not printable ASCII, kana or kanji. */
+const CHARACTER_TO_NORMALIZE =
   /[^][\u0300-\u036f\u3099\u309a\uff9e\uff9f]+|[^ -~\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff]/gu;
 
 /** Removes differences of case, Latin diacritics, width, kana script and spacing. */
 export function normalizeSearchText(text: string): string {
-  return foldLetters(normalizeForm(text)).replace(/\s+/g, ' ').trim();
+  return foldLetters(normalizeWidthAndDiacritics(text)).replace(/\s+/g, ' ').trim();
 }
 
 export function splitSearchWords(query: string): string[] {
@@ -35,7 +35,7 @@ export function splitSearchWords(query: string): string[] {
 
 /** Finds the normalized `words` in the original `text`. Ranges are sorted and do not overlap. */
 export function findMatchRanges(text: string, words: readonly string[]): MatchRange[] {
-  const { foldedText, replacements } = foldText(text);
+  const { foldedText, replacements } = foldTextWithOffsets(text);
   const foldedRanges = words
     .flatMap((word) => findOccurrences(foldedText, word))
     .sort((first, second) => first.start - second.start);
@@ -73,10 +73,10 @@ function findOriginalRange(foldedOffset: number, replacements: Replacement[]): M
   return { start, end: start + 1 };
 }
 
-function foldText(text: string): { foldedText: string; replacements: Replacement[] } {
+function foldTextWithOffsets(text: string): { foldedText: string; replacements: Replacement[] } {
   const replacements: Replacement[] = [];
   let lengthChange = 0;
-  const normalizedText = text.replace(VARIABLE_LENGTH_CHARACTER, (character, start: number) => {
+  const replacedText = text.replace(CHARACTER_TO_NORMALIZE, (character, start: number) => {
     const normalizedCharacter = normalizeCharacter(character);
     const foldedStart = start + lengthChange;
     const foldedEnd = foldedStart + normalizedCharacter.length;
@@ -84,20 +84,21 @@ function foldText(text: string): { foldedText: string; replacements: Replacement
     lengthChange += normalizedCharacter.length - character.length;
     return normalizedCharacter;
   });
-  return { foldedText: foldLetters(normalizedText), replacements };
+  return { foldedText: foldLetters(replacedText), replacements };
 }
 
 /** On Hermes, String.prototype.normalize calls into the platform: too slow to run per character. */
 const normalizedCharacterCache = new Map<string, string>();
 
 function normalizeCharacter(character: string): string {
-  const normalizedCharacter = normalizedCharacterCache.get(character) ?? normalizeForm(character);
+  const normalizedCharacter =
+    normalizedCharacterCache.get(character) ?? normalizeWidthAndDiacritics(character);
   normalizedCharacterCache.set(character, normalizedCharacter);
   return normalizedCharacter;
 }
 
 /** Removes differences of width and Latin diacritics, which can change the length of `text`. */
-function normalizeForm(text: string): string {
+function normalizeWidthAndDiacritics(text: string): string {
   // NFKC composes voicing marks, so that か does not match が.
   return text
     .normalize('NFKC')
@@ -105,8 +106,8 @@ function normalizeForm(text: string): string {
 }
 
 /** Removes differences of case, kana script and variant form. Offsets do not change. */
-function foldLetters(normalizedText: string): string {
-  return normalizedText
+function foldLetters(text: string): string {
+  return text
     .toLowerCase()
     .replace(KATAKANA, (kana) =>
       String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),

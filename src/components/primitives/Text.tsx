@@ -45,7 +45,6 @@ export function Text({
           fontSize: typeStyle.fontSize * maxScale,
           lineHeight: typeStyle.lineHeight * maxScale,
         },
-
         style,
       ]}
       {...textProps}

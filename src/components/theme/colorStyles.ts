@@ -1,7 +1,7 @@
 import { createStylesHook } from './theme';
 import type { ColorName, Colors } from './tokens';
 
-/** One static style per color, so that a render allocates and parses no inline style. */
+/** One static style per color, so that a render allocates no inline style. */
 export const useTextColorStyles = createStylesHook((colors) =>
   mapColors(colors, (color) => ({ color })),
 );
@@ -18,6 +18,8 @@ function mapColors<Style>(
   colors: Colors,
   createStyle: (color: string) => Style,
 ): Record<ColorName, Style> {
-  const entries = Object.entries(colors).map(([name, color]) => [name, createStyle(color)]);
-  return Object.fromEntries(entries);
+  const entries = Object.entries(colors).map(
+    ([name, color]) => [name, createStyle(color)] as const,
+  );
+  return Object.fromEntries(entries) as Record<ColorName, Style>;
 }
