@@ -13,6 +13,7 @@ import { useStudySnapshot } from '../../state/hooks';
 import { ExamDateRow } from '../shared/ExamDateRow';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
+/** Mounts from the top in three renders, so that the screen's transition starts after the first. */
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
   const snapshot = useStudySnapshot();
@@ -24,9 +25,11 @@ export function ProgressScreen(): ReactElement {
           <ExamDateRow />
         </RowCard>
         <ForecastCard snapshot={snapshot} />
-        <StudyCalendarCard today={snapshot.today} />
-        <WeakestTopics snapshot={snapshot} />
-        <MockScores />
+        <Deferred>
+          <StudyCalendarCard today={snapshot.today} />
+          <WeakestTopics snapshot={snapshot} />
+          <MockScores />
+        </Deferred>
       </Deferred>
     </Screen>
   );
