@@ -10,5 +10,5 @@ module.exports = {
   experiments: expo.experiments,
   platforms: [...expo.platforms, 'web'],
   icon: `../${expo.icon}`,
-  web: { output: 'single', favicon: `../${expo.icon}` },
+  web: { output: 'single', favicon: require.resolve(`../${expo.icon}`) },
 };
