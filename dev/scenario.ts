@@ -13,7 +13,7 @@ const scenarioSchema = v.object({
   storeDelayMs: v.optional(countSchema, '300'),
   notificationPermission: v.optional(v.picklist(['granted', 'denied']), 'granted'),
   adStatus: v.optional(v.picklist(['loaded', 'slow', 'failed', 'throws', 'house']), 'loaded'),
-  databaseFault: v.optional(v.picklist(['open', 'newer', 'write'])),
+  databaseFault: v.optional(v.picklist(['open', 'newer', 'write', 'hang'])),
   sampleAnswerCount: v.optional(countSchema, '0'),
   sampleMemoCount: v.optional(countSchema, '0'),
 });

@@ -31,6 +31,10 @@ export async function openScenarioDatabase(scenario: Scenario): Promise<SqlConne
        BEGIN SELECT RAISE(ABORT, 'Injected fault: databaseFault=write'); END`,
     );
   }
+  if (scenario.databaseFault === 'hang') {
+    await migrateDatabase(connection);
+    return { ...connection, withTransactionAsync: () => new Promise(() => {}) };
+  }
   return connection;
 }
 

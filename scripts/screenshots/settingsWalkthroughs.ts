@@ -84,6 +84,22 @@ export const settingsWalkthroughs: Record<string, Walkthrough> = {
     await captureState('backup-loaded');
   },
 
+  async captureBackupProgress(app, captureState) {
+    const { t } = app;
+    await app.launchApp({ sampleAnswerCount: 486 });
+    await app.pressButton(t('settings.title'));
+    const filePath = await app.saveBackup();
+    await app.launchApp({ databaseFault: 'hang' });
+    await app.pressButton(t('settings.title'));
+    await app.pressRow(t('backup.save'));
+    await captureState('backup-saving');
+    await app.launchApp({ databaseFault: 'hang' });
+    await app.pressButton(t('settings.title'));
+    await app.pickBackup(filePath);
+    await app.pressButton(t('backup.replace'));
+    await captureState('backup-loading');
+  },
+
   async captureFaults(app, captureState) {
     await app.launchApp({ adStatus: 'throws' });
     await captureState('render-failed');
