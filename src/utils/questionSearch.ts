@@ -30,7 +30,6 @@ type SearchDocument = {
 };
 
 const EXCERPT_LEADING_LENGTH = 10;
-const MAX_UNITS_PER_CODE_POINT = 2;
 
 /** Questions and memos are immutable, so a document is valid until its memo is replaced. */
 const documentCache = new WeakMap<Question, SearchDocument>();
@@ -71,8 +70,7 @@ export function createExcerpt(text: string, words: readonly string[], maxLength:
     .slice(-EXCERPT_LEADING_LENGTH)
     .join('');
   const start = matchStart - leadingText.length;
-  const maxEnd = start + maxLength * MAX_UNITS_PER_CODE_POINT;
-  const excerpt = Array.from(singleLineText.slice(start, maxEnd)).slice(0, maxLength).join('');
+  const excerpt = Array.from(singleLineText.slice(start)).slice(0, maxLength).join('');
   const prefix = start > 0 ? '…' : '';
   const suffix = start + excerpt.length < singleLineText.length ? '…' : '';
   return prefix + excerpt + suffix;

@@ -15,8 +15,7 @@ export function SearchResults({ searchStore }: { searchStore: SearchStore }): Re
   const { t } = useTranslation();
   const { openQuestion } = useStudyNavigation();
   const { query, filter } = useStore(searchStore);
-  const { words, results, lockedMatchCount } = useSearchResults(query, filter);
-  const hasQuery = words.length > 0;
+  const { hasQuery, results, lockedMatchCount } = useSearchResults(query, filter);
   useAnnouncement(hasQuery ? t('search.resultCount', { count: results.length }) : undefined);
 
   const unlockLink = lockedMatchCount > 0 && (

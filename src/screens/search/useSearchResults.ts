@@ -15,10 +15,10 @@ import { splitSearchWords } from '../../utils/search';
 const INDEX_BATCH_SIZE = 15;
 const NO_MEMOS: ReadonlyMap<string, Memo> = new Map();
 
-type SearchResults = { words: string[]; results: SearchResult[]; lockedMatchCount: number };
+type SearchOutcome = { hasQuery: boolean; results: SearchResult[]; lockedMatchCount: number };
 
 /** An empty query lists nothing under "all", and every question of any other filter. */
-export function useSearchResults(query: string, filter: SearchFilter): SearchResults {
+export function useSearchResults(query: string, filter: SearchFilter): SearchOutcome {
   const stores = useStores();
   const fullBank = useFullBank();
   const { bank, reviewStates } = useStudySnapshot();
@@ -33,7 +33,8 @@ export function useSearchResults(query: string, filter: SearchFilter): SearchRes
 
   return useMemo(() => {
     const words = splitSearchWords(query);
-    if (words.length === 0 && filter === 'all') return { words, results: [], lockedMatchCount: 0 };
+    const hasQuery = words.length > 0;
+    if (!hasQuery && filter === 'all') return { hasQuery, results: [], lockedMatchCount: 0 };
 
     const predicateByFilter: Record<SearchFilter, (question: Question) => boolean> = {
       all: () => true,
@@ -42,7 +43,7 @@ export function useSearchResults(query: string, filter: SearchFilter): SearchRes
       bookmarked: ({ id }) => bookmarks.has(id),
     };
     return {
-      words,
+      hasQuery,
       results: searchQuestions(bank.questions.filter(predicateByFilter[filter]), memos, words),
       // A locked chapter's progress, memos and bookmarks stay hidden.
       lockedMatchCount:
