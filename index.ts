@@ -7,6 +7,7 @@ import { storeBillingModule } from './modules/store-billing';
 import { App, type AppProps } from './src/App';
 import { HouseAdSlot } from './src/components/platform/HouseAdSlot';
 import { NativeDateTimePicker } from './src/components/platform/NativeDateTimePicker';
+import { bundledContent } from './src/state/services/bundledContent';
 import { deviceServices } from './src/state/services/deviceServices';
 import { createNotificationReminders } from './src/state/services/notificationReminders';
 import { createStoreBilling } from './src/state/services/storeBilling/createStoreBilling';
@@ -15,6 +16,7 @@ import { systemBackupFiles } from './src/state/services/systemBackupFiles';
 const appProps: AppProps = {
   services: {
     ...deviceServices,
+    content: bundledContent,
     billing: createStoreBilling(storeBillingModule),
     reminders: createNotificationReminders(),
     backupFiles: systemBackupFiles,

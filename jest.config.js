@@ -1,4 +1,5 @@
 const ACCEPTANCE_TESTS = ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'];
+const PLATFORM_TESTS = ['<rootDir>/tests/{specification,platform}/**/*.test.{ts,tsx}'];
 const UNIT_TESTS = [
   '<rootDir>/{src,dev}/**/*.test.{ts,tsx}',
   '<rootDir>/tests/{content,integrity}/**/*.test.ts',
@@ -32,7 +33,8 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createProject('unit', 'ios', UNIT_TESTS),
-    createProject('ios', 'ios', ACCEPTANCE_TESTS),
-    createProject('android', 'android', ACCEPTANCE_TESTS),
+    createProject('acceptance', 'ios', ACCEPTANCE_TESTS),
+    createProject('ios', 'ios', PLATFORM_TESTS),
+    createProject('android', 'android', PLATFORM_TESTS),
   ],
 };

@@ -14,6 +14,7 @@ import { openScenarioDatabase } from './scenarioDatabase';
 import { App, type AppProps } from '../src/App';
 import { HouseAdSlot } from '../src/components/platform/HouseAdSlot';
 import { NativeDateTimePicker } from '../src/components/platform/NativeDateTimePicker';
+import { bundledContent } from '../src/state/services/bundledContent';
 import { deviceServices } from '../src/state/services/deviceServices';
 import { systemBackupFiles } from '../src/state/services/systemBackupFiles';
 
@@ -23,6 +24,7 @@ const isBrowser = Platform.OS === 'web';
 const appProps: AppProps = {
   services: {
     ...deviceServices,
+    content: bundledContent,
     openDatabase: () => openScenarioDatabase(scenario),
     billing: new FakeBilling({
       defaultOutcome: scenario.purchaseResult,

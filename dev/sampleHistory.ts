@@ -2,7 +2,8 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { createSeededRandom } from './seededRandom';
 import { createAnswer, type Answer } from '../src/utils/answer';
-import type { Bank, Question } from '../src/utils/bank';
+import { CHOICE_INDEXES, type Bank, type Question } from '../src/utils/bank';
+import type { Language } from '../src/utils/language';
 import { addLocalDays, parseLocalDay, type LocalDay } from '../src/utils/localDay';
 import { normalizeMemoText, type Memo } from '../src/utils/memo';
 import { createMockExam, scoreItems, type ExamResult } from '../src/utils/mockExam';
@@ -67,10 +68,15 @@ export function createSampleHistory(bank: Bank, answerCount: number, today: Loca
 }
 
 /** Memos of the maximum length, made by repeating each question's choice notes. */
-export function createSampleMemos(bank: Bank, memoCount: number, today: LocalDay): Memo[] {
+export function createSampleMemos(
+  bank: Bank,
+  memoCount: number,
+  language: Language,
+  today: LocalDay,
+): Memo[] {
   return bank.questions.slice(0, memoCount).map((question) => ({
     questionId: question.id,
-    text: normalizeMemoText(question.choiceNotes.join(' ').repeat(30)),
+    text: normalizeMemoText(question[language].choiceNotes.join(' ').repeat(30)),
     updatedAt: parseLocalDay(today).toISOString(),
   }));
 }
@@ -119,5 +125,5 @@ function createExamResults(
 
 function chooseIndex(question: Question, correctProbability: number, random: RandomSource): number {
   const offset = random() < correctProbability ? 0 : 1;
-  return (question.correctIndex + offset) % question.choices.length;
+  return (question.correctIndex + offset) % CHOICE_INDEXES.length;
 }

@@ -2,12 +2,16 @@ import { Platform } from 'react-native';
 
 import { createSampleHistory, createSampleMemos } from './sampleHistory';
 import type { Scenario } from './scenario';
-import { bundledContent, loadBanks } from '../src/state/bank';
+import { loadBank } from '../src/state/bank';
 import type { SqlConnection } from '../src/state/database/connection';
 import { selectMemos } from '../src/state/database/memos';
-import { migrateDatabase, NewerDatabaseError } from '../src/state/database/migrations';
+import {
+  migrateDatabase,
+  NewerDatabaseError,
+} from '../src/state/database/migrations/migrateDatabase';
 import { selectStreak } from '../src/state/database/streak';
 import { writeStudyData } from '../src/state/database/studyData';
+import { bundledContent } from '../src/state/services/bundledContent';
 import { deviceServices } from '../src/state/services/deviceServices';
 import { getUnlockedBank } from '../src/utils/bank';
 import { getSupportedLanguage } from '../src/utils/language';
@@ -46,14 +50,11 @@ async function writeSampleDataIfEmpty(
   if ((await selectStreak(connection)) || (await selectMemos(connection)).length > 0) return;
 
   const language = getSupportedLanguage(deviceServices.getDeviceLanguageCode());
-  const bank = getUnlockedBank(
-    loadBanks(bundledContent)[language],
-    scenario.ownedProductId !== undefined,
-  );
+  const bank = getUnlockedBank(loadBank(bundledContent), scenario.ownedProductId !== undefined);
   const today = getLocalDay(deviceServices.clock.getNow());
   const studyData = {
     ...createSampleHistory(bank, scenario.sampleAnswerCount, today),
-    memos: createSampleMemos(bank, scenario.sampleMemoCount, today),
+    memos: createSampleMemos(bank, scenario.sampleMemoCount, language, today),
   };
   await connection.withTransactionAsync(() => writeStudyData(connection, studyData));
 }

@@ -2,24 +2,24 @@ import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Scenario } from '../../dev/scenario';
-import { bundledContent, loadBanks } from '../../src/state/bank';
+import { loadBank } from '../../src/state/bank';
 import { createI18n } from '../../src/state/i18n';
-import { getChoiceText, type Bank, type Question } from '../../src/utils/bank';
+import { bundledContent } from '../../src/state/services/bundledContent';
+import { CHOICE_INDEXES, getChoiceText, type Bank, type Question } from '../../src/utils/bank';
 import type { Language } from '../../src/utils/language';
-
-const banks = loadBanks(bundledContent);
 
 /** Operates the browser preview by role and label, for the tests, screenshots and benchmark. */
 export class PreviewApp {
   readonly page: Page;
   readonly t: TFunction;
-  readonly bank: Bank;
+  readonly language: Language;
+  readonly bank: Bank = loadBank(bundledContent);
 
   /** `language` must match the browser's locale. */
   constructor(page: Page, language: Language = 'en') {
     this.page = page;
     this.t = createI18n(language).t;
-    this.bank = banks[language];
+    this.language = language;
   }
 
   async launchApp(scenario: Partial<Scenario> = {}): Promise<void> {
@@ -67,7 +67,7 @@ export class PreviewApp {
   getChapterTitle(chapterId: number): string {
     const chapter = this.bank.chapters[chapterId - 1];
     if (!chapter) throw new RangeError(`chapterId must be 1-6, received ${chapterId}`);
-    return chapter.title;
+    return chapter.title[this.language];
   }
 
   getChoiceList(): Locator {
@@ -77,15 +77,19 @@ export class PreviewApp {
   async getDisplayedQuestion(): Promise<Question> {
     await this.getChoiceList().waitFor();
     const headings = await this.page.getByRole('heading').allTextContents();
-    const question = this.bank.questions.find(({ stem }) => headings.includes(stem));
+    const question = this.bank.questions.find((entry) =>
+      headings.includes(entry[this.language].stem),
+    );
     if (!question) throw new Error(`No stem among the headings: ${headings.join(' | ')}`);
     return question;
   }
 
   async getChoice(isCorrect: boolean): Promise<Locator> {
     const question = await this.getDisplayedQuestion();
-    const choiceIndex = (question.correctIndex + (isCorrect ? 0 : 1)) % question.choices.length;
-    return this.getChoiceList().getByLabel(getChoiceText(question, choiceIndex), { exact: true });
+    const choiceIndex = (question.correctIndex + (isCorrect ? 0 : 1)) % CHOICE_INDEXES.length;
+    return this.getChoiceList().getByLabel(getChoiceText(question[this.language], choiceIndex), {
+      exact: true,
+    });
   }
 
   async pressChoice(isCorrect: boolean): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Walkthrough } from './walkthrough';
-import type { Question } from '../../src/utils/bank';
+import type { QuestionText } from '../../src/utils/bank';
 
 export const studyWalkthroughs: Record<string, Walkthrough> = {
   async captureFirstSet(app, captureState) {
@@ -73,7 +73,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await app.goBack();
     await app.openChapter(3);
     await captureState('chapter');
-    await app.pressRow(app.bank.chapters[2]?.topics[2]?.title ?? '');
+    await app.pressRow(app.bank.chapters[2]?.topics[2]?.title[app.language] ?? '');
     await captureState('topic');
   },
 
@@ -109,11 +109,13 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
 
   async captureLongestQuestion(app, captureState) {
     const { t, page } = app;
-    const getLength = ({ stem, choices }: Question): number =>
+    const getLength = ({ stem, choices }: QuestionText): number =>
       stem.length + choices.join('').length;
-    const { stem, terms } = app.bank.questions.reduce((longest, question) =>
-      getLength(question) > getLength(longest) ? question : longest,
+    const longestQuestion = app.bank.questions.reduce((longest, question) =>
+      getLength(question[app.language]) > getLength(longest[app.language]) ? question : longest,
     );
+    const { terms } = longestQuestion;
+    const { stem } = longestQuestion[app.language];
     await app.launchApp({ ownedProductId: 'unlock_all', sampleAnswerCount: 1200 });
     await app.pressButton(t('search.title'));
     await page.getByRole('searchbox').fill(stem);

@@ -9,7 +9,7 @@ import { useTranslation } from './translation';
 import type { Chapter } from '../utils/bank';
 
 export function ChapterBanner({ chapter }: { chapter: Chapter }): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { colors, isCompact, isLargeText } = useTheme();
   return (
     <View style={[styles.banner, { backgroundColor: colors[getChapterColorName(chapter.id)] }]}>
@@ -18,7 +18,7 @@ export function ChapterBanner({ chapter }: { chapter: Chapter }): ReactElement {
           {t('chapter.number', { chapterId: chapter.id })}
         </Text>
         <Text role="heading" variant={isCompact ? 'title' : 'headline'}>
-          {chapter.title}
+          {chapter.title[language]}
         </Text>
       </View>
       {!isLargeText && <ChapterArt chapterId={chapter.id} size={isCompact ? 88 : 108} />}

@@ -26,16 +26,16 @@ export function ChapterRow({
   isLocked = false,
   onPress,
 }: ChapterRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { isCompact } = useTheme();
   const { totalCount, reachedCount, dueCount } = counts;
   const art = <ChapterArt chapterId={chapter.id} size={isCompact ? 44 : 56} />;
-  const title = <Text variant="bodyStrong">{chapter.title}</Text>;
+  const title = <Text variant="bodyStrong">{chapter.title[language]}</Text>;
 
   if (isLocked) {
     return (
       <ListRow
-        aria-label={t('chapter.lockedLabel', { title: chapter.title })}
+        aria-label={t('chapter.lockedLabel', { title: chapter.title[language] })}
         leading={art}
         trailing={<Icon name="lock-closed" color="textMuted" size={18} />}
         onPress={onPress}
@@ -59,7 +59,7 @@ export function ChapterRow({
   );
   return (
     <ListRow
-      aria-label={t('chapter.progressLabel', { title: chapter.title, ...counts })}
+      aria-label={t('chapter.progressLabel', { title: chapter.title[language], ...counts })}
       leading={art}
       trailing={!isCompact && dueChip}
       hasChevron={isCompact || dueCount === 0}

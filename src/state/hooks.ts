@@ -1,9 +1,8 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
 import { useScreenStore, useStores } from './storesContext';
 import { getUnlockedBank, type Bank } from '../utils/bank';
 import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
-import { getSupportedLanguage } from '../utils/language';
 import type { LocalDay } from '../utils/localDay';
 import { sumNumbers } from '../utils/math';
 import { getTimeLimitMs } from '../utils/mockExam';
@@ -25,16 +24,7 @@ export function useEntitlementFlags(): EntitlementFlags {
 
 /** Includes locked chapters: never render a question's text from it. */
 export function useFullBank(): Bank {
-  const { banks, i18n } = useStores();
-  const subscribeToLanguage = useCallback(
-    (notifyChange: () => void) => {
-      i18n.on('languageChanged', notifyChange);
-      return () => i18n.off('languageChanged', notifyChange);
-    },
-    [i18n],
-  );
-  const languageCode = useSyncExternalStore(subscribeToLanguage, () => i18n.language);
-  return banks[getSupportedLanguage(languageCode)];
+  return useStores().bank;
 }
 
 export function useUnlockedBank(): Bank {

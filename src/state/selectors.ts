@@ -8,10 +8,10 @@ export function getEntitlementFlags(stores: Stores): EntitlementFlags {
   return combineFlags(stores.entitlements.getState().entitlements);
 }
 
-/** For actions. Ids and answer keys are the same in both languages, so it uses the English bank. */
+/** For actions. Screens use useStudySnapshot. */
 export function getStudySnapshot(stores: Stores, now: Date): StudySnapshot {
   return {
-    bank: getUnlockedBank(stores.banks.en, getEntitlementFlags(stores).unlockAll),
+    bank: getUnlockedBank(stores.bank, getEntitlementFlags(stores).unlockAll),
     reviewStates: stores.progress.getState().reviewStates,
     today: getLocalDay(now),
   };

@@ -1,18 +1,17 @@
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { bundledContent, loadBanks } from './bank';
+import { loadBank } from './bank';
+import { prepareDatabase, type Database } from './database/database';
 import { selectEntitlements } from './database/entitlements';
 import { selectSettings } from './database/settings';
 import type { Services } from './services/services';
 import { readStudyState, type StudyState } from './studyState';
 import type { Bank } from '../utils/bank';
 import type { Entitlement } from '../utils/entitlements';
-import type { Language } from '../utils/language';
 import { getLocalDay, type LocalDay } from '../utils/localDay';
 import type { Settings } from '../utils/settings';
 import type { ToastMessage } from '../utils/toast';
-import { prepareDatabase, type Database } from './database/database';
 
 type EntitlementState = { entitlements: Entitlement[]; isPurchasePending: boolean };
 
@@ -21,7 +20,8 @@ export type Stores = {
   services: Services;
   database: Database;
   i18n: I18n;
-  banks: Record<Language, Bank>;
+  /** Includes the locked chapters. */
+  bank: Bank;
   progress: StoreApi<StudyState['progress']>;
   studySet: StoreApi<StudyState['studySet']>;
   exam: StoreApi<StudyState['exam']>;
@@ -38,15 +38,15 @@ export async function createStores(services: Services, i18n: I18n): Promise<Stor
   const connection = await services.openDatabase();
   try {
     const database = await prepareDatabase(connection);
-    const banks = loadBanks(bundledContent);
-    const studyState = await readStudyState(connection, banks.en);
+    const bank = loadBank(services.content);
+    const studyState = await readStudyState(connection, bank);
     const entitlements = await selectEntitlements(connection);
     const settings = await selectSettings(connection);
     return {
       services,
       database,
       i18n,
-      banks,
+      bank,
       progress: createStore(() => studyState.progress),
       studySet: createStore(() => studyState.studySet),
       exam: createStore(() => studyState.exam),

@@ -2,7 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import { useEffect, useState } from 'react';
 
 import { applyLanguage } from './actions/settings';
-import { NewerDatabaseError } from './database/migrations';
+import { NewerDatabaseError } from './database/migrations/migrateDatabase';
 import { startLifecycle } from './lifecycle';
 import type { Services } from './services/services';
 import { createStores, type Stores } from './stores';

@@ -99,8 +99,8 @@ describe('parseBackup', () => {
   });
 
   it.each([
-    ['is valid in version 1', createBackupText({ formatVersion: 2 })],
-    ['has another structure', '{"format":"kamosu-backup","formatVersion":2,"tables":[]}'],
+    ['is valid in version 1', createBackupText({ formatVersion: 3 })],
+    ['has another structure', '{"format":"kamosu-backup","formatVersion":3,"tables":[]}'],
   ])('reports a newer format whose body %s', (_description, fileText) => {
     expect(parseBackup(fileText)).toEqual({ status: 'invalid', cause: 'newerFormat' });
   });

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
-import { backupSchema, type Backup } from './backupSchema';
+import { BACKUP_SCHEMAS, type Backup } from './backupSchema';
 import type { LocalDay } from './localDay';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 const FORMAT_NAME = 'kamosu-backup';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = BACKUP_SCHEMAS.length;
 const JSON_OBJECT_START = /^\{\s*("|$)/;
 
 type BackupError =
@@ -42,9 +42,10 @@ export function parseBackup(fileText: string): ParseResult {
     return { status: 'invalid', cause: JSON_OBJECT_START.test(jsonText) ? 'truncated' : 'foreign' };
   }
   if (!v.is(headerSchema, json)) return { status: 'invalid', cause: 'foreign' };
-  if (json.formatVersion > FORMAT_VERSION) return { status: 'invalid', cause: 'newerFormat' };
+  const schema = BACKUP_SCHEMAS[json.formatVersion - 1];
+  if (!schema) return { status: 'invalid', cause: 'newerFormat' };
 
-  const result = v.safeParse(backupSchema, json, { abortEarly: true });
+  const result = v.safeParse(schema, json, { abortEarly: true });
   if (!result.success) {
     return { status: 'invalid', cause: 'invalidValue', path: v.getDotPath(result.issues[0]) ?? '' };
   }

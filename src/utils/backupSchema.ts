@@ -1,108 +1,18 @@
-import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
 
-import { ANSWER_MODES } from './answer';
-import { CHOICE_INDEXES } from './bank';
-import { getMemoLength, MAX_MEMO_LENGTH, normalizeMemoText } from './memo';
-import { EXAM_TYPES, getTimeLimitMs } from './mockExam';
-import { INITIAL_SCHEDULE, MAX_INTERVAL_DAYS, MIN_EASINESS } from './sm2';
+import { backupSchemaV1, type BackupV1 } from './backupSchemaV1';
 import type { StudyData } from './studyData';
 
 export type Backup = StudyData & { createdAt: string };
 
-const SHORTEST_MONTH_LENGTH = 28;
+const backupSchemaV2 = v.object(backupSchemaV1.entries);
 
-const questionIdSchema = v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/));
-const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const choiceIndexSchema = v.picklist(CHOICE_INDEXES);
-const localDaySchema = v.pipe(v.string(), v.isoDate(), v.check(startsWithCalendarDate));
-const timestampSchema = v.pipe(
-  v.string(),
-  v.isoTimestamp(),
-  v.check((text) => startsWithCalendarDate(text) && !Number.isNaN(Date.parse(text))),
-);
+/** Entry N - 1 validates a file of `formatVersion` N, and upgrades it to the latest version. */
+export const BACKUP_SCHEMAS: readonly v.GenericSchema<unknown, Backup>[] = [
+  v.pipe(backupSchemaV1, v.transform(upgradeBackupV1)),
+  backupSchemaV2,
+];
 
-const reviewStateSchema = v.object({
-  questionId: questionIdSchema,
-  // Neither grade raises easiness, so its initial value is also its maximum.
-  easiness: v.pipe(v.number(), v.minValue(MIN_EASINESS), v.maxValue(INITIAL_SCHEDULE.easiness)),
-  repetitions: countSchema,
-  intervalDays: v.pipe(countSchema, v.minValue(1), v.maxValue(MAX_INTERVAL_DAYS)),
-  dueDate: localDaySchema,
-  lastAnsweredAt: timestampSchema,
-  timesCorrect: countSchema,
-  timesWrong: countSchema,
-  isFirstAttemptCorrect: v.boolean(),
-  firstAnsweredDay: localDaySchema,
-});
-
-const answerSchema = v.object({
-  questionId: questionIdSchema,
-  chosenIndex: choiceIndexSchema,
-  correct: v.boolean(),
-  answeredAt: timestampSchema,
-  localDay: localDaySchema,
-  mode: v.picklist(ANSWER_MODES),
-});
-
-const memoSchema = v.object({
-  questionId: questionIdSchema,
-  text: v.pipe(
-    v.string(),
-    v.check((text) => getMemoLength(text) <= MAX_MEMO_LENGTH),
-    v.transform(normalizeMemoText),
-    v.nonEmpty(),
-  ),
-  updatedAt: timestampSchema,
-});
-
-const bookmarkSchema = v.object({ questionId: questionIdSchema, createdAt: timestampSchema });
-
-const streakSchema = v.pipe(
-  v.object({ current: countSchema, longest: countSchema, lastStudyDay: localDaySchema }),
-  v.forward(
-    v.check((streak) => streak.longest >= streak.current),
-    ['longest'],
-  ),
-);
-
-const scoredItemSchema = v.object({
-  questionId: questionIdSchema,
-  chosenIndex: v.nullable(choiceIndexSchema),
-  isCorrect: v.boolean(),
-});
-
-const examResultSchema = v.object({
-  type: v.picklist(EXAM_TYPES),
-  submittedAt: timestampSchema,
-  durationMs: v.pipe(countSchema, v.maxValue(getTimeLimitMs('full'))),
-  items: v.pipe(createUniqueRowsSchema(scoredItemSchema), v.nonEmpty()),
-});
-
-/** Drops unknown keys, so nothing else in a file can reach the database. */
-export const backupSchema: v.GenericSchema<unknown, Backup> = v.object({
-  createdAt: timestampSchema,
-  examDate: v.nullable(localDaySchema),
-  streak: v.nullable(streakSchema),
-  reviewStates: createUniqueRowsSchema(reviewStateSchema),
-  memos: createUniqueRowsSchema(memoSchema),
-  bookmarks: createUniqueRowsSchema(bookmarkSchema),
-  examResults: v.array(examResultSchema),
-  answerLog: v.array(answerSchema),
-});
-
-function createUniqueRowsSchema<Row extends { questionId: string }>(
-  rowSchema: v.GenericSchema<unknown, Row>,
-): v.GenericSchema<unknown, Row[]> {
-  return v.pipe(
-    v.array(rowSchema),
-    v.check((rows) => new Set(rows.map((row) => row.questionId)).size === rows.length),
-  );
-}
-
-/** The ISO patterns accept any day up to 31 in any month. */
-function startsWithCalendarDate(text: string): boolean {
-  const day = Number(text.slice(8, 10));
-  if (day <= SHORTEST_MONTH_LENGTH) return true;
-  return isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day);
+function upgradeBackupV1(backup: BackupV1): Backup {
+  return backup;
 }

@@ -7,7 +7,8 @@ import {
   shuffleChoiceIndexes,
 } from './bank';
 import { createSeededRandom } from '../../dev/seededRandom';
-import { createQuestion, freeBank, fullBank, listIdRange } from '../../tests/support/syntheticBank';
+import { freeBank, fullBank } from '../../tests/support/fixedBank';
+import { createQuestionEntry, listIdRange } from '../../tests/support/fixedContent';
 
 describe('getUnlockedBank', () => {
   it('holds only chapter 1 without unlockAll', () => {
@@ -28,7 +29,7 @@ describe('getUnlockedBank', () => {
 
 describe('findChapter', () => {
   it('finds a chapter by id', () => {
-    expect(findChapter(fullBank, 4)?.title).toBe('Chapter 4');
+    expect(findChapter(fullBank, 4)?.title.en).toBe('Around the world');
   });
 
   it('returns undefined for a locked chapter', () => {
@@ -37,8 +38,8 @@ describe('findChapter', () => {
 });
 
 describe('getTopicQuestions', () => {
-  it('ignores a topic with the same id in another chapter', () => {
-    const questions = getTopicQuestions(fullBank, 2, 'Topic 5');
+  it('returns the questions of one topic, in study order', () => {
+    const questions = getTopicQuestions(fullBank, 'topic-2-5');
 
     expect(questions.map(({ id }) => id)).toEqual(listIdRange(2, 41, 50));
   });
@@ -67,14 +68,14 @@ describe('shuffleChoiceIndexes', () => {
 });
 
 describe('getChoiceText', () => {
-  const question = createQuestion('c1-001');
+  const questionText = createQuestionEntry('c1-001').en;
 
   it('returns the choice at its index in the bank', () => {
-    expect(getChoiceText(question, 3)).toBe('Choice 3');
+    expect(getChoiceText(questionText, 3)).toBe('Choice c1-001/3');
   });
 
   it('throws a RangeError that names an index out of range', () => {
-    expect(() => getChoiceText(question, 4)).toThrow(RangeError);
-    expect(() => getChoiceText(question, 4)).toThrow('choiceIndex must be 0-3, received 4');
+    expect(() => getChoiceText(questionText, 4)).toThrow(RangeError);
+    expect(() => getChoiceText(questionText, 4)).toThrow('choiceIndex must be 0-3, received 4');
   });
 });

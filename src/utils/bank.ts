@@ -1,30 +1,32 @@
+import type { Language, LocalizedText } from './language';
 import { shuffleArray, type RandomSource } from './random';
 
 export const CHOICE_INDEXES: readonly number[] = [0, 1, 2, 3];
 
-export type Term = { text: string; kana: string; romaji: string };
+export type Term = { id: string; text: string; kana: string; romaji: string };
 
-export type Question = {
-  id: string;
-  chapter: number;
-  /** The id of a topic of the chapter. */
-  topic: string;
-  topicTitle: string;
+export type Topic = { id: string; chapterId: number; title: LocalizedText };
+
+export type Chapter = { id: number; title: LocalizedText; topics: Topic[]; free: boolean };
+
+export type QuestionText = {
   stem: string;
   choices: string[];
-  correctIndex: number;
   explanation: string;
   /** One note per choice, null at `correctIndex`. */
   choiceNotes: (string | null)[];
-  terms: Term[];
 };
 
-/** `id` is the English title, and is the same in every language. */
-export type Topic = { id: string; chapterId: number; title: string };
+export type Question = Record<Language, QuestionText> & {
+  id: string;
+  chapter: number;
+  topic: Topic;
+  correctIndex: number;
+  terms: Term[];
+  sourceUrls: string[];
+};
 
-export type Chapter = { id: number; title: string; topics: Topic[]; free: boolean };
-
-/** The chapters and the valid questions in one language, in study order. */
+/** The chapters and the valid questions, in study order. */
 export type Bank = {
   chapters: Chapter[];
   questions: Question[];
@@ -32,8 +34,13 @@ export type Bank = {
 };
 
 export function createBank(chapters: Chapter[], questions: Question[]): Bank {
-  const questionsById = new Map(questions.map((question) => [question.id, question]));
-  return { chapters, questions, questionsById };
+  return { chapters, questions, questionsById: indexById(questions) };
+}
+
+export function indexById<Entry extends { id: string }>(
+  entries: readonly Entry[],
+): Map<string, Entry> {
+  return new Map(entries.map((entry) => [entry.id, entry]));
 }
 
 /** Sets, lists and due counts are all built from the returned bank. */
@@ -52,8 +59,8 @@ export function getChapterQuestions(bank: Bank, chapterId: number): Question[] {
   return bank.questions.filter((question) => question.chapter === chapterId);
 }
 
-export function getTopicQuestions(bank: Bank, chapterId: number, topicId: string): Question[] {
-  return getChapterQuestions(bank, chapterId).filter((question) => question.topic === topicId);
+export function getTopicQuestions(bank: Bank, topicId: string): Question[] {
+  return bank.questions.filter((question) => question.topic.id === topicId);
 }
 
 /** Skips each id that `bank` lacks. */
@@ -66,8 +73,8 @@ export function shuffleChoiceIndexes(random: RandomSource): number[] {
   return shuffleArray(CHOICE_INDEXES, random);
 }
 
-export function getChoiceText(question: Question, choiceIndex: number): string {
-  const text = question.choices[choiceIndex];
+export function getChoiceText({ choices }: QuestionText, choiceIndex: number): string {
+  const text = choices[choiceIndex];
   if (text === undefined) throw new RangeError(`choiceIndex must be 0-3, received ${choiceIndex}`);
   return text;
 }

@@ -1,136 +1,96 @@
-import { parseBanks, type BankContent, type ContentError } from './bankValidation';
-import { createQuestion } from '../../tests/support/syntheticBank';
+import { parseBank, type Content, type ContentError } from './bankValidation';
+import { createFixedContent, createQuestionEntry } from '../../tests/support/fixedContent';
 
-const VALID_QUESTION = createQuestion('c1-001', {
-  terms: [{ text: '麹', kana: 'こうじ', romaji: 'kōji' }],
-});
+const VALID_ENTRY = createQuestionEntry('c1-001', { termIds: ['koji'] });
 
-const TRANSLATION = {
-  id: 'c1-001',
-  stem: '問題文',
-  choices: ['選択肢0', '選択肢1', '選択肢2', '選択肢3'],
-  explanation: '解説',
-  choiceNotes: [null, '注1', '注2', '注3'],
-};
-
-function parseContent(overrides: Partial<BankContent> = {}) {
-  const content: BankContent = {
-    chapters: [
-      { id: 1, title: 'Chapter 1', topics: ['Topic 1'], free: true },
-      { id: 2, title: 'Chapter 2', topics: ['Topic 2'], free: false },
-    ],
-    questions: [VALID_QUESTION],
-    japaneseChapters: [{ id: 1, title: '第1章', topics: ['トピック1'] }],
-    japaneseQuestions: [TRANSLATION],
-    ...overrides,
-  };
+function parseContent(overrides: Partial<Content> = {}) {
+  const content = { ...createFixedContent(), questions: [VALID_ENTRY], ...overrides };
   const errors: ContentError[] = [];
-  const banks = parseBanks(content, (error) => errors.push(error));
-  return { banks, errors };
+  const bank = parseBank(content, (error) => errors.push(error));
+  return { bank, errors };
 }
 
-describe('parseBanks with valid content', () => {
-  it('keeps the question and reports no error', () => {
-    const { banks, errors } = parseContent();
-
-    expect(banks.en.questions).toEqual([VALID_QUESTION]);
-    expect(errors).toEqual([]);
+describe('parseBank with valid content', () => {
+  it('reports no error', () => {
+    expect(parseContent().errors).toEqual([]);
   });
 
-  it('combines the Japanese text with the English answer key and terms', () => {
-    const { banks } = parseContent({ japaneseQuestions: [{ ...TRANSLATION, correctIndex: 3 }] });
+  it('keeps both languages and the answer key in one question', () => {
+    const { id, correctIndex, sourceUrls, en, ja } = VALID_ENTRY;
 
-    expect(banks.ja.questions).toEqual([
-      { ...VALID_QUESTION, ...TRANSLATION, correctIndex: 0, topicTitle: 'トピック1' },
-    ]);
+    expect(parseContent().bank.questions).toMatchObject([{ id, correctIndex, sourceUrls, en, ja }]);
   });
 
-  it('translates chapter and topic titles and keeps their ids', () => {
-    const { banks } = parseContent();
-
-    expect(banks.ja.chapters[0]).toEqual({
-      id: 1,
-      title: '第1章',
-      topics: [{ id: 'Topic 1', chapterId: 1, title: 'トピック1' }],
-      free: true,
+  it('resolves the topic id', () => {
+    expect(parseContent().bank.questions[0]?.topic).toEqual({
+      id: 'topic-1-1',
+      chapterId: 1,
+      title: { en: 'Topic 1A', ja: 'トピック1A' },
     });
+  });
+
+  it('resolves the term ids', () => {
+    expect(parseContent().bank.questions[0]?.terms).toMatchObject([{ id: 'koji', text: '麹' }]);
   });
 });
 
 describe.each([
-  ['three choices', { choices: ['A', 'B', 'C'] }, 'choices'],
-  ['five choices', { choices: ['A', 'B', 'C', 'D', 'E'] }, 'choices'],
-  ['two choices that are equal when trimmed', { choices: ['A', 'B', 'C', 'A '] }, 'choices'],
-  ['an empty choice', { choices: ['A', '', 'C', 'D'] }, 'choices.1'],
+  ['three choices', { en: { choices: ['A', 'B', 'C'] } }, 'en.choices'],
+  ['five choices', { en: { choices: ['A', 'B', 'C', 'D', 'E'] } }, 'en.choices'],
+  [
+    'two choices that are equal when trimmed',
+    { en: { choices: ['A', 'B', 'C', 'A '] } },
+    'distinct',
+  ],
+  ['an empty choice', { en: { choices: ['A', '', 'C', 'D'] } }, 'en.choices.1'],
+  ['one Japanese choice', { ja: { choices: ['選択肢'] } }, 'ja.choices'],
   ['correctIndex 4', { correctIndex: 4 }, 'correctIndex'],
   ['correctIndex -1', { correctIndex: -1 }, 'correctIndex'],
   ['a string as correctIndex', { correctIndex: '1' }, 'correctIndex'],
-  ['a blank stem', { stem: '  ' }, 'stem'],
-  ['no explanation', { explanation: undefined }, 'explanation'],
-  ['three choice notes', { choiceNotes: ['A', 'B', 'C'] }, 'choiceNotes'],
-  ['a term without kana', { terms: [{ text: '麹', romaji: 'kōji' }] }, 'terms.0.kana'],
-  ['an unknown chapter', { chapter: 7 }, 'chapter 7'],
-  ['a topic of another chapter', { topic: 'Topic 2' }, 'topic "Topic 2"'],
-])('parseBanks with a question that has %s', (_name, overrides, expectedCause) => {
-  const questions = [{ ...createQuestion('c1-002'), ...overrides }, VALID_QUESTION];
+  ['a blank stem', { en: { stem: '  ' } }, 'en.stem'],
+  ['no explanation', { en: { explanation: undefined } }, 'en.explanation'],
+  ['three choice notes', { en: { choiceNotes: ['A', 'B', 'C'] } }, 'en.choiceNotes'],
+  ['an unknown term', { termIds: ['koji', 'miso'] }, 'termIds.1: unknown id "miso"'],
+  ['an unknown topic', { topic: 'topic-1-9' }, 'topic: unknown id "topic-1-9"'],
+  ['an unknown chapter', { chapter: 7 }, 'chapter: must be the chapter of topic'],
+  ['a topic of another chapter', { topic: 'topic-2-1' }, 'chapter: must be the chapter of topic'],
+])('parseBank with a question that has %s', (_name, overrides, expectedCause) => {
+  const questions = [createQuestionEntry('c1-002', overrides), VALID_ENTRY];
 
-  it('excludes only that question, in both languages', () => {
-    const { banks } = parseContent({ questions });
-
-    expect(banks.en.questions.map(({ id }) => id)).toEqual(['c1-001']);
-    expect(banks.ja.questions.map(({ id }) => id)).toEqual(['c1-001']);
+  it('excludes only that question', () => {
+    expect(parseContent({ questions }).bank.questions.map(({ id }) => id)).toEqual(['c1-001']);
   });
 
   it('reports its id and the cause', () => {
-    const { errors } = parseContent({ questions });
-
-    expect(errors).toEqual([
-      { questionId: 'c1-002', language: 'en', cause: expect.stringContaining(expectedCause) },
+    expect(parseContent({ questions }).errors).toEqual([
+      { id: 'c1-002', cause: expect.stringContaining(expectedCause) },
     ]);
   });
 });
 
-describe('parseBanks with an unusable id', () => {
-  it.each([null, 'text', {}])('reports the entry %j by its index', (entry) => {
-    const { errors } = parseContent({ questions: [VALID_QUESTION, entry] });
+describe('parseBank with an invalid term', () => {
+  it('reports its id and the cause', () => {
+    const glossary = [...createFixedContent().glossary, { id: 'miso', text: '味噌' }];
 
-    expect(errors).toMatchObject([{ questionId: 'at index 1' }]);
-  });
-
-  it('keeps the first of two questions with the same id and reports the second', () => {
-    const duplicate = createQuestion('c1-001', { stem: 'Second stem' });
-
-    const { banks, errors } = parseContent({ questions: [VALID_QUESTION, duplicate] });
-
-    expect(banks.en.questions).toEqual([VALID_QUESTION]);
-    expect(errors).toEqual([{ questionId: 'c1-001', language: 'en', cause: 'id: must be unique' }]);
+    expect(parseContent({ glossary }).errors).toEqual([
+      { id: 'miso', cause: expect.stringContaining('kana') },
+    ]);
   });
 });
 
-describe('parseBanks with incomplete Japanese content', () => {
-  const invalidTranslation = { ...TRANSLATION, choices: ['選択肢0'] };
+describe('parseBank with an unusable id', () => {
+  it.each([null, 'text', {}])('reports the entry %j by its index', (entry) => {
+    const { errors } = parseContent({ questions: [VALID_ENTRY, entry] });
 
-  it.each([
-    ['invalid', [invalidTranslation]],
-    ['missing', []],
-  ])('keeps the English text when a translation is %s', (_name, japaneseQuestions) => {
-    const { banks } = parseContent({ japaneseQuestions });
-
-    expect(banks.ja.questions).toEqual([{ ...VALID_QUESTION, topicTitle: 'トピック1' }]);
+    expect(errors).toMatchObject([{ id: 'at index 1' }]);
   });
 
-  it('reports an invalid translation with its language', () => {
-    const { errors } = parseContent({ japaneseQuestions: [invalidTranslation] });
+  it('keeps the first of two questions with the same id and reports the second', () => {
+    const duplicate = createQuestionEntry('c1-001', { en: { stem: 'Second stem' } });
 
-    expect(errors).toMatchObject([{ questionId: 'c1-001', language: 'ja' }]);
-  });
+    const { bank, errors } = parseContent({ questions: [VALID_ENTRY, duplicate] });
 
-  it('keeps the English titles of an untranslated chapter', () => {
-    const { banks } = parseContent({ japaneseChapters: [] });
-
-    expect(banks.ja.chapters[0]).toMatchObject({
-      title: 'Chapter 1',
-      topics: [{ title: 'Topic 1' }],
-    });
+    expect(bank.questions).toMatchObject([{ en: VALID_ENTRY.en }]);
+    expect(errors).toEqual([{ id: 'c1-001', cause: 'id: must be unique' }]);
   });
 });

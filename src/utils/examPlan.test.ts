@@ -1,7 +1,8 @@
 import { calculateExamPlan } from './examPlan';
 import { listLocalDays, type LocalDay } from './localDay';
 import type { ReviewState } from './reviewState';
-import { createStudySnapshot, freeBank, listIdRange } from '../../tests/support/syntheticBank';
+import { createStudySnapshot, freeBank } from '../../tests/support/fixedBank';
+import { listIdRange } from '../../tests/support/fixedContent';
 import { createReviewState, TODAY, YESTERDAY } from '../../tests/support/testData';
 
 /** 13 days after TODAY, which leaves 10 days for new questions. */

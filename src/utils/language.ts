@@ -4,6 +4,8 @@ export type LanguageSetting = (typeof LANGUAGE_SETTINGS)[number];
 
 export type Language = Exclude<LanguageSetting, 'system'>;
 
+export type LocalizedText = Record<Language, string>;
+
 export function getSupportedLanguage(languageCode: string | null): Language {
   return languageCode === 'ja' ? 'ja' : 'en';
 }

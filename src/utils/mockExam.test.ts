@@ -13,7 +13,7 @@ import {
   type MockExam,
 } from './mockExam';
 import { createSeededRandom } from '../../dev/seededRandom';
-import { freeBank, fullBank } from '../../tests/support/syntheticBank';
+import { freeBank, fullBank } from '../../tests/support/fixedBank';
 
 function drawQuestionIds(type: ExamType, bank = fullBank, random = createSeededRandom(7)) {
   return createMockExam(type, bank, random).items.map((item) => item.questionId);
@@ -107,7 +107,7 @@ describe('countBlankItems', () => {
 
 describe('scoreItems', () => {
   it.each([
-    ['the keyed choice as correct, at any shuffled position', 0, true],
+    ['the keyed choice as correct, at any shuffled position', 2, true],
     ['another choice as wrong', 3, false],
     ['a blank as wrong', null, false],
   ])('scores %s', (_name, chosenIndex, isCorrect) => {
@@ -140,7 +140,7 @@ describe('calculateScore', () => {
 
 describe('calculateChapterScores', () => {
   it('scores only the chapters that the exam drew from, in chapter order', () => {
-    const exam = createAnsweredExam({ 'c4-001': 0, 'c1-001': 0, 'c4-002': null });
+    const exam = createAnsweredExam({ 'c4-001': 2, 'c1-001': 2, 'c4-002': null });
 
     const chapterScores = calculateChapterScores(scoreItems(exam, fullBank), fullBank);
 

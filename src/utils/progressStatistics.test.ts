@@ -1,5 +1,5 @@
 import { calculateReviewForecast, findWeakestTopics, listCalendarDays } from './progressStatistics';
-import { createStudySnapshot, freeBank } from '../../tests/support/syntheticBank';
+import { createStudySnapshot, freeBank } from '../../tests/support/fixedBank';
 import { createReviewState } from '../../tests/support/testData';
 
 describe('calculateReviewForecast', () => {
@@ -66,7 +66,7 @@ describe('findWeakestTopics', () => {
     ]);
 
     expect(findWeakestTopics(snapshot)).toMatchObject([
-      { topic: { id: 'Topic 2', chapterId: 1 }, correctRatio: 0.4, answerCount: 5 },
+      { topic: { id: 'topic-1-2', chapterId: 1 }, correctRatio: 0.4, answerCount: 5 },
     ]);
   });
 

@@ -46,7 +46,7 @@ export function findWeakestTopics({ bank, reviewStates }: StudySnapshot): TopicA
   return bank.chapters
     .flatMap((chapter) => chapter.topics)
     .map((topic) => {
-      const questions = getTopicQuestions(bank, topic.chapterId, topic.id);
+      const questions = getTopicQuestions(bank, topic.id);
       const states = findReviewStates(questions, reviewStates);
       const correctCount = sumNumbers(states.map((state) => state.timesCorrect));
       const answerCount = correctCount + sumNumbers(states.map((state) => state.timesWrong));

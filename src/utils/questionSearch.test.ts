@@ -1,25 +1,33 @@
-import type { Question } from './bank';
+import type { Question, QuestionText, Term } from './bank';
 import type { Memo } from './memo';
 import { indexByQuestionId } from './questionMap';
 import { createExcerpt, searchQuestions } from './questionSearch';
 import { splitSearchWords } from './search';
-import { createQuestion } from '../../tests/support/syntheticBank';
+import { getQuestion } from '../../tests/support/testContent';
 import { createMemo } from '../../tests/support/testData';
 
-const QUESTION = createQuestion('c1-001', {
-  stem: 'Which enzyme breaks down starch?',
-  choices: ['Amylase', 'Protease', 'Lipase', 'Cellulase'],
-  explanation: 'Starch becomes sugar by saccharification.',
-  terms: [{ text: '麹', kana: 'こうじ', romaji: 'kōji' }],
-});
+function createQuestion(id: string, text: Partial<QuestionText> = {}, terms: Term[] = []) {
+  const question = getQuestion(id);
+  return { ...question, terms, en: { ...question.en, ...text } };
+}
+
+const QUESTION = createQuestion(
+  'c1-001',
+  {
+    stem: 'Which enzyme breaks down starch?',
+    choices: ['Amylase', 'Protease', 'Lipase', 'Cellulase'],
+    explanation: 'Starch becomes sugar by saccharification.',
+  },
+  [{ id: 'koji', text: '麹', kana: 'こうじ', romaji: 'kōji' }],
+);
 
 function runSearch(query: string, questions: Question[], memos: Memo[] = []) {
-  return searchQuestions(questions, indexByQuestionId(memos), splitSearchWords(query));
+  return searchQuestions(questions, indexByQuestionId(memos), splitSearchWords(query), 'en');
 }
 
 function findMatchingStems(query: string, stems: string[]) {
   const questions = stems.map((stem, index) => createQuestion(`c1-00${index + 1}`, { stem }));
-  return runSearch(query, questions).map(({ question }) => question.stem);
+  return runSearch(query, questions).map(({ question }) => question.en.stem);
 }
 
 describe('searchQuestions fields', () => {

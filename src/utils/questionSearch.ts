@@ -1,4 +1,5 @@
-import type { Question } from './bank';
+import type { Question, QuestionText, Term } from './bank';
+import type { Language } from './language';
 import type { Memo } from './memo';
 import { findMatchRanges, normalizeSearchText } from './search';
 
@@ -32,7 +33,7 @@ type SearchDocument = {
 const EXCERPT_LEADING_LENGTH = 10;
 
 /** Questions and memos are immutable, so a document is valid until its memo is replaced. */
-const documentCache = new WeakMap<Question, SearchDocument>();
+const documentCache = new WeakMap<QuestionText, SearchDocument>();
 
 /**
  * Returns the questions that contain all the normalized `words`, in any of their fields.
@@ -42,23 +43,28 @@ export function searchQuestions(
   questions: readonly Question[],
   memos: ReadonlyMap<string, Memo>,
   words: readonly string[],
+  language: Language,
 ): SearchResult[] {
   return questions
-    .map((question) => getSearchDocument(question, memos.get(question.id)))
+    .map((question) => getSearchDocument(question, memos.get(question.id), language))
     .filter(({ normalizedText }) => words.every((word) => normalizedText.includes(word)))
     .map((document) => createResult(document, words))
     .sort((first, second) => second.stemWordCount - first.stemWordCount);
 }
 
-export function getSearchDocument(question: Question, memo: Memo | undefined): SearchDocument {
-  const cachedDocument = documentCache.get(question);
+export function getSearchDocument(
+  question: Question,
+  memo: Memo | undefined,
+  language: Language,
+): SearchDocument {
+  const cachedDocument = documentCache.get(question[language]);
   if (cachedDocument && cachedDocument.memo === memo) return cachedDocument;
 
-  const fields = createFields(question, memo);
+  const fields = createFields(question[language], question.terms, memo);
   // A word has no whitespace, so it cannot match across two fields.
   const normalizedText = fields.map((field) => field.normalizedText).join(' ');
   const document = { question, memo, fields, normalizedText };
-  documentCache.set(question, document);
+  documentCache.set(question[language], document);
   return document;
 }
 
@@ -94,7 +100,8 @@ function createResult(
 }
 
 function createFields(
-  { stem, terms, choices, explanation }: Question,
+  { stem, choices, explanation }: QuestionText,
+  terms: Term[],
   memo: Memo | undefined,
 ): SearchField[] {
   return [

@@ -1,6 +1,6 @@
 import { calculateReadiness } from './readiness';
 import type { ReviewState } from './reviewState';
-import { createStudySnapshot, freeBank, fullBank } from '../../tests/support/syntheticBank';
+import { createStudySnapshot, freeBank, fullBank } from '../../tests/support/fixedBank';
 import { createReviewState } from '../../tests/support/testData';
 
 const BANK_SIZE = 300;

@@ -1,12 +1,13 @@
 import { createAnswer } from './answer';
 import { indexByQuestionId } from './questionMap';
 import { calculateReviewState, countQuestions, findEarliestDueDate, isDue } from './reviewState';
-import { createQuestion, freeBank } from '../../tests/support/syntheticBank';
+import { freeBank } from '../../tests/support/fixedBank';
+import { getQuestion } from '../../tests/support/testContent';
 import { createReviewState, TODAY, TOMORROW, YESTERDAY } from '../../tests/support/testData';
 
 function createTestAnswer(outcome: 'correct' | 'wrong', localTime = `${TODAY}T08:00`) {
-  const chosenIndex = outcome === 'correct' ? 0 : 1;
-  return createAnswer(createQuestion('c1-001'), chosenIndex, 'chapter', new Date(localTime));
+  const chosenIndex = outcome === 'correct' ? 2 : 1;
+  return createAnswer(getQuestion('c1-001'), chosenIndex, 'chapter', new Date(localTime));
 }
 
 describe('calculateReviewState for an unseen question', () => {

@@ -8,7 +8,8 @@ import {
   restrictSetToBank,
   type StudySet,
 } from './studySet';
-import { freeBank, listIdRange } from '../../tests/support/syntheticBank';
+import { freeBank } from '../../tests/support/fixedBank';
+import { listIdRange } from '../../tests/support/fixedContent';
 
 const QUESTION_IDS = ['c1-001', 'c1-002', 'c1-003'];
 

@@ -6,7 +6,8 @@ import {
   getWeakIds,
   type StudySource,
 } from './studySource';
-import { createStudySnapshot, freeBank, listIdRange } from '../../tests/support/syntheticBank';
+import { createStudySnapshot, freeBank } from '../../tests/support/fixedBank';
+import { listIdRange } from '../../tests/support/fixedContent';
 import { createReviewState } from '../../tests/support/testData';
 
 /** 00:30 today in Tokyo, which is still yesterday in UTC. */

@@ -48,7 +48,7 @@ export function selectQuestionIds(
     case 'chapter':
       return getIds(getChapterQuestions(bank, source.chapterId));
     case 'topic':
-      return getIds(getTopicQuestions(bank, source.chapterId, source.topicId));
+      return getIds(getTopicQuestions(bank, source.topicId));
     case 'random':
       return shuffleArray(getRandomPoolIds(bank, source.chapterIds), random).slice(
         0,

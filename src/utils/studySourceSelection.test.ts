@@ -1,6 +1,7 @@
 import { selectQuestionIds, type StudySource } from './studySource';
 import { createSeededRandom } from '../../dev/seededRandom';
-import { createStudySnapshot, freeBank, listIdRange } from '../../tests/support/syntheticBank';
+import { createStudySnapshot, freeBank } from '../../tests/support/fixedBank';
+import { listIdRange } from '../../tests/support/fixedContent';
 import { createReviewState, TOMORROW } from '../../tests/support/testData';
 
 function selectIds(
@@ -72,7 +73,7 @@ describe('selectQuestionIds for reviews', () => {
 describe('selectQuestionIds for a chapter or a topic', () => {
   it.each<[StudySource, string[]]>([
     [{ type: 'chapter', chapterId: 3 }, listIdRange(3, 1, 50)],
-    [{ type: 'topic', chapterId: 3, topicId: 'Topic 2' }, listIdRange(3, 11, 20)],
+    [{ type: 'topic', chapterId: 3, topicId: 'topic-3-2' }, listIdRange(3, 11, 20)],
   ])('takes every question of %j in order, seen or not', (source, expectedIds) => {
     const snapshot = createStudySnapshot([createReviewState('c3-012')]);
 
@@ -118,7 +119,7 @@ describe('selectQuestionIds for a free user', () => {
     { type: 'review' },
     { type: 'review', chapterId: 2 },
     { type: 'chapter', chapterId: 2 },
-    { type: 'topic', chapterId: 2, topicId: 'Topic 1' },
+    { type: 'topic', chapterId: 2, topicId: 'topic-2-1' },
     { type: 'random', chapterIds: [2], setSize: 10 },
     { type: 'bookmarks' },
     { type: 'weak' },

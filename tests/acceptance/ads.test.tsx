@@ -8,10 +8,11 @@ import type { AdSlotProps } from '../../src/components/platform/platformComponen
 import { answerQuestion, answerQuestions, getButton, pressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { queryAd } from '../support/serviceInteractions';
-import { createReviewState, getQuestion } from '../support/testData';
+import { getQuestion } from '../support/testContent';
+import { createReviewState } from '../support/testData';
 
 const studyData = { reviewStates: [createReviewState('c1-001')] };
-const { stem, topicTitle } = getQuestion('c1-001');
+const { stem } = getQuestion('c1-001').en;
 
 /** Misses the one due question and its repeat, so that Result has a list row. */
 async function openResult() {
@@ -55,8 +56,8 @@ describe('ad placement', () => {
   it.each([
     ['Quiz', ['Start new']],
     ['Chapter Detail', ['Fermentation basics']],
-    ['Topic', ['Fermentation basics', topicTitle]],
-    ['Question View', ['Fermentation basics', topicTitle, stem]],
+    ['Topic', ['Fermentation basics', 'Topic 1A']],
+    ['Question View', ['Fermentation basics', 'Topic 1A', stem]],
     ['Random setup', ['Random']],
     ['Bookmarks', ['Bookmarks']],
     ['Weak spots', ['Weak spots']],

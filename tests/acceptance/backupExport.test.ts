@@ -20,7 +20,7 @@ describe('Save a backup', () => {
     expect(backupFiles.sharedFiles.map(({ fileText }) => JSON.parse(fileText))).toEqual([
       {
         format: 'kamosu-backup',
-        formatVersion: 1,
+        formatVersion: 2,
         createdAt: '2027-10-10T01:30:00.000Z',
         ...SAMPLE_STUDY_DATA,
       },

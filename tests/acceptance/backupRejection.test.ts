@@ -34,7 +34,7 @@ describe('Load a backup', () => {
     },
     {
       description: 'a newer format',
-      fileText: createBackupText({ formatVersion: 2 }),
+      fileText: createBackupText({ formatVersion: 3 }),
       expectedMessage: /^The backup comes from a newer version of Kamosu/,
     },
     {

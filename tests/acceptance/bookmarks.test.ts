@@ -1,15 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State, type PanGesture } from 'react-native-gesture-handler';
-import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 
 import {
   answerQuestion,
   answerQuestions,
   getDisplayedQuestion,
   pressButton,
-  queryButton,
 } from '../support/interactions';
-import { advanceTime, restartApp } from '../support/renderApp';
+import { restartApp } from '../support/renderApp';
 import {
   getListedQuestionIds,
   getQuestionCounter,
@@ -19,79 +16,14 @@ import {
   renderNewSet,
   runRemoveAction,
 } from '../support/studyLoop';
-import { listQuestionIds } from '../support/testData';
-
-// jest.config.js loads the swipeable from source, and the compiled utilities reject its gestures.
-jest.mock('react-native-gesture-handler/jest-utils', () =>
-  jest.requireActual('react-native-gesture-handler/src/jestUtils'),
-);
-
-// Jest has no layout. With every view at x = 0, the swipe's action is as wide as its row.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  measure: () => ({ pageX: 0 }),
-}));
-
-const ROW_WIDTH = 335;
-const SPRING_DURATION_MS = 2000;
-
-async function swipeRow(questionId: string, translationX = -ROW_WIDTH) {
-  const row = getQuestionRow(questionId);
-  fireEvent(row, 'layout', { nativeEvent: { layout: { width: ROW_WIDTH } } });
-  let detector = row;
-  while (detector.props.gesture?.handlerName !== 'PanGestureHandler') detector = detector.parent!;
-
-  await act(async () => {
-    fireGestureHandler<PanGesture>(detector.props.gesture, [
-      { state: State.ACTIVE, translationX: 0 },
-      { state: State.ACTIVE, translationX },
-      { state: State.END, translationX },
-    ]);
-  });
-  await advanceTime(SPRING_DURATION_MS);
-}
-
-describe('acceptance check 5: bookmarks', () => {
-  it('lists two questions bookmarked in Quiz, newest first', async () => {
-    await renderNewSet();
-
-    await pressButton('Add bookmark');
-    await answerQuestions(1, 'correct');
-    await pressButton('Add bookmark');
-    await pressButton('Close');
-    await pressButton('Bookmarks');
-
-    expect(getListedQuestionIds()).toEqual(['c1-002', 'c1-001']);
-  });
-
-  it('removes the bookmark whose row is swiped', async () => {
-    const { database } = await renderBookmarks(['c1-001', 'c1-002']);
-
-    await swipeRow('c1-001');
-
-    expect(getListedQuestionIds()).toEqual(['c1-002']);
-    expect(database.getRows('Bookmark')).toMatchObject([{ questionId: 'c1-002' }]);
-  });
-
-  it('shows the empty state once both are removed', async () => {
-    await renderBookmarks(['c1-001', 'c1-002']);
-
-    await swipeRow('c1-001');
-    await swipeRow('c1-002');
-
-    expect(
-      screen.getByText('No bookmarks yet — tap the bookmark icon during a quiz.'),
-    ).toBeOnTheScreen();
-    expect(queryButton('Study bookmarks')).toBeNull();
-  });
-});
+import { swipeRow } from '../support/swipe';
+import { listQuestionIds } from '../support/testContent';
 
 describe('Bookmarks', () => {
   it('tags each question with its chapter', async () => {
     await renderBookmarks(['c1-031', 'c2-001'], { ownedProductId: 'unlock_all' });
 
-    expect(getQuestionRow('c1-031')).toHaveTextContent(/^Ch\. 1 · Mechanisms/);
+    expect(getQuestionRow('c1-031')).toHaveTextContent(/^Ch\. 1 · Topic 1D/);
     expect(getQuestionRow('c2-001')).toHaveTextContent(/^Ch\. 2 · Miso and soy sauce/);
   });
 

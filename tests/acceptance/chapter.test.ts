@@ -23,7 +23,7 @@ import { createReviewState, TOMORROW, YESTERDAY } from '../support/testData';
 const REVIEW_STATES = [
   createReviewState('c1-001', { dueDate: TOMORROW }),
   createReviewState('c1-003', { dueDate: YESTERDAY }),
-  createReviewState('c1-009'),
+  createReviewState('c1-011'),
   createReviewState('c2-001', { timesWrong: 1 }),
 ];
 
@@ -48,17 +48,17 @@ describe('Chapter Detail', () => {
     const topicRows = screen.getAllByRole('button', { name: /answered/ });
 
     expect(topicRows.map((row) => row.props.accessibilityLabel)).toEqual([
-      'What fermentation is, 2 of 8 answered, 1 due',
-      'Microbe types and roles, 1 of 14 answered, 1 due',
-      'Fermentation versus spoilage, 0 of 8 answered, 0 due',
-      'Mechanisms, 0 of 11 answered, 0 due',
-      'Main fermentation types, 0 of 9 answered, 0 due',
+      'Topic 1A, 2 of 10 answered, 1 due',
+      'Topic 1B, 1 of 10 answered, 1 due',
+      'Topic 1C, 0 of 10 answered, 0 due',
+      'Topic 1D, 0 of 10 answered, 0 due',
+      'Topic 1E, 0 of 10 answered, 0 due',
     ]);
   });
 
   it.each([
     ['Start new', 10, ['c1-002', 'c1-004']],
-    ['Review due', 2, ['c1-003', 'c1-009']],
+    ['Review due', 2, ['c1-003', 'c1-011']],
     ['All in order', 50, ['c1-001', 'c1-002']],
   ])('"%s" starts a set of %d that begins with %j', async (label, setSize, expectedIds) => {
     await renderFirstChapter();
@@ -114,14 +114,14 @@ describe("a topic's question list", () => {
   }
 
   it("lists the topic's questions in order", async () => {
-    await renderTopic('Microbe types and roles');
+    await renderTopic('Topic 1B');
 
-    expect(screen.getByText('14 questions · 1 answered')).toBeOnTheScreen();
-    expect(getListedQuestionIds().slice(0, 3)).toEqual(['c1-009', 'c1-010', 'c1-011']);
+    expect(screen.getByText('10 questions · 1 answered')).toBeOnTheScreen();
+    expect(getListedQuestionIds().slice(0, 3)).toEqual(['c1-011', 'c1-012', 'c1-013']);
   });
 
   it('marks each question as scheduled, new or due', async () => {
-    await renderTopic('What fermentation is');
+    await renderTopic('Topic 1A');
 
     expect(getQuestionRow('c1-001')).toHaveTextContent(/^Next review: Tomorrow/);
     expect(getQuestionRow('c1-002')).toHaveTextContent(/^New/);
@@ -129,7 +129,7 @@ describe("a topic's question list", () => {
   });
 
   it('opens Question View from a row', async () => {
-    await renderTopic('Mechanisms');
+    await renderTopic('Topic 1D');
 
     await pressQuestionRow('c1-032');
 

@@ -19,7 +19,7 @@ describe('answering in a mock exam', () => {
     expect(getChoice(outcome)).toBeChecked();
     expect(screen.queryByText(/^(Correct|Not quite)$/)).toBeNull();
     expect(screen.queryByLabelText(/correct answer|incorrect/)).toBeNull();
-    expect(screen.queryByText(getDisplayedQuestion().explanation)).toBeNull();
+    expect(screen.queryByText(getDisplayedQuestion().en.explanation)).toBeNull();
   });
 
   it('records no progress before submission', async () => {

@@ -42,7 +42,7 @@ describe('a mock exam after a restart', () => {
     await restartApp(device);
     await resumeExam();
 
-    expect(expectedLabels).toEqual(expect.arrayContaining(getDisplayedQuestion().choices));
+    expect(expectedLabels).toEqual(expect.arrayContaining(getDisplayedQuestion().en.choices));
     expect(listChoiceLabels()).toEqual(expectedLabels);
   });
 

@@ -10,7 +10,7 @@ import {
 import { renderExam, submitExam } from '../support/mockExam';
 import { advanceTime, restartApp } from '../support/renderApp';
 import { revokePurchase } from '../support/serviceInteractions';
-import { getQuestion } from '../support/testData';
+import { getQuestion } from '../support/testContent';
 
 function listMissRows() {
   return screen.queryAllByRole('button', { name: /^Ch\. \d/ });
@@ -31,7 +31,7 @@ describe('the result of a mock exam', () => {
 
     await submitExam();
 
-    expect(listMissRows()[0]).toHaveTextContent(/Answer: The Maillard reaction/);
+    expect(listMissRows()[0]).toHaveTextContent(/Answer: Choice c1-034\/3/);
   });
 
   it('starts a set of the misses on "Retry missed"', async () => {
@@ -85,7 +85,7 @@ describe('the result of a mock exam', () => {
 
   it('lists each wrong answer with its choice, and each blank', async () => {
     const wrongQuestion = getQuestion('c1-019');
-    const wrongChoice = wrongQuestion.choices[getWrongIndex(wrongQuestion)];
+    const wrongChoice = wrongQuestion.en.choices[getWrongIndex(wrongQuestion)];
     await renderExam({ correctCount: 18, wrongCount: 1 });
 
     await submitExam();
@@ -93,10 +93,12 @@ describe('the result of a mock exam', () => {
 
     const rows = listMissRows();
     expect(rows).toHaveLength(2);
-    expect(rows[0]).toHaveTextContent(`${wrongQuestion.stem}You chose: ${wrongChoice}`, {
+    expect(rows[0]).toHaveTextContent(`${wrongQuestion.en.stem}You chose: ${wrongChoice}`, {
       exact: false,
     });
-    expect(rows[1]).toHaveTextContent(`${getQuestion('c1-020').stem}Left blank`, { exact: false });
+    expect(rows[1]).toHaveTextContent(`${getQuestion('c1-020').en.stem}Left blank`, {
+      exact: false,
+    });
   });
 
   it('links a miss to Question View', async () => {
@@ -106,7 +108,7 @@ describe('the result of a mock exam', () => {
     await pressButton(/You chose/);
 
     expect(getDisplayedQuestion().id).toBe('c1-020');
-    expect(screen.getByText(getQuestion('c1-020').explanation)).toBeOnTheScreen();
+    expect(screen.getByText(getQuestion('c1-020').en.explanation)).toBeOnTheScreen();
   });
 
   it.each([
@@ -150,7 +152,7 @@ describe('a mock exam after a relock', () => {
     await pressButton('Mock exam');
     await pressButton(/^Short exam/);
 
-    expect(screen.getByText(getQuestion('c1-001').stem)).toBeOnTheScreen();
-    expect(screen.queryByText(getQuestion('c2-001').stem)).toBeNull();
+    expect(screen.getByText(getQuestion('c1-001').en.stem)).toBeOnTheScreen();
+    expect(screen.queryByText(getQuestion('c2-001').en.stem)).toBeNull();
   });
 });

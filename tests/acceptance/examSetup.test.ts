@@ -4,7 +4,7 @@ import type { ExamItem } from '../../src/utils/mockExam';
 import { getButton, pressButton, pressRadio, queryButton } from '../support/interactions';
 import { renderExam } from '../support/mockExam';
 import { renderApp } from '../support/renderApp';
-import { getQuestion } from '../support/testData';
+import { getQuestion } from '../support/testContent';
 import type { TestDevice } from '../support/testDevice';
 
 async function startExam(typeName: RegExp) {

@@ -10,7 +10,8 @@ import {
 } from '../support/interactions';
 import { renderExam, resumeExam, submitExam } from '../support/mockExam';
 import { resumeAppAt } from '../support/renderApp';
-import { createReviewState, getQuestion, TODAY, TOMORROW, YESTERDAY } from '../support/testData';
+import { getQuestion } from '../support/testContent';
+import { createReviewState, TODAY, TOMORROW, YESTERDAY } from '../support/testData';
 
 describe('submitting a mock exam with a flag', () => {
   async function submitFlaggedExam() {

@@ -16,24 +16,6 @@ import {
 } from '../support/studyLoop';
 import { createReviewState, TOMORROW, YESTERDAY } from '../support/testData';
 
-describe('acceptance check 1: fresh install', () => {
-  it('shows an empty record', async () => {
-    await renderApp();
-
-    expect(getStat('0 day streak')).toBeOnTheScreen();
-    expect(getStat('0 due today')).toBeOnTheScreen();
-    expect(getStat('0 answers')).toBeOnTheScreen();
-    expect(getStat('0/300 reached')).toBeOnTheScreen();
-  });
-
-  it('shows chapter 1 as open and chapters 2 to 6 as locked', async () => {
-    await renderApp();
-
-    expect(getButton('Fermentation basics, 0 of 50 answered, 0 due')).toBeOnTheScreen();
-    expect(screen.getAllByRole('button', { name: /, locked$/ })).toHaveLength(5);
-  });
-});
-
 describe("Home's record", () => {
   it('counts every answer, and each question reached once', async () => {
     await renderReviewSet(createReviewStates(1, 1));

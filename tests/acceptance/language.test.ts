@@ -11,7 +11,8 @@ import {
 import { renderExam } from '../support/mockExam';
 import { renderApp, restartApp, setAppState } from '../support/renderApp';
 import { enableReminder } from '../support/serviceInteractions';
-import { createMemo, createReviewState, getQuestion, TODAY, TOMORROW } from '../support/testData';
+import { getQuestion } from '../support/testContent';
+import { createMemo, createReviewState, TODAY, TOMORROW } from '../support/testData';
 import type { TestDevice } from '../support/testDevice';
 
 /** Starts and ends on Home. */
@@ -106,7 +107,7 @@ describe('switching the language', () => {
     await switchToJapanese();
     await pressButton(/^模擬試験を再開/);
 
-    expect(screen.getByText(getQuestion('c1-004', 'ja').stem)).toBeOnTheScreen();
+    expect(screen.getByText(getQuestion('c1-004').ja.stem)).toBeOnTheScreen();
     expect(getChoice('correct')).toBeChecked();
   });
 
@@ -117,7 +118,7 @@ describe('switching the language', () => {
     await pressButton('新しい問題');
     await answerQuestion('correct');
 
-    expect(screen.getByText(getQuestion('c1-001', 'ja').explanation)).toBeOnTheScreen();
+    expect(screen.getByText(getQuestion('c1-001').ja.explanation)).toBeOnTheScreen();
     expect(screen.getByLabelText('自分のメモ')).toHaveDisplayValue('Bread counts');
   });
 });
@@ -149,8 +150,8 @@ describe('switching the language during a set', () => {
     await switchToJapanese();
     await pressButton(/^続きから/);
 
-    expect(screen.getByText(getQuestion('c1-003', 'ja').stem)).toBeOnTheScreen();
-    expect(screen.getByText('第1章 発酵とは')).toBeOnTheScreen();
+    expect(screen.getByText(getQuestion('c1-003').ja.stem)).toBeOnTheScreen();
+    expect(screen.getByText('第1章 トピック1A')).toBeOnTheScreen();
   });
 });
 

@@ -1,63 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { answerQuestion, pressButton } from '../support/interactions';
-import { advanceTime, restartApp, setAppState, setFontScale } from '../support/renderApp';
+import { advanceTime, restartApp, setAppState } from '../support/renderApp';
 import {
   AUTOSAVE_WAIT_MS,
   createReviewStates,
   getMemoField,
-  pressQuestionRow,
-  renderNewSet,
-  renderQuestionView,
+  openFirstQuestionFromHome,
+  renderAnsweredQuestion,
   renderReviewSet,
   typeMemo,
 } from '../support/studyLoop';
-import { createMemo } from '../support/testData';
-
-async function renderAnsweredQuestion() {
-  const device = await renderNewSet();
-  await answerQuestion('correct');
-  return device;
-}
-
-async function openFirstQuestionFromHome() {
-  await pressButton(/^Fermentation basics,/);
-  await pressButton(/^What fermentation is,/);
-  await pressQuestionRow('c1-001');
-}
-
-describe('acceptance check 6: memo', () => {
-  it('shows a memo typed in Quiz in Question View', async () => {
-    await renderAnsweredQuestion();
-
-    typeMemo('Bread counts too');
-    await pressButton('Close');
-    await openFirstQuestionFromHome();
-
-    expect(getMemoField()).toHaveDisplayValue('Bread counts too');
-  });
-
-  it('keeps the typed text when the text size changes', async () => {
-    await renderAnsweredQuestion();
-    typeMemo('Bread counts too');
-
-    await setFontScale(1.3);
-
-    expect(getMemoField()).toHaveDisplayValue('Bread counts too');
-  });
-
-  it.each(['', ' \n\u3000'])('deletes the memo when its text becomes %j', async (text) => {
-    const memos = [createMemo('c1-001', 'Old hint'), createMemo('c1-002', 'Other hint')];
-    const { database } = await renderQuestionView('c1-001', { studyData: { memos } });
-
-    typeMemo(text);
-    await pressButton('Go back');
-    await pressQuestionRow('c1-001');
-
-    expect(getMemoField()).toHaveDisplayValue('');
-    expect(database.getRows('Memo')).toMatchObject([{ questionId: 'c1-002' }]);
-  });
-});
 
 describe('a memo', () => {
   it('is saved, trimmed, when the field loses the focus', async () => {

@@ -6,13 +6,8 @@ import { createLoggedAnswer } from '../support/backupData';
 import { answerQuestion, pressButton } from '../support/interactions';
 import { renderExam, submitExam } from '../support/mockExam';
 import { renderApp } from '../support/renderApp';
-import {
-  createReviewState,
-  listQuestionIds,
-  TODAY,
-  TOMORROW,
-  YESTERDAY,
-} from '../support/testData';
+import { listQuestionIds } from '../support/testContent';
+import { createReviewState, TODAY, TOMORROW, YESTERDAY } from '../support/testData';
 
 async function renderProgress(studyData: Partial<StudyData> = {}) {
   await renderApp({ studyData });
@@ -102,7 +97,7 @@ describe('the weakest topics', () => {
     await renderProgress({
       reviewStates: [
         createReviewState('c1-001', { timesCorrect: 40, timesWrong: 10 }),
-        createReviewState('c1-009', { timesCorrect: 3, timesWrong: 2 }),
+        createReviewState('c1-011', { timesCorrect: 3, timesWrong: 2 }),
         createReviewState('c1-023', { timesCorrect: 4, timesWrong: 6 }),
         createReviewState('c1-031', { timesCorrect: 1, timesWrong: 1 }),
         createReviewState('c1-032', { timesCorrect: 0, timesWrong: 3 }),
@@ -111,9 +106,9 @@ describe('the weakest topics', () => {
 
     const rows = screen.getAllByRole('button', { name: /% correct/ });
     expect(rows).toHaveLength(3);
-    expect(rows[0]).toHaveTextContent(/^Mechanisms20% correct/);
-    expect(rows[1]).toHaveTextContent(/^Fermentation versus spoilage40% correct/);
-    expect(rows[2]).toHaveTextContent(/^Microbe types and roles60% correct/);
+    expect(rows[0]).toHaveTextContent(/^Topic 1D20% correct/);
+    expect(rows[1]).toHaveTextContent(/^Topic 1C40% correct/);
+    expect(rows[2]).toHaveTextContent(/^Topic 1B60% correct/);
   });
 
   it.each([

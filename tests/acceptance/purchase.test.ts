@@ -1,105 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { allowConsoleOutput } from '../support/consoleGuard';
-import { answerQuestions, pressButton } from '../support/interactions';
-import { launchApp, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import {
   buyProduct,
   getOpenChapterCount,
   getStoredProductIds,
-  OFFLINE_MESSAGE,
-  openUnlock,
-  queryAd,
   returnToForeground,
 } from '../support/serviceInteractions';
-import { createTestDevice } from '../support/testDevice';
-
-describe('acceptance check 8: locked chapter', () => {
-  it('opens Unlock from chapter 4', async () => {
-    await renderApp();
-
-    await pressButton('Around the world, locked');
-
-    expect(screen.getByRole('heading', { name: 'Open all six chapters' })).toBeOnTheScreen();
-  });
-
-  it('lists only chapter 1 in Random setup', async () => {
-    await renderApp();
-
-    await pressButton('Random');
-
-    expect(screen.getAllByRole('checkbox')).toHaveLength(1);
-    expect(screen.getByRole('checkbox', { name: 'Fermentation basics' })).toBeOnTheScreen();
-  });
-});
-
-describe('acceptance check 9: unlock-only purchase', () => {
-  it('opens all chapters and keeps the ad', async () => {
-    await renderApp();
-
-    await buyProduct('unlock_all');
-
-    expect(getOpenChapterCount()).toBe(6);
-    expect(queryAd()).toBeOnTheScreen();
-  });
-
-  it('returns to the same state with a restore after a reinstall', async () => {
-    const { billing } = await renderApp();
-    await buyProduct('unlock_all');
-    screen.unmount();
-    // Offline at launch, so that the launch check cannot be what restores the purchase.
-    billing.isOffline = true;
-    await renderApp({ services: { billing } });
-    billing.isOffline = false;
-    expect(getOpenChapterCount()).toBe(1);
-
-    await pressButton('Settings');
-    await pressButton('Restore purchases');
-    await pressButton('Go back');
-
-    expect(getOpenChapterCount()).toBe(6);
-    expect(queryAd()).toBeOnTheScreen();
-  });
-});
-
-describe('acceptance check 10: bundle purchase', () => {
-  it('opens all chapters and removes the ad', async () => {
-    await renderApp();
-
-    await buyProduct('unlock_all_no_ads');
-
-    expect(getOpenChapterCount()).toBe(6);
-    expect(queryAd()).toBeNull();
-  });
-});
-
-describe('acceptance check 12: offline', () => {
-  async function renderOfflineApp() {
-    const device = await createTestDevice();
-    device.billing.isOffline = true;
-    await launchApp(device);
-    return device;
-  }
-
-  it('completes and records a set', async () => {
-    const { database } = await renderOfflineApp();
-
-    await pressButton('Start new');
-    await answerQuestions(10, 'correct');
-
-    expect(screen.getByText('10/10')).toBeOnTheScreen();
-    expect(database.getRows('AnswerLog')).toHaveLength(10);
-  });
-
-  it('shows the offline message for Buy', async () => {
-    await renderOfflineApp();
-    await openUnlock();
-
-    await pressButton('Buy');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(OFFLINE_MESSAGE);
-  });
-});
 
 describe('storing a purchase', () => {
   async function buyWithFailingCommit() {

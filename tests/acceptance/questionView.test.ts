@@ -3,18 +3,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getButton, pressButton } from '../support/interactions';
 import { waitForIdle } from '../support/renderApp';
 import { getHeading, getStat, renderQuestionView } from '../support/studyLoop';
-import { createReviewState, getQuestion, TOMORROW, YESTERDAY } from '../support/testData';
+import { getQuestion } from '../support/testContent';
+import { createReviewState, TOMORROW, YESTERDAY } from '../support/testData';
 
 const question = getQuestion('c1-001');
-const answerLabel = `${question.choices[question.correctIndex]}, correct answer`;
+const answerLabel = `${question.en.choices[question.correctIndex]}, correct answer`;
 
 describe('Question View', () => {
   it('shows the stem, the correct answer, the explanation and the terms', async () => {
     await renderQuestionView('c1-001');
 
-    expect(getHeading(question.stem)).toBeOnTheScreen();
+    expect(getHeading(question.en.stem)).toBeOnTheScreen();
     expect(screen.getByLabelText(answerLabel)).toBeOnTheScreen();
-    expect(screen.getByText(question.explanation)).toBeOnTheScreen();
+    expect(screen.getByText(question.en.explanation)).toBeOnTheScreen();
     expect(screen.getByText('発酵 hakkō')).toBeOnTheScreen();
   });
 
@@ -23,7 +24,9 @@ describe('Question View', () => {
 
     await pressButton('Why not the other choices?');
 
-    expect(question.choiceNotes.filter((note) => note && screen.queryByText(note))).toHaveLength(3);
+    expect(question.en.choiceNotes.filter((note) => note && screen.queryByText(note))).toHaveLength(
+      3,
+    );
   });
 
   it('stores nothing when the answer is tapped and the screen is left', async () => {

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { createFixedContent } from '../support/fixedContent';
 import {
   answerQuestion,
   answerQuestions,
@@ -16,11 +17,13 @@ import {
   renderNewSet,
   renderReviewSet,
 } from '../support/studyLoop';
-import { getQuestion } from '../support/testData';
+import { getQuestion, setTestContent } from '../support/testContent';
+
+setTestContent(createFixedContent({ 'c1-001': { termIds: ['hakko', 'koji'] } }));
 
 const question = getQuestion('c1-001');
-const correctChoice = question.choices[question.correctIndex]!;
-const wrongChoice = question.choices[getWrongIndex(question)]!;
+const correctChoice = question.en.choices[question.correctIndex]!;
+const wrongChoice = question.en.choices[getWrongIndex(question)]!;
 
 function getChoiceButtons() {
   return within(screen.getByLabelText('Choices')).getAllByRole('button');
@@ -29,12 +32,12 @@ function getChoiceButtons() {
 /** The index in the bank of each choice, from top to bottom. */
 function getChoiceOrder() {
   return getChoiceButtons().map((button) =>
-    question.choices.findIndex((choice) => within(button).queryByText(choice)),
+    question.en.choices.findIndex((choice) => within(button).queryByText(choice)),
   );
 }
 
 function getDisplayedNotes() {
-  return question.choiceNotes.filter((note) => note !== null && screen.queryByText(note));
+  return question.en.choiceNotes.filter((note) => note !== null && screen.queryByText(note));
 }
 
 describe('an unanswered question', () => {
@@ -42,7 +45,7 @@ describe('an unanswered question', () => {
     await renderNewSet();
 
     expect(getQuestionCounter()).toHaveTextContent('1/10');
-    expect(getHeading(question.stem)).toBeOnTheScreen();
+    expect(getHeading(question.en.stem)).toBeOnTheScreen();
     expect(getChoiceOrder().sort()).toEqual([0, 1, 2, 3]);
   });
 
@@ -50,7 +53,7 @@ describe('an unanswered question', () => {
     await renderNewSet();
 
     expect(queryButton(/correct answer$/)).toBeNull();
-    expect(screen.queryByText(question.explanation)).toBeNull();
+    expect(screen.queryByText(question.en.explanation)).toBeNull();
     expect(screen.queryByLabelText('My memo')).toBeNull();
     expect(queryButton('Next')).toBeNull();
   });
@@ -82,7 +85,7 @@ describe('the order of the choices', () => {
       (bankIndex, displayIndex) => bankIndex !== displayIndex,
     )!;
 
-    await pressButton(question.choices[movedIndex]!);
+    await pressButton(question.en.choices[movedIndex]!);
 
     expect(database.getRows('AnswerLog')).toMatchObject([{ chosenIndex: movedIndex }]);
   });
@@ -103,7 +106,7 @@ describe.each([
 
     expect(getHeading(verdict)).toBeOnTheScreen();
     expect(getButton(`${correctChoice}, correct answer`)).toBeOnTheScreen();
-    expect(screen.getByText(question.explanation)).toBeOnTheScreen();
+    expect(screen.getByText(question.en.explanation)).toBeOnTheScreen();
   });
 
   it('is announced once to screen readers', async () => {
@@ -131,7 +134,7 @@ describe('a correct answer', () => {
     await answerQuestion('correct');
 
     expect(screen.getByText('発酵 hakkō')).toBeOnTheScreen();
-    expect(screen.getByText('微生物 biseibutsu')).toBeOnTheScreen();
+    expect(screen.getByText('麹 kōji')).toBeOnTheScreen();
   });
 
   it('names the day of the next review', async () => {
@@ -158,7 +161,7 @@ describe('a wrong answer', () => {
     await answerQuestion('wrong');
 
     expect(screen.getByText(`Why not “${wrongChoice}”?`)).toBeOnTheScreen();
-    expect(getDisplayedNotes()).toEqual([question.choiceNotes[getWrongIndex(question)]]);
+    expect(getDisplayedNotes()).toEqual([question.en.choiceNotes[getWrongIndex(question)]]);
   });
 
   it('disables the choices', async () => {

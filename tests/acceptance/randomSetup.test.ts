@@ -9,7 +9,7 @@ import {
 } from '../support/interactions';
 import { renderApp, restartApp, waitForIdle } from '../support/renderApp';
 import { getQuestionCounter } from '../support/studyLoop';
-import { banks } from '../support/testData';
+import { getTestBank } from '../support/testContent';
 
 async function renderRandomSetup() {
   const device = await renderApp({ ownedProductId: 'unlock_all' });
@@ -18,7 +18,7 @@ async function renderRandomSetup() {
 }
 
 function getChapterCheckbox(chapterId: number) {
-  return screen.getByRole('checkbox', { name: banks.en.chapters[chapterId - 1]!.title });
+  return screen.getByRole('checkbox', { name: getTestBank().chapters[chapterId - 1]!.title.en });
 }
 
 async function toggleChapters(chapterIds: number[]) {

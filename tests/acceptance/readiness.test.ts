@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import type { ReviewState } from '../../src/utils/reviewState';
 import { answerQuestion, pressButton } from '../support/interactions';
 import { renderApp, resumeAppAt } from '../support/renderApp';
-import { banks, createReviewState, listQuestionIds, TODAY } from '../support/testData';
+import { getTestBank, listQuestionIds } from '../support/testContent';
+import { createReviewState, TODAY } from '../support/testData';
 
-const ALL_QUESTION_IDS = banks.en.questions.map((question) => question.id);
+const ALL_QUESTION_IDS = getTestBank().questions.map((question) => question.id);
 const CORRECT_TODAY = { lastAnsweredAt: new Date(`${TODAY}T08:00`).toISOString() };
 const ALWAYS_WRONG = {
   repetitions: 0,

@@ -6,11 +6,12 @@ import { renderApp, waitForIdle } from '../support/renderApp';
 import { typeQuery } from '../support/search';
 import { buyProduct, getOpenChapterCount, revokePurchase } from '../support/serviceInteractions';
 import { getMemoField, getStat } from '../support/studyLoop';
-import { createBookmarks, createMemo, createReviewState, getQuestion } from '../support/testData';
+import { getQuestion } from '../support/testContent';
+import { createBookmarks, createMemo, createReviewState } from '../support/testData';
 
 const FREE_ID = 'c1-001';
 const PAID_ID = 'c2-001';
-const PAID_STEM = getQuestion(PAID_ID).stem;
+const PAID_STEM = getQuestion(PAID_ID).en.stem;
 const MEMO_TEXT = 'Mnemonic for the paid question';
 const TIMESTAMP = '2027-10-09T03:00:00.000Z';
 

@@ -1,7 +1,8 @@
 import { renderApp } from '../support/renderApp';
 import { enableReminder } from '../support/serviceInteractions';
 import { createReviewStates } from '../support/studyLoop';
-import { createReviewState, listQuestionIds } from '../support/testData';
+import { listQuestionIds } from '../support/testContent';
+import { createReviewState } from '../support/testData';
 import type { DeviceOptions } from '../support/testDevice';
 
 async function scheduleBodies(options: DeviceOptions) {

@@ -4,23 +4,13 @@ import { allowConsoleOutput } from '../support/consoleGuard';
 import { pressButton } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
 import {
+  DENIED_MESSAGE,
   enableReminder,
-  getNextNotification,
   isReminderToggleOn,
+  renderAppAndDenyPrompt,
   returnToForeground,
   setReminderToggle,
 } from '../support/serviceInteractions';
-import { createReviewStates } from '../support/studyLoop';
-import { TODAY } from '../support/testData';
-
-const DENIED_MESSAGE = 'Notifications are off for Kamosu';
-
-async function renderAppAndDenyPrompt() {
-  const device = await renderApp();
-  device.reminders.promptReply = 'denied';
-  await enableReminder();
-  return device;
-}
 
 async function renderAppAndWithdrawPermission() {
   const device = await renderApp();
@@ -28,27 +18,6 @@ async function renderAppAndWithdrawPermission() {
   await device.reminders.setPermission('denied');
   return device;
 }
-
-describe('acceptance check 11: reminder', () => {
-  it('schedules the due count at 20:00 when permission is granted', async () => {
-    const reviewStates = createReviewStates(1, 3);
-    const device = await renderApp({ studyData: { reviewStates } });
-
-    await enableReminder();
-
-    expect(isReminderToggleOn()).toBe(true);
-    expect(device.reminders.schedule?.reminderTime).toBe('20:00');
-    expect(getNextNotification(device)).toEqual({ fireDay: TODAY, text: '3 reviews due today' });
-  });
-
-  it('returns the toggle to off and shows the message when permission is denied', async () => {
-    const { reminders } = await renderAppAndDenyPrompt();
-
-    expect(isReminderToggleOn()).toBe(false);
-    expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
-    expect(reminders.schedule).toBeNull();
-  });
-});
 
 describe('the permission prompt', () => {
   it('is not shown at launch, on foreground or on opening Settings', async () => {

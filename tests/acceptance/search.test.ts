@@ -1,22 +1,39 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { lightColors } from '../../src/components/theme/tokens';
+import { createFixedContent } from '../support/fixedContent';
 import { getButton, pressButton, pressRadio } from '../support/interactions';
 import { renderApp, setFontScale } from '../support/renderApp';
 import { typeQuery } from '../support/search';
 import { getMemoField } from '../support/studyLoop';
-import {
-  banks,
-  createBookmarks,
-  createMemo,
-  createReviewState,
-  getQuestion,
-} from '../support/testData';
+import { getQuestion, getTestBank, setTestContent } from '../support/testContent';
+import { createBookmarks, createMemo, createReviewState } from '../support/testData';
 import type { DeviceOptions } from '../support/testDevice';
 
 const INTRO_MESSAGE = 'Find any question, explanation, Japanese term or memo.';
 const NO_RESULTS_MESSAGE = 'Nothing matches. Try fewer words, or one of these.';
 const HIGHLIGHT_STYLE = { backgroundColor: lightColors.accentMuted };
+
+setTestContent(
+  createFixedContent({
+    'c1-001': { en: { explanation: 'The oven killed the yeast.' } },
+    'c1-002': { en: { stem: 'It comes from fervere. What does that verb mean?' } },
+    'c1-004': { termIds: ['koji'] },
+    'c1-007': { en: { choices: ['Caramelization of leaf sugars', 'Mold', 'Yeast', 'Enzymes'] } },
+    'c1-012': { en: { explanation: 'Aspergillus oryzae' } },
+    'c1-014': { en: { explanation: 'Aspergillus sojae' } },
+    'c1-019': { en: { explanation: 'Aspergillus luchuensis' } },
+    'c1-020': { en: { explanation: 'Aspergillus niger' } },
+    'c1-033': { en: { stem: 'Why does the marinade (salted) soften meat?' } },
+    'c1-046': {
+      en: { stem: 'What makes the holes in Emmental?' },
+      ja: { stem: 'エメンタールの穴' },
+    },
+    'c1-048': { en: { stem: 'What does malolactic conversion do?' } },
+    'c4-030': { en: { explanation: 'Malolactic conversion softens wine.' } },
+    'c4-042': { en: { stem: 'What is injera made from?' } },
+  }),
+);
 
 const studyData = {
   reviewStates: [
@@ -39,10 +56,10 @@ async function renderSearch(options: DeviceOptions = {}) {
 
 /** The list is virtualized, so only the ids of its first rows are returned. */
 function listResultIds() {
-  const questions = [...banks.en.questions, ...banks.ja.questions];
+  const questions = getTestBank().questions;
   return screen
-    .queryAllByRole('button', { name: /^(Ch\. |第)\d/ })
-    .map((row) => questions.find(({ stem }) => within(row).queryByText(stem))?.id);
+    .queryAllByRole('button', { name: /^Ch\. \d/ })
+    .map((row) => questions.find(({ en }) => within(row).queryByText(en.stem))?.id);
 }
 
 describe('searching', () => {
@@ -50,7 +67,7 @@ describe('searching', () => {
     ['a stem', 'what does that verb mean', 'c1-002'],
     ['a choice', 'caramelization leaf', 'c1-007'],
     ['an explanation', 'oven killed', 'c1-001'],
-    ['a term', 'gogen', 'c1-002'],
+    ['a term', 'koji', 'c1-004'],
     ['a memo', 'mnemonic', 'c1-001'],
     ['a percent sign', '99%', 'c1-014'],
     ['quotes', `it's "blue"`, 'c1-014'],
@@ -73,14 +90,11 @@ describe('searching', () => {
   });
 
   it.each(['麹', 'こうじ', 'koji'])('finds the term 麹 by %s in Japanese', async (query) => {
-    const bookmarks = createBookmarks(['c1-004']);
-    await renderSearch({ languageCode: 'ja', studyData: { bookmarks } });
-    // The list is virtualized. The filter keeps c1-004 within the rendered rows.
-    await pressRadio('ブックマーク');
+    await renderSearch({ languageCode: 'ja' });
 
     await typeQuery(query);
 
-    expect(screen.getByText(getQuestion('c1-004', 'ja').stem)).toBeOnTheScreen();
+    expect(screen.getByText(getQuestion('c1-004').ja.stem)).toBeOnTheScreen();
   });
 
   it('lists a stem match before an earlier question that matches elsewhere', async () => {

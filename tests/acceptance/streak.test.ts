@@ -1,50 +1,6 @@
-import { answerQuestion, answerQuestions, pressButton } from '../support/interactions';
-import { renderApp, restartApp, resumeAppAt } from '../support/renderApp';
-import { getStat } from '../support/studyLoop';
+import { restartApp, resumeAppAt } from '../support/renderApp';
+import { answerNewQuestion, getStat, renderWithStreak } from '../support/studyLoop';
 import { TODAY, TOMORROW, YESTERDAY } from '../support/testData';
-
-function renderWithStreak(current: number, lastStudyDay: string, now?: string) {
-  return renderApp({ now, studyData: { streak: { current, longest: current, lastStudyDay } } });
-}
-
-/** Starts and ends on Home. */
-async function answerNewQuestion() {
-  await pressButton('Start new');
-  await answerQuestion('correct');
-  await pressButton('Close');
-}
-
-describe('acceptance check 7: streak', () => {
-  it('goes from 3 to 4 with one answer on the next day', async () => {
-    await renderWithStreak(3, YESTERDAY);
-
-    await answerNewQuestion();
-
-    expect(getStat('4 day streak')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['4 day streak', '2027-10-11T23:50'],
-    ['0 day streak', '2027-10-12T00:10'],
-  ])('shows "%s" on %s after an answer on 2027-10-10', async (expectedStat, launchTime) => {
-    const device = await renderWithStreak(3, YESTERDAY);
-    await answerNewQuestion();
-
-    jest.setSystemTime(new Date(launchTime));
-    await restartApp(device);
-
-    expect(getStat(expectedStat)).toBeOnTheScreen();
-  });
-
-  it('counts a day once, even if all its answers are wrong', async () => {
-    const { database } = await renderWithStreak(3, YESTERDAY);
-    await pressButton('Start new');
-
-    await answerQuestions(2, 'wrong');
-
-    expect(database.getRows('Streak')).toMatchObject([{ current: 4, longest: 4 }]);
-  });
-});
 
 describe('a lapsed streak', () => {
   it('shows 0 on foreground without storing it', async () => {

@@ -1,18 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
+import { listIdRange } from '../support/fixedContent';
 import { answerQuestion, answerQuestions, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createReviewState } from '../support/testData';
 
 async function startFromQuestionList() {
   await pressButton(/^Fermentation basics/);
-  await pressButton(/^Fermentation versus spoilage/);
+  await pressButton(/^Topic 1C/);
   await pressButton('Practice this topic');
 }
 
 async function startFromProgress() {
   await pressButton('Progress');
-  await pressButton(/^Fermentation versus spoilage/);
+  await pressButton(/^Topic 1C/);
 }
 
 describe.each([
@@ -25,19 +26,10 @@ describe.each([
     await renderApp({ studyData });
 
     await startPractice();
-    const askedIds = await answerQuestions(8, 'correct');
+    const askedIds = await answerQuestions(10, 'correct');
 
-    expect(askedIds).toEqual([
-      'c1-023',
-      'c1-024',
-      'c1-025',
-      'c1-026',
-      'c1-027',
-      'c1-028',
-      'c1-029',
-      'c1-030',
-    ]);
-    expect(screen.getByLabelText('8 of 8 correct')).toBeOnTheScreen();
+    expect(askedIds).toEqual(listIdRange(1, 21, 30));
+    expect(screen.getByLabelText('10 of 10 correct')).toBeOnTheScreen();
   });
 
   it('logs its answers in mode chapter', async () => {

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { ReviewState } from '../../src/utils/reviewState';
 import { answerQuestion, answerQuestions, pressButton, queryButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createReviewState, getQuestion, listQuestionIds, TODAY } from '../support/testData';
+import { getQuestion, listQuestionIds } from '../support/testContent';
+import { createReviewState, TODAY } from '../support/testData';
 
 const EMPTY_MESSAGE = 'No weak spots right now. Questions you miss will gather here.';
 
@@ -34,8 +35,8 @@ describe('the list of weak spots', () => {
     ]);
 
     expect(screen.getByText(/^2 questions/)).toBeOnTheScreen();
-    expect(screen.getByText(getQuestion('c1-001').stem)).toBeOnTheScreen();
-    expect(screen.getByText(getQuestion('c1-002').stem)).toBeOnTheScreen();
+    expect(screen.getByText(getQuestion('c1-001').en.stem)).toBeOnTheScreen();
+    expect(screen.getByText(getQuestion('c1-002').en.stem)).toBeOnTheScreen();
   });
 
   it('marks a question that one more correct day clears', async () => {
@@ -60,7 +61,7 @@ describe('the list of weak spots', () => {
     await answerQuestion('wrong');
     await pressButton('Close');
 
-    expect(screen.getByText(getQuestion('c1-001').stem)).toBeOnTheScreen();
+    expect(screen.getByText(getQuestion('c1-001').en.stem)).toBeOnTheScreen();
     expect(screen.getByText('Missed once')).toBeOnTheScreen();
   });
 
@@ -109,7 +110,7 @@ describe('a set of weak spots', () => {
     await pressButton(/^Practice/);
 
     expect(screen.getByText('1/1')).toBeOnTheScreen();
-    expect(screen.getByText(getQuestion('c1-001').stem)).toBeOnTheScreen();
+    expect(screen.getByText(getQuestion('c1-001').en.stem)).toBeOnTheScreen();
   });
 
   it('logs its answers in mode weak_questions', async () => {

@@ -1,6 +1,6 @@
-import type { Question } from '../../src/utils/bank';
+import { bundledBank } from './bundledBank';
+import type { QuestionText } from '../../src/utils/bank';
 import { sumNumbers } from '../../src/utils/math';
-import { banks } from '../support/testData';
 
 const MAX_SCORE_RATIO = 0.32;
 
@@ -19,7 +19,7 @@ function splitBigrams(text: string) {
 }
 
 /** The probability of a correct guess: tied choices share the point. */
-function scoreGuess({ stem, choices, correctIndex }: Question, rateChoice: RateChoice) {
+function scoreGuess({ stem, choices }: QuestionText, correctIndex: number, rateChoice: RateChoice) {
   const ratings = choices.map((choice, choiceIndex) => rateChoice(choice, choiceIndex, stem));
   const maxRating = Math.max(...ratings);
   const tieCount = ratings.filter((rating) => rating === maxRating).length;
@@ -27,9 +27,11 @@ function scoreGuess({ stem, choices, correctIndex }: Question, rateChoice: RateC
 }
 
 describe.each([
-  ['English', banks.en.questions, splitWords],
-  ['Japanese', banks.ja.questions, splitBigrams],
-])('guessing in %s', (_language, questions, splitTokens) => {
+  ['en', splitWords],
+  ['ja', splitBigrams],
+] as const)('guessing in %s', (language, splitTokens) => {
+  const { questions } = bundledBank;
+
   function countSharedTokens(choice: string, stem: string) {
     const stemTokens = new Set(splitTokens(stem));
     return new Set(splitTokens(choice).filter((token) => stemTokens.has(token))).size;
@@ -44,7 +46,9 @@ describe.each([
     ['index 2', (_choice, index) => Number(index === 2)],
     ['index 3', (_choice, index) => Number(index === 3)],
   ])('scores at most 32 percent by picking %s', (_name, rateChoice) => {
-    const scores = questions.map((question) => scoreGuess(question, rateChoice));
+    const scores = questions.map((question) =>
+      scoreGuess(question[language], question.correctIndex, rateChoice),
+    );
 
     const scoreRatio = sumNumbers(scores) / questions.length;
     const guessedIds = questions.filter((_, index) => scores[index] === 1).map(({ id }) => id);

@@ -24,20 +24,42 @@ test('the questions of one day are due after a reload on the next', async ({ app
   await expect(app.getText('3 reviews due')).toBeVisible();
 });
 
-test('a reload keeps the unfinished set, the bookmark and the memo', async ({ app, page }) => {
+test('a reload keeps the unfinished set', async ({ app, page }) => {
   await app.launchApp();
   await app.pressButton('Start new');
-  const { stem } = await app.getDisplayedQuestion();
-  await app.pressChoice(false);
+  await app.answerQuestions(1, false);
+
+  await page.reload();
+
+  await expect(app.getRow('Resume')).toContainText('2/11');
+});
+
+test('a reload keeps a bookmark', async ({ app, page }) => {
+  await app.launchApp();
+  await app.pressButton('Start new');
+  const question = await app.getDisplayedQuestion();
   await app.pressButton('Add bookmark');
+  await app.getButton('Remove bookmark').waitFor();
+
+  await page.reload();
+
+  await app.pressButton('Bookmarks');
+  await expect(app.getRow(question.en.stem)).toBeVisible();
+});
+
+test('a reload keeps a memo', async ({ app, page }) => {
+  await app.launchApp();
+  await app.pressButton('Start new');
+  const question = await app.getDisplayedQuestion();
+  await app.pressChoice(false);
   await page.getByRole('textbox').fill('麹 "koji" 🍶');
   await app.getText('Saved').waitFor();
 
   await page.reload();
 
-  await expect(app.getRow('Resume')).toContainText('2/11');
-  await app.pressButton('Bookmarks');
-  await app.pressRow(stem);
+  await app.openChapter(question.chapter);
+  await app.pressRow(question.topic.title.en);
+  await app.pressRow(question.en.stem);
   await expect(page.getByRole('textbox')).toHaveValue('麹 "koji" 🍶');
 });
 

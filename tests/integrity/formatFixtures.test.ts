@@ -7,9 +7,13 @@ import { importFileText, openStores } from './headlessApp';
 import { recordAnswer } from '../../src/state/actions/studySet';
 import { selectMockExam } from '../../src/state/database/mockExam';
 import { readStudyData } from '../../src/state/database/studyData';
+import { bundledContent } from '../../src/state/services/bundledContent';
 import { parseBackup } from '../../src/utils/backupFile';
+import { setTestContent } from '../support/testContent';
 import { createTestDatabase } from '../support/TestDatabase';
 import { createTestDevice } from '../support/testDevice';
+
+setTestContent(bundledContent);
 
 function readFixture(fileName: string) {
   return readFileSync(require.resolve(`../fixtures/${fileName}`));

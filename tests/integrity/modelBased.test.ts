@@ -6,7 +6,7 @@ import { INITIAL_TIME_ZONE, StudyModel } from './StudyModel';
 import { PRODUCT_IDS } from '../../src/utils/entitlements';
 import { EXAM_TYPES } from '../../src/utils/mockExam';
 import type { StudySource } from '../../src/utils/studySource';
-import { getQuestion } from '../support/testData';
+import { getQuestion } from '../support/testContent';
 import { createTestDevice } from '../support/testDevice';
 
 type Command = fc.AsyncCommand<StudyModel, commands.RunningApp>;
@@ -39,7 +39,7 @@ const sourceArbitrary = fc.constantFrom<StudySource>(
   { type: 'new', chapterId: 2 },
   { type: 'chapter', chapterId: 1 },
   { type: 'chapter', chapterId: 2 },
-  { type: 'topic', chapterId: 2, topicId: getQuestion('c2-001').topic },
+  { type: 'topic', chapterId: 2, topicId: getQuestion('c2-001').topic.id },
   { type: 'review' },
   { type: 'review', chapterId: 2 },
   { type: 'random', chapterIds: [1, 2, 3, 4, 5, 6], setSize: 10 },

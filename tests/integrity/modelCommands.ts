@@ -10,7 +10,7 @@ import { startLifecycle } from '../../src/state/lifecycle';
 import type { ProductId } from '../../src/utils/entitlements';
 import type { ExamType } from '../../src/utils/mockExam';
 import type { StudySource } from '../../src/utils/studySource';
-import { getQuestion } from '../support/testData';
+import { getQuestion } from '../support/testContent';
 import type { TestDevice } from '../support/testDevice';
 
 const HOUR_MS = 3_600_000;

@@ -76,7 +76,7 @@ function assertSetAndExamMatchModel(model: StudyModel, { stores }: HeadlessApp) 
 }
 
 async function assertStoresMatchDatabase({ device, stores }: HeadlessApp) {
-  const storedState = await readStudyState(device.database.openConnection(), stores.banks.en);
+  const storedState = await readStudyState(device.database.openConnection(), stores.bank);
 
   expect(getPersistentState(stores)).toMatchObject(storedState);
 }

@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { waitForIdle } from './renderApp';
-import { banks } from './testData';
-import type { Question } from '../../src/utils/bank';
-
-const questionsByStem = new Map(
-  [...banks.en.questions, ...banks.ja.questions].map((question) => [question.stem, question]),
-);
+import { getTestBank } from './testContent';
+import { CHOICE_INDEXES, type Question } from '../../src/utils/bank';
 
 export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
@@ -36,22 +32,27 @@ export async function pressRadio(name: string | RegExp) {
   await waitForIdle();
 }
 
-/** The question on the Quiz, Exam or Question screen, in the language shown. */
+/** The question on the Quiz, Exam or Question screen. */
 export function getDisplayedQuestion() {
   const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
-  const question = headings.map((text) => questionsByStem.get(text)).find(Boolean);
+  const question = getTestBank().questions.find(
+    ({ en, ja }) => headings.includes(en.stem) || headings.includes(ja.stem),
+  );
   if (!question) throw new Error(`No stem among the headings: ${headings.join(' | ')}`);
   return question;
 }
 
 export function getWrongIndex(question: Question) {
-  return (question.correctIndex + 1) % question.choices.length;
+  return (question.correctIndex + 1) % CHOICE_INDEXES.length;
 }
 
 export function getChoice(outcome: 'correct' | 'wrong') {
   const question = getDisplayedQuestion();
   const choiceIndex = outcome === 'correct' ? question.correctIndex : getWrongIndex(question);
-  return screen.getByLabelText(question.choices[choiceIndex]!);
+  return (
+    screen.queryByLabelText(question.en.choices[choiceIndex]!) ??
+    screen.getByLabelText(question.ja.choices[choiceIndex]!)
+  );
 }
 
 export async function answerQuestion(outcome: 'correct' | 'wrong') {

@@ -1,6 +1,6 @@
 import { getWrongIndex, pressButton } from './interactions';
 import { launchApp } from './renderApp';
-import { getQuestion, listQuestionIds } from './testData';
+import { getQuestion, listQuestionIds } from './testContent';
 import { createTestDevice, type DeviceOptions } from './testDevice';
 import { replaceMockExam } from '../../src/state/database/mockExam';
 import type { ExamType } from '../../src/utils/mockExam';

@@ -2,11 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { pressButton, pressRadio } from './interactions';
-import { setAppState, waitForIdle } from './renderApp';
+import { renderApp, setAppState, waitForIdle } from './renderApp';
 import type { TestDevice } from './testDevice';
 import type { ProductId } from '../../src/utils/entitlements';
 
 export const OFFLINE_MESSAGE = "Can't reach the store — try again when online.";
+export const DENIED_MESSAGE = 'Notifications are off for Kamosu';
 
 const PRODUCT_NAMES = {
   unlock_all: /^Unlock all questions/,
@@ -78,4 +79,11 @@ export async function enableReminder() {
 
 export function getNextNotification(device: TestDevice) {
   return device.reminders.schedule?.notificationBodies[0];
+}
+
+export async function renderAppAndDenyPrompt() {
+  const device = await renderApp();
+  device.reminders.promptReply = 'denied';
+  await enableReminder();
+  return device;
 }

@@ -20,6 +20,18 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 // The presets end every native animation at once, which would unmount the confetti unseen.
 jest.mock('react-native-confetti-cannon', () => () => null);
 
+// jest.config.js loads the swipeable from source, and the compiled utilities reject its gestures.
+jest.mock('react-native-gesture-handler/jest-utils', () =>
+  jest.requireActual('react-native-gesture-handler/src/jestUtils'),
+);
+
+// Jest has no layout. With every view at x = 0, the swipe's action is as wide as its row.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  measure: () => ({ pageX: 0 }),
+}));
+
 installConsoleGuard();
 
 beforeEach(async () => {

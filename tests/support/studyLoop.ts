@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getButton, pressButton } from './interactions';
+import { answerQuestion, getButton, pressButton } from './interactions';
 import { renderApp, waitForIdle } from './renderApp';
-import {
-  banks,
-  createBookmarks,
-  createReviewState,
-  getQuestion,
-  listQuestionIds,
-} from './testData';
+import { getQuestion, getTestBank, listQuestionIds } from './testContent';
+import { createBookmarks, createReviewState } from './testData';
 import type { DeviceOptions } from './testDevice';
 import type { ReviewState } from '../../src/utils/reviewState';
 
@@ -71,16 +66,18 @@ export function getQuestionCounter() {
 export function getListedQuestionIds() {
   return screen
     .getAllByText(/./)
-    .flatMap(({ props }) => banks.en.questions.find(({ stem }) => stem === props.children) ?? [])
+    .flatMap(
+      ({ props }) => getTestBank().questions.find(({ en }) => en.stem === props.children) ?? [],
+    )
     .map((question) => question.id);
 }
 
 export function getQuestionRow(questionId: string) {
-  return getButton(getQuestion(questionId).stem);
+  return getButton(getQuestion(questionId).en.stem);
 }
 
 export async function pressQuestionRow(questionId: string) {
-  await pressButton(getQuestion(questionId).stem);
+  await pressButton(getQuestion(questionId).en.stem);
 }
 
 /** Runs the "Remove bookmark" action that a row of Bookmarks offers to screen readers. */
@@ -100,4 +97,27 @@ export function getMemoField() {
 export function typeMemo(text: string) {
   fireEvent(getMemoField(), 'focus');
   fireEvent.changeText(getMemoField(), text);
+}
+
+export async function renderAnsweredQuestion() {
+  const device = await renderNewSet();
+  await answerQuestion('correct');
+  return device;
+}
+
+export async function openFirstQuestionFromHome() {
+  await pressButton(/^Fermentation basics,/);
+  await pressButton(new RegExp(`^${getQuestion('c1-001').topic.title.en},`));
+  await pressQuestionRow('c1-001');
+}
+
+export function renderWithStreak(current: number, lastStudyDay: string, now?: string) {
+  return renderApp({ now, studyData: { streak: { current, longest: current, lastStudyDay } } });
+}
+
+/** Starts and ends on Home. */
+export async function answerNewQuestion() {
+  await pressButton('Start new');
+  await answerQuestion('correct');
+  await pressButton('Close');
 }

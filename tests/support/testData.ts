@@ -1,6 +1,4 @@
-import { bundledContent, loadBanks } from '../../src/state/bank';
 import type { Bookmark } from '../../src/utils/bookmark';
-import type { Language } from '../../src/utils/language';
 import type { Memo } from '../../src/utils/memo';
 import type { ReviewState } from '../../src/utils/reviewState';
 
@@ -8,20 +6,6 @@ export const YESTERDAY = '2027-10-09';
 /** A Sunday. */
 export const TODAY = '2027-10-10';
 export const TOMORROW = '2027-10-11';
-
-export const banks = loadBanks(bundledContent);
-
-export function getQuestion(questionId: string, language: Language = 'en') {
-  return banks[language].questionsById.get(questionId)!;
-}
-
-/** The first `count` ids of a chapter, in study order. */
-export function listQuestionIds(chapterId: number, count: number) {
-  return banks.en.questions
-    .filter((question) => question.chapter === chapterId)
-    .slice(0, count)
-    .map((question) => question.id);
-}
 
 /** By default a question answered correctly once, YESTERDAY, and due TODAY. */
 export function createReviewState(

@@ -1,10 +1,11 @@
 import { FakeBackupFiles } from './FakeBackupFiles';
+import { getTestContent } from './testContent';
 import { TODAY } from './testData';
 import { createTestDatabase } from './TestDatabase';
 import { FakeBilling } from '../../dev/FakeBilling';
 import { FakeReminders } from '../../dev/FakeReminders';
 import { createSeededRandom } from '../../dev/seededRandom';
-import { migrateDatabase } from '../../src/state/database/migrations';
+import { migrateDatabase } from '../../src/state/database/migrations/migrateDatabase';
 import { writeStudyData } from '../../src/state/database/studyData';
 import type { Services } from '../../src/state/services/services';
 import type { ProductId } from '../../src/utils/entitlements';
@@ -44,6 +45,7 @@ export async function createTestDevice(options: DeviceOptions = {}) {
 
 export function createServices(device: TestDevice): Services {
   return {
+    content: getTestContent(),
     openDatabase: async () => device.database.openConnection(),
     clock: { getNow: () => new Date(), getMonotonicMs: () => performance.now() },
     random: device.random,

@@ -6,13 +6,15 @@ import { ChapterArt } from '../illustrations/ChapterArt';
 import { LabeledProgressBar } from '../primitives/LabeledProgressBar';
 import { ListRow } from '../primitives/ListRow';
 import { Text } from '../primitives/Text';
+import { useTranslation } from '../translation';
 
 type ChapterScoreRowProps = { chapter: Chapter; score: ExamScore };
 
 export function ChapterScoreRow({ chapter, score }: ChapterScoreRowProps): ReactElement {
+  const { language } = useTranslation();
   return (
     <ListRow accessible leading={<ChapterArt chapterId={chapter.id} size={40} />}>
-      <Text variant="bodyStrong">{chapter.title}</Text>
+      <Text variant="bodyStrong">{chapter.title[language]}</Text>
       <LabeledProgressBar
         ratio={score.percent / 100}
         color={score.isPassed ? 'success' : 'accent'}

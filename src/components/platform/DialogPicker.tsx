@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { useTranslation } from '../translation';
 import type { DateTimePickerProps } from './platformComponents';
 import { ConfirmActions, Dialog } from '../primitives/Dialog';
+import { useTranslation } from '../translation';
 
 type DialogPickerProps = DateTimePickerProps & {
   renderInput: (draftDate: Date, setDraftDate: (date: Date) => void) => ReactElement;

@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '../translation';
 import type { AdSlotProps } from './platformComponents';
 import { ChapterArt } from '../illustrations/ChapterArt';
 import { Icon } from '../primitives/Icon';
@@ -9,6 +8,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { createStylesHook } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 /** The app's own banner. It is bundled, so it loads at once and works offline. */
 export function HouseAdSlot({ onLoad, onOpenUnlock }: AdSlotProps): ReactElement {

@@ -2,10 +2,10 @@ import IosDateTimePicker, { DateTimePickerAndroid } from '@react-native-communit
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { useTranslation } from '../translation';
 import { DialogPicker } from './DialogPicker';
 import type { DateTimePickerProps } from './platformComponents';
 import { useTheme } from '../theme/theme';
+import { useTranslation } from '../translation';
 
 /** Android has a system dialog. iOS has an inline wheel, which the app's own dialog holds. */
 export function NativeDateTimePicker(props: DateTimePickerProps): ReactNode {

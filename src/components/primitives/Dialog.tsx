@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslation } from '../translation';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 type DialogProps = {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from '../translation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 type HeaderProps = {
   onBack: () => void;

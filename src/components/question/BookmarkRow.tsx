@@ -4,13 +4,13 @@ import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useTranslation } from '../translation';
 import { QuestionRow } from './QuestionRow';
 import type { Question } from '../../utils/bank';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { createStylesHook } from '../theme/theme';
 import { spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 /** Exceeds the screen width, so a drag to the right is left to the stack's swipe-back gesture. */
 const RIGHTWARD_DRAG_THRESHOLD = 1000;

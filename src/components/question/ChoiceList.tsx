@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from '../translation';
 import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
 import { getChoiceText, type Question } from '../../utils/bank';
 import { spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 const LETTERS = 'ABCD';
 
@@ -25,7 +25,7 @@ export function ChoiceList({
   getStatus,
   onChoose,
 }: ChoiceListProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   return (
     <View
       role={choiceRole === 'radio' ? 'radiogroup' : 'group'}
@@ -37,7 +37,7 @@ export function ChoiceList({
           key={displayIndex}
           role={choiceRole}
           letter={LETTERS[displayIndex]}
-          text={getChoiceText(question, choiceIndex)}
+          text={getChoiceText(question[language], choiceIndex)}
           status={getStatus(choiceIndex)}
           onPress={onChoose && (() => onChoose(choiceIndex))}
         />

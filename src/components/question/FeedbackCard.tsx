@@ -2,7 +2,6 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useTranslation } from '../translation';
 import { ChoiceNote } from './ChoiceNote';
 import { TermList } from './TermList';
 import { getChoiceText, type Question } from '../../utils/bank';
@@ -11,6 +10,7 @@ import { FadeIn } from '../primitives/FadeIn';
 import { ScrollTarget } from '../primitives/ScrollArea';
 import { SplitLine } from '../primitives/SplitLine';
 import { Text } from '../primitives/Text';
+import { useTranslation } from '../translation';
 
 /** Shows that the memo card follows. */
 const MEMO_TITLE_HEIGHT = 44;
@@ -27,10 +27,11 @@ export function FeedbackCard({
   chosenIndex,
   scheduleText,
 }: FeedbackCardProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const isCorrect = chosenIndex === question.correctIndex;
-  const correctText = getChoiceText(question, question.correctIndex);
-  const choiceNote = question.choiceNotes[chosenIndex];
+  const questionText = question[language];
+  const correctText = getChoiceText(questionText, question.correctIndex);
+  const choiceNote = questionText.choiceNotes[chosenIndex];
   const announcement = isCorrect
     ? t('quiz.correct')
     : t('quiz.wrongAnnouncement', { text: correctText });
@@ -60,10 +61,10 @@ export function FeedbackCard({
               {t('quiz.answer', { text: correctText })}
             </Text>
           )}
-          <Text>{question.explanation}</Text>
+          <Text>{questionText.explanation}</Text>
           {choiceNote ? (
             <ChoiceNote
-              title={t('quiz.whyNot', { text: getChoiceText(question, chosenIndex) })}
+              title={t('quiz.whyNot', { text: getChoiceText(questionText, chosenIndex) })}
               note={choiceNote}
             />
           ) : null}

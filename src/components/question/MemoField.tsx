@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from '../translation';
 import { useAutosave } from './useAutosave';
 import { getMemoLength, MAX_MEMO_LENGTH, type MemoSaveStatus } from '../../utils/memo';
 import { Button } from '../primitives/Button';
@@ -12,6 +11,7 @@ import { Text } from '../primitives/Text';
 import { TextField } from '../primitives/TextField';
 import { useTheme } from '../theme/theme';
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 import { useAnnouncement } from '../useAnnouncement';
 
 const COUNTER_THRESHOLD = 900;

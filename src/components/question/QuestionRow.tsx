@@ -6,6 +6,7 @@ import type { Question } from '../../utils/bank';
 import { ListRow } from '../primitives/ListRow';
 import { Text } from '../primitives/Text';
 import { spacing } from '../theme/tokens';
+import { useTranslation } from '../translation';
 
 type QuestionRowProps = AccessibilityProps & {
   question: Question;
@@ -21,16 +22,17 @@ type QuestionRowProps = AccessibilityProps & {
 export function QuestionRow({
   question,
   onPress,
-  tag = <QuestionTag question={question} />,
-  stem = <Text variant="bodyMedium">{question.stem}</Text>,
+  tag,
+  stem,
   children,
   ...accessibilityProps
 }: QuestionRowProps): ReactElement {
+  const { language } = useTranslation();
   return (
     <ListRow hasChevron onPress={() => onPress(question.id)} {...accessibilityProps}>
       <View style={styles.content}>
-        {tag}
-        {stem}
+        {tag ?? <QuestionTag question={question} />}
+        {stem ?? <Text variant="bodyMedium">{question[language].stem}</Text>}
         {children}
       </View>
     </ListRow>

@@ -6,10 +6,13 @@ import { getChapterColorName } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
 export function QuestionTag({ question }: { question: Question }): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   return (
     <Chip
-      label={t('question.tag', { chapterId: question.chapter, topic: question.topicTitle })}
+      label={t('question.tag', {
+        chapterId: question.chapter,
+        topic: question.topic.title[language],
+      })}
       background={getChapterColorName(question.chapter)}
     />
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from '../translation';
 import { HighlightedText } from './HighlightedText';
 import { createExcerpt, type SearchField, type SearchResult } from '../../utils/questionSearch';
 import { Icon, type IconName } from '../primitives/Icon';
 import { QuestionRow } from '../question/QuestionRow';
+import { useTranslation } from '../translation';
 
 /** About two lines. */
 const EXCERPT_LENGTH_BY_LANGUAGE = { en: 72, ja: 36 };
@@ -27,11 +27,12 @@ export function SearchResultRow({
   result: { question, words, detailField },
   onPress,
 }: SearchResultRowProps): ReactElement {
-  const excerptLength = EXCERPT_LENGTH_BY_LANGUAGE[useTranslation().language];
+  const { language } = useTranslation();
+  const excerptLength = EXCERPT_LENGTH_BY_LANGUAGE[language];
   return (
     <QuestionRow
       question={question}
-      stem={<HighlightedText text={question.stem} words={words} />}
+      stem={<HighlightedText text={question[language].stem} words={words} />}
       onPress={onPress}
     >
       {detailField && (

@@ -10,9 +10,9 @@ import {
 import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useTranslation } from '../translation';
 import { darkColors, lightColors, type Colors } from './tokens';
 import { typographyByLanguage, type Typography } from './typography';
+import { useTranslation } from '../translation';
 
 /** Below this width, in points at 100% text, four labelled items do not fit in one row. */
 const COMPACT_WIDTH = 360;

@@ -32,7 +32,7 @@ import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'>): ReactElement {
   const { type, items, durationMs } = route.params.result;
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { openQuestion } = useStudyNavigation();
   const stores = useStores();
   const bank = useUnlockedBank();
@@ -109,10 +109,10 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
             <Text variant="caption" color="danger">
               {chosenIndex === null
                 ? t('exam.leftBlank')
-                : t('exam.yourAnswer', { text: getChoiceText(question, chosenIndex) })}
+                : t('exam.yourAnswer', { text: getChoiceText(question[language], chosenIndex) })}
             </Text>
             <Text variant="caption" color="success">
-              {t('quiz.answer', { text: getChoiceText(question, question.correctIndex) })}
+              {t('quiz.answer', { text: getChoiceText(question[language], question.correctIndex) })}
             </Text>
           </QuestionRow>
         )}

@@ -20,7 +20,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | null {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const stores = useStores();
   const bank = useUnlockedBank();
   const exam = useScreenStore(stores.exam, (state) => state.exam);
@@ -109,7 +109,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
         color="primary"
         height={8}
       />
-      <QuestionStem stem={question.stem} />
+      <QuestionStem stem={question[language].stem} />
       <ChoiceList
         question={question}
         choiceOrder={item.choiceOrder}

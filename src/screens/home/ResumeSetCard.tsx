@@ -6,12 +6,13 @@ import { useTranslation } from '../../components/translation';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { findChapter, type Bank } from '../../utils/bank';
+import type { Language } from '../../utils/language';
 import { getQueue, isSetFinished } from '../../utils/studySet';
 import type { StudySource } from '../../utils/studySource';
 import { useStackNavigation } from '../navigation/routes';
 
 export function ResumeSetCard(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const navigation = useStackNavigation();
   const bank = useUnlockedBank();
   const studySet = useScreenStore(useStores().studySet, (state) => state.studySet);
@@ -22,7 +23,7 @@ export function ResumeSetCard(): ReactElement | null {
     <ResumeCard
       icon="play"
       title={t('home.resume')}
-      subtitle={describeSource(studySet.source, bank, t)}
+      subtitle={describeSource(studySet.source, bank, language, t)}
       ratio={studySet.answers.length / queueLength}
       detail={`${studySet.answers.length + 1}/${queueLength}`}
       onPress={() => navigation.navigate('Quiz')}
@@ -30,12 +31,17 @@ export function ResumeSetCard(): ReactElement | null {
   );
 }
 
-function describeSource(source: StudySource, bank: Bank, t: TFunction): string | undefined {
+function describeSource(
+  source: StudySource,
+  bank: Bank,
+  language: Language,
+  t: TFunction,
+): string | undefined {
   switch (source.type) {
     case 'new':
     case 'chapter':
     case 'topic':
-      return findChapter(bank, source.chapterId)?.title;
+      return findChapter(bank, source.chapterId)?.title[language];
     case 'review':
       return t('home.reviewSet');
     case 'random':

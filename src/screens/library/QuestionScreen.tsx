@@ -21,12 +21,13 @@ import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement | null {
   const { questionId } = route.params;
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { formatDueDay } = useDateFormatter();
   const { bank, reviewStates, today } = useStudySnapshot();
   const question = bank.questionsById.get(questionId);
   const state = reviewStates.get(questionId);
   if (!question) return null;
+  const questionText = question[language];
 
   return (
     <Screen
@@ -38,24 +39,24 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
       }
     >
       <QuestionTag question={question} />
-      <QuestionStem stem={question.stem} />
+      <QuestionStem stem={questionText.stem} />
       <ChoiceButton
         role="group"
         status="correct"
-        text={getChoiceText(question, question.correctIndex)}
+        text={getChoiceText(questionText, question.correctIndex)}
       />
       <Card>
         <Text role="heading" variant="heading">
           {t('question.explanation')}
         </Text>
-        <Text>{question.explanation}</Text>
+        <Text>{questionText.explanation}</Text>
         <TermList terms={question.terms} />
       </Card>
       <Disclosure title={t('question.otherChoices')}>
-        {question.choiceNotes.map(
+        {questionText.choiceNotes.map(
           (note, choiceIndex) =>
             note !== null && (
-              <ChoiceNote key={note} title={getChoiceText(question, choiceIndex)} note={note} />
+              <ChoiceNote key={note} title={getChoiceText(questionText, choiceIndex)} note={note} />
             ),
         )}
       </Disclosure>

@@ -16,7 +16,7 @@ import type { StudySnapshot } from '../../utils/studySource';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function WeakestTopics({ snapshot }: { snapshot: StudySnapshot }): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { isCompact } = useTheme();
   const { startQuiz, startNextQuiz } = useStudyNavigation();
   const weakestTopics = findWeakestTopics(snapshot);
@@ -38,7 +38,7 @@ export function WeakestTopics({ snapshot }: { snapshot: StudySnapshot }): ReactE
               startQuiz({ type: 'topic', chapterId: topic.chapterId, topicId: topic.id })
             }
           >
-            <Text variant="bodyStrong">{topic.title}</Text>
+            <Text variant="bodyStrong">{topic.title[language]}</Text>
             <Text variant="caption" color="textMuted">
               {t('progress.percentCorrect', { percent: convertToPercent(correctRatio) })}
             </Text>

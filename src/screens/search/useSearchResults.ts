@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
+import { useTranslation } from '../../components/translation';
 import { useFullBank, useStudySnapshot } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import type { Question } from '../../utils/bank';
@@ -19,6 +20,7 @@ type SearchOutcome = { hasQuery: boolean; results: SearchResult[]; lockedMatchCo
 
 /** An empty query lists nothing under "all", and every question of any other filter. */
 export function useSearchResults(query: string, filter: SearchFilter): SearchOutcome {
+  const { language } = useTranslation();
   const stores = useStores();
   const fullBank = useFullBank();
   const { bank, reviewStates } = useStudySnapshot();
@@ -44,25 +46,31 @@ export function useSearchResults(query: string, filter: SearchFilter): SearchOut
     };
     return {
       hasQuery,
-      results: searchQuestions(bank.questions.filter(predicateByFilter[filter]), memos, words),
+      results: searchQuestions(
+        bank.questions.filter(predicateByFilter[filter]),
+        memos,
+        words,
+        language,
+      ),
       // A locked chapter's progress, memos and bookmarks stay hidden.
       lockedMatchCount:
-        filter === 'all' ? searchQuestions(lockedQuestions, NO_MEMOS, words).length : 0,
+        filter === 'all' ? searchQuestions(lockedQuestions, NO_MEMOS, words, language).length : 0,
     };
-  }, [query, filter, bank, lockedQuestions, reviewStates, memos, bookmarks]);
+  }, [query, filter, language, bank, lockedQuestions, reviewStates, memos, bookmarks]);
 }
 
 /** Normalizes the searchable text in short tasks, so that the first keystroke does not have to. */
 function usePrebuiltIndex(questions: Question[], memos: ReadonlyMap<string, Memo>): void {
+  const { language } = useTranslation();
   useEffect(() => {
     let timer = setTimeout(() => indexBatch(0));
     function indexBatch(startIndex: number): void {
       const endIndex = startIndex + INDEX_BATCH_SIZE;
       for (const question of questions.slice(startIndex, endIndex)) {
-        getSearchDocument(question, memos.get(question.id));
+        getSearchDocument(question, memos.get(question.id), language);
       }
       if (endIndex < questions.length) timer = setTimeout(() => indexBatch(endIndex));
     }
     return () => clearTimeout(timer);
-  }, [questions, memos]);
+  }, [questions, memos, language]);
 }

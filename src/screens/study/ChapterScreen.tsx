@@ -19,7 +19,7 @@ import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): ReactElement | null {
   const { chapterId } = route.params;
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { startQuiz } = useStudyNavigation();
   const { bank, reviewStates, today } = useStudySnapshot();
   const chapter = findChapter(bank, chapterId);
@@ -68,12 +68,8 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
         {chapter.topics.map((topic) => (
           <TopicRow
             key={topic.id}
-            title={topic.title}
-            counts={countQuestions(
-              getTopicQuestions(bank, chapterId, topic.id),
-              reviewStates,
-              today,
-            )}
+            title={topic.title[language]}
+            counts={countQuestions(getTopicQuestions(bank, topic.id), reviewStates, today)}
             onPress={() => navigation.navigate('Topic', { chapterId, topicId: topic.id })}
           />
         ))}

@@ -28,7 +28,7 @@ export function QuizQuestion({
   isFirstPass,
   onChoose,
 }: QuizQuestionProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { formatDueDay } = useDateFormatter();
   const stores = useStores();
   const today = useToday();
@@ -53,7 +53,7 @@ export function QuizQuestion({
   return (
     <>
       <QuestionTag question={question} />
-      <QuestionStem stem={question.stem} />
+      <QuestionStem stem={question[language].stem} />
       <ChoiceList
         question={question}
         choiceOrder={choiceOrder}

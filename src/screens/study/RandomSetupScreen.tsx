@@ -18,7 +18,7 @@ import { UnlockLink } from '../shared/UnlockLink';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function RandomSetupScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { startQuiz } = useStudyNavigation();
   const { unlockAll } = useEntitlementFlags();
   const bank = useUnlockedBank();
@@ -72,7 +72,7 @@ export function RandomSetupScreen(): ReactElement {
             trailing={<SelectionMark isSelected={chapterIds.includes(id)} />}
             onPress={() => toggleChapter(id)}
           >
-            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="bodyStrong">{title[language]}</Text>
           </ListRow>
         ))}
       </RowCard>

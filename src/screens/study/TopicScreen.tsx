@@ -18,14 +18,14 @@ import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactElement {
   const { chapterId, topicId } = route.params;
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { startQuiz, openQuestion } = useStudyNavigation();
   const { bank, reviewStates, today } = useStudySnapshot();
-  const questions = getTopicQuestions(bank, chapterId, topicId);
+  const questions = getTopicQuestions(bank, topicId);
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={questions[0]?.topicTitle} />}
+      header={<ScreenHeader title={questions[0]?.topic.title[language]} />}
       footer={
         <Button
           label={t('topic.practice')}

@@ -1,3 +1,5 @@
+import { commitChange } from './commitChange';
+import { showToast } from './toast';
 import {
   addPurchases,
   applyOwnershipReply,
@@ -10,8 +12,6 @@ import { replaceMockExam } from '../database/mockExam';
 import { replaceStudySet } from '../database/studySet';
 import type { PurchaseEvent } from '../services/billing';
 import type { Stores } from '../stores';
-import { commitChange } from './commitChange';
-import { showToast } from './toast';
 
 /** Resolves to false if the write failed. The store then delivers the purchases again. */
 export function grantPurchases(stores: Stores, purchases: Purchase[]): Promise<boolean> {

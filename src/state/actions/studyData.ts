@@ -21,7 +21,7 @@ export function replaceStudyData(
 ): Promise<boolean> {
   return commitChange(stores, async (connection) => {
     await writeStudyData(connection, studyData, onProgress);
-    const studyState = await readStudyState(connection, stores.banks.en);
+    const studyState = await readStudyState(connection, stores.bank);
 
     return () => {
       stores.settings.setState({ examDate: studyData.examDate });

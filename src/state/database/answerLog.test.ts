@@ -1,5 +1,5 @@
 import { selectAnswerCountsByDay } from './answerLog';
-import { migrateDatabase } from './migrations';
+import { migrateDatabase } from './migrations/migrateDatabase';
 import { createTestDatabase } from '../../../tests/support/TestDatabase';
 
 describe('selectAnswerCountsByDay', () => {

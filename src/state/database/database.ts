@@ -1,5 +1,5 @@
 import type { SqlConnection } from './connection';
-import { migrateDatabase } from './migrations';
+import { migrateDatabase } from './migrations/migrateDatabase';
 
 /** Writes a change, and returns the function that publishes it, or null if there is none. */
 export type Transaction = (connection: SqlConnection) => Promise<(() => void) | null>;

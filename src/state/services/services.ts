@@ -1,6 +1,7 @@
 import type { BackupFiles } from './backupFiles';
 import type { Billing } from './billing';
 import type { Reminders } from './reminders';
+import type { Content } from '../../utils/bankValidation';
 import type { RandomSource } from '../../utils/random';
 import type { SqlConnection } from '../database/connection';
 
@@ -12,6 +13,7 @@ export interface Clock {
 
 /** Everything outside the app's own logic. An entry point builds these and passes them to App. */
 export type Services = {
+  content: Content;
   openDatabase: () => Promise<SqlConnection>;
   clock: Clock;
   random: RandomSource;

@@ -1,8 +1,5 @@
-import type { SqlConnection } from './connection';
-
-/** Entry N upgrades `user_version` N to N + 1. Append only: a released entry never changes. */
-const MIGRATIONS: readonly string[] = [
-  `
+/** Released: never edit. */
+export const VERSION_1_SQL = `
   CREATE TABLE ReviewState (
     questionId TEXT PRIMARY KEY,
     easiness REAL NOT NULL DEFAULT 2.5 CHECK (easiness >= 1.3),
@@ -88,26 +85,4 @@ const MIGRATIONS: readonly string[] = [
     durationMs INTEGER NOT NULL CHECK (durationMs >= 0),
     items TEXT NOT NULL CHECK (json_valid(items))
   ) STRICT;
-  `,
-];
-
-export class NewerDatabaseError extends Error {
-  constructor(storedVersion: number) {
-    super(`user_version must be at most ${MIGRATIONS.length}, received ${storedVersion}`);
-  }
-}
-
-export async function migrateDatabase(connection: SqlConnection): Promise<void> {
-  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
-  let version = row?.user_version ?? 0;
-  if (version > MIGRATIONS.length) {
-    throw new NewerDatabaseError(version);
-  }
-  for (const migration of MIGRATIONS.slice(version)) {
-    version += 1;
-    await connection.withTransactionAsync(async () => {
-      await connection.execAsync(migration);
-      await connection.execAsync(`PRAGMA user_version = ${version}`);
-    });
-  }
-}
+  `;

@@ -1,0 +1,34 @@
+export const VERSION_2_SQL = `
+  -- Version 1 identified a topic by its English title.
+  UPDATE StudySet
+  SET source = json_set(source, '$.topicId', CASE source ->> 'topicId'
+    WHEN 'What fermentation is' THEN 'what-fermentation-is'
+    WHEN 'Microbe types and roles' THEN 'microbes'
+    WHEN 'Fermentation versus spoilage' THEN 'spoilage'
+    WHEN 'Mechanisms' THEN 'mechanisms'
+    WHEN 'Main fermentation types' THEN 'fermentation-types'
+    WHEN 'Miso and soy sauce' THEN 'miso-soy-sauce'
+    WHEN 'Vinegar and mirin' THEN 'vinegar-mirin'
+    WHEN 'Sake, shochu and awamori' THEN 'sake-shochu-awamori'
+    WHEN 'Natto, tofu and tempeh' THEN 'natto-tofu-tempeh'
+    WHEN 'Pickles and kimchi' THEN 'pickles-kimchi'
+    WHEN 'Cheese, yogurt and butter' THEN 'dairy'
+    WHEN 'Hokkaido and Tohoku' THEN 'hokkaido-tohoku'
+    WHEN 'Kanto and Chubu' THEN 'kanto-chubu'
+    WHEN 'Kinki, Chugoku and Shikoku' THEN 'kinki-chugoku-shikoku'
+    WHEN 'Kyushu and Okinawa' THEN 'kyushu-okinawa'
+    WHEN 'East Asia' THEN 'east-asia'
+    WHEN 'Southeast Asia' THEN 'southeast-asia'
+    WHEN 'Europe and the Americas' THEN 'europe-americas'
+    WHEN 'The Middle East and Africa' THEN 'middle-east-africa'
+    WHEN 'Japan' THEN 'japanese-history'
+    WHEN 'The world' THEN 'world-history'
+    WHEN 'Culture, religion and industry' THEN 'culture-industry'
+    WHEN 'Modern science' THEN 'modern-science'
+    WHEN 'The gut environment' THEN 'gut'
+    WHEN 'Health effects' THEN 'health-effects'
+    WHEN 'Probiotics and prebiotics' THEN 'probiotics'
+    WHEN 'Nutrient changes' THEN 'nutrient-changes'
+  END)
+  WHERE source ->> 'type' = 'topic';
+`;

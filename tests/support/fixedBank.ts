@@ -1,0 +1,24 @@
+import { createFixedContent } from './fixedContent';
+import { TODAY } from './testData';
+import { loadBank } from '../../src/state/bank';
+import { getUnlockedBank } from '../../src/utils/bank';
+import { indexByQuestionId } from '../../src/utils/questionMap';
+import type { ReviewState } from '../../src/utils/reviewState';
+import type { StudySnapshot } from '../../src/utils/studySource';
+
+export const fullBank = loadBank(createFixedContent());
+
+export const freeBank = getUnlockedBank(fullBank, false);
+
+/** By default every chapter is unlocked and the day is TODAY. */
+export function createStudySnapshot(
+  reviewStates: ReviewState[] = [],
+  overrides: Partial<StudySnapshot> = {},
+): StudySnapshot {
+  return {
+    bank: fullBank,
+    reviewStates: indexByQuestionId(reviewStates),
+    today: TODAY,
+    ...overrides,
+  };
+}

@@ -1,0 +1,81 @@
+import { CHOICE_INDEXES, type QuestionText } from '../../src/utils/bank';
+import type { Content } from '../../src/utils/bankValidation';
+import type { Language } from '../../src/utils/language';
+
+// Tests run on this content, so that an edit of the bundled content cannot fail them.
+
+const CHAPTER_TITLES = [
+  { en: 'Fermentation basics', ja: '発酵の基礎' },
+  { en: 'Fermented food guide', ja: '発酵食品ガイド' },
+  { en: 'Regional Japan', ja: '郷土の発酵食品' },
+  { en: 'Around the world', ja: '世界の発酵食品' },
+  { en: 'History', ja: '発酵の歴史' },
+  { en: 'Nutrition and health', ja: '栄養と健康' },
+];
+const TOPIC_LETTERS = ['A', 'B', 'C', 'D', 'E'];
+const TOPIC_SIZE = 10;
+
+/** `listIdRange(2, 1, 3)` returns c2-001, c2-002 and c2-003. */
+export function listIdRange(chapterId: number, firstNumber: number, lastNumber: number) {
+  return Array.from(
+    { length: lastNumber - firstNumber + 1 },
+    (_, offset) => `c${chapterId}-${String(firstNumber + offset).padStart(3, '0')}`,
+  );
+}
+
+type EntryOverrides = Record<string, unknown> & Partial<Record<Language, Partial<QuestionText>>>;
+
+/** A question in the shape of the content files. `id` gives its chapter, topic and answer key. */
+export function createQuestionEntry(id: string, overrides: EntryOverrides = {}) {
+  const chapter = Number(id[1]);
+  const questionNumber = Number(id.slice(3));
+  const correctIndex = (questionNumber + 1) % 4;
+  const listChoices = (label: string) => CHOICE_INDEXES.map((index) => `${label} ${id}/${index}`);
+  const listNotes = (label: string) =>
+    listChoices(label).map((note, index) => (index === correctIndex ? null : note));
+  return {
+    id,
+    chapter,
+    topic: `topic-${chapter}-${Math.ceil(questionNumber / TOPIC_SIZE)}`,
+    correctIndex,
+    termIds: ['hakko'],
+    sourceUrls: [`https://example.org/${id}`],
+    ...overrides,
+    en: {
+      stem: `Stem ${id}`,
+      choices: listChoices('Choice'),
+      explanation: `Explanation ${id}`,
+      choiceNotes: listNotes('Note'),
+      ...overrides.en,
+    },
+    ja: {
+      stem: `問題文 ${id}`,
+      choices: listChoices('選択肢'),
+      explanation: `解説 ${id}`,
+      choiceNotes: listNotes('注'),
+      ...overrides.ja,
+    },
+  };
+}
+
+/** Six chapters of five topics of ten questions. Topic 3 of chapter 2 is "Topic 2C". */
+export function createFixedContent(overridesById: Record<string, EntryOverrides> = {}): Content {
+  const chapters = CHAPTER_TITLES.map((title, chapterIndex) => {
+    const id = chapterIndex + 1;
+    const topics = TOPIC_LETTERS.map((letter, topicIndex) => ({
+      id: `topic-${id}-${topicIndex + 1}`,
+      title: { en: `Topic ${id}${letter}`, ja: `トピック${id}${letter}` },
+    }));
+    return { id, title, free: id === 1, topics };
+  });
+  return {
+    chapters,
+    questions: chapters
+      .flatMap(({ id }) => listIdRange(id, 1, TOPIC_LETTERS.length * TOPIC_SIZE))
+      .map((id) => createQuestionEntry(id, overridesById[id])),
+    glossary: [
+      { id: 'hakko', text: '発酵', kana: 'はっこう', romaji: 'hakkō' },
+      { id: 'koji', text: '麹', kana: 'こうじ', romaji: 'kōji' },
+    ],
+  };
+}
