@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 
-import { Deferred } from './primitives/Deferred';
 import { useTheme } from './theme/theme';
 
 const COLORS = ['#F0B04A', '#DB5A45', '#7FA04C', '#5670A6', '#6DB3A6'];
@@ -16,15 +15,13 @@ export function Confetti(): ReactElement | null {
   if (isReducedMotion || isFinished) return null;
   return (
     <View testID="confetti" style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Deferred>
-        <ConfettiCannon
-          fadeOut
-          count={PIECE_COUNT}
-          colors={COLORS}
-          origin={{ x: width / 2, y: -20 }}
-          onAnimationEnd={() => setIsFinished(true)}
-        />
-      </Deferred>
+      <ConfettiCannon
+        fadeOut
+        count={PIECE_COUNT}
+        colors={COLORS}
+        origin={{ x: width / 2, y: -20 }}
+        onAnimationEnd={() => setIsFinished(true)}
+      />
     </View>
   );
 }

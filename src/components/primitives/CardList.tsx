@@ -5,9 +5,6 @@ import { useContentPadding } from './ScrollArea';
 import { createStylesHook } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
 
-/** Small batches keep a screen's first frame short. */
-const ROW_BATCH_SIZE = 3;
-
 type CardListProps<Item> = {
   /** A row is keyed by its item's `id`, else by its index. */
   items: readonly Item[];
@@ -46,9 +43,6 @@ export function CardList<Item>({
       }
       ListFooterComponent={<View style={[styles.section, styles.footer]}>{footer}</View>}
       contentContainerStyle={useContentPadding()}
-      initialNumToRender={ROW_BATCH_SIZE}
-      maxToRenderPerBatch={ROW_BATCH_SIZE}
-      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useBackgroundStyles } from '../theme/colorStyles';
+import { useTheme } from '../theme/theme';
 import { MIN_TARGET_SIZE, radius, spacing, type ColorName } from '../theme/tokens';
 
 type ChipProps = { label: string; background?: ColorName; foreground?: ColorName; icon?: IconName };
@@ -15,9 +15,9 @@ export function Chip({
   foreground = 'text',
   icon,
 }: ChipProps): ReactElement {
-  const backgroundStyles = useBackgroundStyles();
+  const { colors } = useTheme();
   return (
-    <View style={[styles.chip, backgroundStyles[background]]}>
+    <View style={[styles.chip, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} color={foreground} size={16} />}
       <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}

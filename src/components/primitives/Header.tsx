@@ -21,7 +21,7 @@ export function Header({
   backStyle = 'back',
   title,
   children,
-  trailing = <View style={styles.spacer} />,
+  trailing,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -45,7 +45,7 @@ export function Header({
         )}
         {children}
       </View>
-      {trailing}
+      {trailing === undefined ? <View style={styles.spacer} /> : trailing}
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Deferred } from './Deferred';
 import { useTheme } from '../theme/theme';
 import { MOTION_DURATION_MS, type ColorName } from '../theme/tokens';
 
@@ -27,20 +26,19 @@ export function ProgressRing({
   color,
   children,
 }: ProgressRingProps): ReactElement {
-  const { colors, isReducedMotion } = useTheme();
-  const arc = ratio > 0 && <AnimatedArc ratio={ratio} color={color} />;
+  const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.startAtTop}>
         <Circle {...CIRCLE} fill={colors.surface} stroke={colors.surfaceMuted} />
-        {isReducedMotion ? arc : <Deferred>{arc}</Deferred>}
+        {ratio > 0 && <AnimatedArc ratio={ratio} color={color} />}
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.center]}>{children}</View>
     </View>
   );
 }
 
-/** Grows from length 0 unless motion is reduced, so the first frame does not need it. */
+/** Grows from length 0 unless motion is reduced. */
 function AnimatedArc({ ratio, color }: Pick<ProgressRingProps, 'ratio' | 'color'>): ReactElement {
   const { colors, isReducedMotion } = useTheme();
   const animatedRatio = useSharedValue(isReducedMotion ? ratio : 0);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTextColorStyles } from '../theme/colorStyles';
 import { useTheme } from '../theme/theme';
 import type { ColorName } from '../theme/tokens';
 import type { TextVariant } from '../theme/typography';
@@ -25,8 +24,7 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { typography, fontScale } = useTheme();
-  const colorStyles = useTextColorStyles();
+  const { colors, typography, fontScale } = useTheme();
   const typeStyle = typography[variant];
   const maxScale =
     maxFontSizeMultiplier ??
@@ -39,7 +37,7 @@ export function Text({
       maxFontSizeMultiplier={maxScale}
       style={[
         typeStyle,
-        colorStyles[color],
+        { color: colors[color] },
         isCentered && styles.centered,
         isCapped && {
           fontSize: typeStyle.fontSize * maxScale,

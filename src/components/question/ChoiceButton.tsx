@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { useBackgroundStyles, useBorderStyles } from '../theme/colorStyles';
+import { useTheme } from '../theme/theme';
 import { radius, spacing, type ColorName } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
@@ -66,8 +66,7 @@ export function ChoiceButton({
   onPress,
 }: ChoiceButtonProps): ReactElement {
   const { t } = useTranslation();
-  const backgroundStyles = useBackgroundStyles();
-  const borderStyles = useBorderStyles();
+  const { colors } = useTheme();
   const { background, border, badge, onBadge, icon } = APPEARANCE_BY_STATUS[status];
   const isGraded = status === 'correct' || status === 'wrong';
   return (
@@ -77,9 +76,9 @@ export function ChoiceButton({
       aria-checked={role === 'radio' ? status === 'selected' : undefined}
       disabled={!onPress}
       onPress={onPress}
-      style={[styles.choice, backgroundStyles[background], borderStyles[border]]}
+      style={[styles.choice, { backgroundColor: colors[background], borderColor: colors[border] }]}
     >
-      <View style={[styles.badge, backgroundStyles[badge]]}>
+      <View style={[styles.badge, { backgroundColor: colors[badge] }]}>
         {icon ? (
           <Icon name={icon} color={onBadge} size={20} />
         ) : (

@@ -1,22 +1,41 @@
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 
-import { replaceQuery, type SearchStore } from './searchStore';
 import { useSearchResults } from './useSearchResults';
+import { CardList } from '../../components/primitives/CardList';
 import { ScrollArea } from '../../components/primitives/ScrollArea';
+import { Text } from '../../components/primitives/Text';
 import { SearchEmptyState } from '../../components/search/SearchEmptyState';
-import { SearchResultList } from '../../components/search/SearchResultList';
+import { SearchResultRow } from '../../components/search/SearchResultRow';
 import { useTranslation } from '../../components/translation';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import type { SearchFilter, SearchResult } from '../../utils/questionSearch';
 import { UnlockLink } from '../shared/UnlockLink';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-export function SearchResults({ searchStore }: { searchStore: SearchStore }): ReactElement {
+type SearchResultsProps = {
+  query: string;
+  filter: SearchFilter;
+  onClearFilter: () => void;
+  onSelectSuggestion: (suggestion: string) => void;
+};
+
+export function SearchResults({
+  query,
+  filter,
+  onClearFilter,
+  onSelectSuggestion,
+}: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const { openQuestion } = useStudyNavigation();
-  const { query, filter } = useStore(searchStore);
   const { hasQuery, results, lockedMatchCount } = useSearchResults(query, filter);
-  useAnnouncement(hasQuery ? t('search.resultCount', { count: results.length }) : undefined);
+  const listRef = useRef<FlatList<SearchResult>>(null);
+  const countText = t('search.resultCount', { count: results.length });
+  useAnnouncement(hasQuery ? countText : undefined);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filter]);
 
   const unlockLink = lockedMatchCount > 0 && (
     <UnlockLink title={t('search.lockedMatches', { count: lockedMatchCount })} />
@@ -24,13 +43,16 @@ export function SearchResults({ searchStore }: { searchStore: SearchStore }): Re
 
   if (results.length > 0) {
     return (
-      <SearchResultList
-        // A new filter replaces every row at once.
-        key={filter}
-        results={results}
-        query={query}
+      <CardList
+        ref={listRef}
+        items={results}
+        renderRow={(result) => <SearchResultRow result={result} onPress={openQuestion} />}
+        header={
+          <Text variant="caption" color="textMuted">
+            {countText}
+          </Text>
+        }
         footer={unlockLink}
-        onPress={openQuestion}
       />
     );
   }
@@ -41,8 +63,8 @@ export function SearchResults({ searchStore }: { searchStore: SearchStore }): Re
         filter={filter}
         hasQuery={hasQuery}
         hasLockedMatches={lockedMatchCount > 0}
-        onClearFilter={() => searchStore.setState({ filter: 'all' })}
-        onSelectSuggestion={(suggestion) => replaceQuery(searchStore, suggestion)}
+        onClearFilter={onClearFilter}
+        onSelectSuggestion={onSelectSuggestion}
       />
     </ScrollArea>
   );

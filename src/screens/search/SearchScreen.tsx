@@ -1,16 +1,47 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 
-import { SearchHeader } from './SearchHeader';
 import { SearchResults } from './SearchResults';
-import { createSearchStore } from './searchStore';
 import { Screen } from '../../components/primitives/Screen';
+import { FilterChips } from '../../components/search/FilterChips';
+import { SearchInput } from '../../components/search/SearchInput';
+import type { SearchFilter } from '../../utils/questionSearch';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
-/** The query is in a store, so that a keystroke renders only the components that select it. */
 export function SearchScreen(): ReactElement {
-  const [searchStore] = useState(createSearchStore);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<SearchFilter>('all');
+  // The field is uncontrolled, so a new key is what gives it new text.
+  const [inputKey, setInputKey] = useState(0);
+  const deferredQuery = useDeferredValue(query);
+
+  function replaceQuery(text: string): void {
+    setQuery(text);
+    setInputKey((key) => key + 1);
+  }
+
+  const header = (
+    <>
+      <ScreenHeader trailing={null}>
+        <SearchInput
+          key={inputKey}
+          initialText={query}
+          hasText={query !== ''}
+          onChangeText={setQuery}
+          onClear={() => replaceQuery('')}
+        />
+      </ScreenHeader>
+      <FilterChips selectedFilter={filter} onSelect={setFilter} />
+    </>
+  );
+
   return (
-    <Screen header={<SearchHeader searchStore={searchStore} />} isScrollable={false}>
-      <SearchResults searchStore={searchStore} />
+    <Screen header={header} isScrollable={false}>
+      <SearchResults
+        query={deferredQuery}
+        filter={filter}
+        onClearFilter={() => setFilter('all')}
+        onSelectSuggestion={replaceQuery}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { Deferred } from '../../components/primitives/Deferred';
 import type { ChoiceStatus } from '../../components/question/ChoiceButton';
 import { ChoiceList } from '../../components/question/ChoiceList';
 import { FeedbackCard } from '../../components/question/FeedbackCard';
@@ -62,14 +61,14 @@ export function QuizQuestion({
         onChoose={isAnswered ? undefined : onChoose}
       />
       {isAnswered && (
-        <Deferred>
+        <>
           <FeedbackCard
             question={question}
             chosenIndex={chosenIndex}
             scheduleText={getScheduleText()}
           />
           <QuestionMemo questionId={question.id} />
-        </Deferred>
+        </>
       )}
     </>
   );

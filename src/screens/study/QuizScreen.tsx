@@ -1,17 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { QuizHeader } from './QuizHeader';
 import { QuizQuestion } from './QuizQuestion';
 import { Button } from '../../components/primitives/Button';
 import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
 import { Screen } from '../../components/primitives/Screen';
+import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { useTranslation } from '../../components/translation';
 import { recordAnswer } from '../../state/actions/studySet';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { findQueuedQuestion, getQueue, isSetFinished } from '../../utils/studySet';
 import type { ScreenProps } from '../navigation/routes';
+import { BookmarkButton } from '../shared/BookmarkButton';
+import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | null {
   const { t } = useTranslation();
@@ -38,11 +40,14 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
   };
 
   const header = (
-    <QuizHeader
-      questionId={question.id}
-      queueIndex={queueIndex}
-      queueLength={getQueue(studySet).length}
-    />
+    <ScreenHeader backStyle="close" trailing={<BookmarkButton questionId={question.id} />}>
+      <QuestionCounter
+        index={queueIndex}
+        totalCount={getQueue(studySet).length}
+        color="accent"
+        height={12}
+      />
+    </ScreenHeader>
   );
 
   return (

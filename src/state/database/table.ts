@@ -11,25 +11,25 @@ export type Table<Row> = { name: string; columns: Record<keyof Row, ColumnType> 
 
 type RowFields = Record<string, unknown>;
 
-/**
- * Reads the rows as one JSON array, which crosses the native boundary faster than their values.
- * `clause` follows FROM. Its values must be `?` placeholders, bound from `parameters`.
- */
+/** `clause` follows FROM. Its values must be `?` placeholders, bound from `parameters`. */
 export async function selectRows<Row extends RowFields>(
   connection: SqlConnection,
   table: Table<Row>,
   clause = '',
   parameters: SqlValue[] = [],
 ): Promise<Row[]> {
-  const fields = Object.entries(table.columns).map(
-    ([columnName, columnType]) => `'${columnName}', ${getJsonExpression(columnName, columnType)}`,
-  );
-  const [result] = await connection.getAllAsync<{ json: string }>(
-    `SELECT json_group_array(json_object(${fields.join(', ')})) AS json
-     FROM (SELECT * FROM ${table.name} ${clause})`,
+  const columns = Object.entries(table.columns);
+  const rows = await connection.getAllAsync<RowFields>(
+    `SELECT ${Object.keys(table.columns).join(', ')} FROM ${table.name} ${clause}`,
     parameters,
   );
-  return JSON.parse(result?.json ?? '[]');
+  for (const row of rows) {
+    for (const [columnName, columnType] of columns) {
+      if (columnType === 'boolean') row[columnName] = row[columnName] === 1;
+      if (columnType === 'json') row[columnName] = JSON.parse(String(row[columnName]));
+    }
+  }
+  return rows as Row[];
 }
 
 /** Binds the rows as one JSON array, so that any number of them shares one prepared statement. */
@@ -85,9 +85,4 @@ export async function replaceAllRows<Row extends RowFields>(
 
 async function deleteAllRows(connection: SqlConnection, table: { name: string }): Promise<void> {
   await connection.execAsync(`DELETE FROM ${table.name}`);
-}
-
-function getJsonExpression(columnName: string, columnType: ColumnType): string {
-  if (columnType === 'boolean') return `json(iif(${columnName}, 'true', 'false'))`;
-  return columnType === 'json' ? `json(${columnName})` : columnName;
 }
