@@ -68,10 +68,10 @@ export class FakeBilling implements Billing {
   }
 
   restorePurchases(): Promise<OwnershipResult> {
-    return this.getOwnedProductIds();
+    return this.getOwnedPurchases();
   }
 
-  async getOwnedProductIds(): Promise<OwnershipResult> {
+  async getOwnedPurchases(): Promise<OwnershipResult> {
     await this.accountLoaded;
     return this.sendReply({ status: 'success', purchases: this.purchases });
   }

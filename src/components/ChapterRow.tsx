@@ -28,7 +28,7 @@ export function ChapterRow({
 }: ChapterRowProps): ReactElement {
   const { t, language } = useTranslation();
   const { isCompact } = useTheme();
-  const { totalCount, reachedCount, dueCount } = counts;
+  const { totalCount, seenCount, dueCount } = counts;
   const art = <ChapterArt chapterId={chapter.id} size={isCompact ? 44 : 56} />;
   const title = <Text variant="bodyStrong">{chapter.title[language]}</Text>;
 
@@ -67,8 +67,8 @@ export function ChapterRow({
     >
       {title}
       <LabeledProgressBar
-        ratio={calculateRatio(reachedCount, totalCount)}
-        label={`${reachedCount}/${totalCount}`}
+        ratio={calculateRatio(seenCount, totalCount)}
+        label={`${seenCount}/${totalCount}`}
       />
       {isCompact && dueChip}
     </ListRow>

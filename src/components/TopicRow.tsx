@@ -15,13 +15,10 @@ type TopicRowProps = { title: string; counts: QuestionCounts; onPress: () => voi
 export function TopicRow({ title, counts, onPress }: TopicRowProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const ratio = calculateRatio(counts.reachedCount, counts.totalCount);
+  const ratio = calculateRatio(counts.seenCount, counts.totalCount);
   const progress = (
     <View style={styles.progress}>
-      <Text
-        variant="caption"
-        color="textMuted"
-      >{`${counts.reachedCount}/${counts.totalCount}`}</Text>
+      <Text variant="caption" color="textMuted">{`${counts.seenCount}/${counts.totalCount}`}</Text>
       <View style={styles.bar}>
         <ProgressBar ratio={ratio} color={ratio === 1 ? 'success' : 'primary'} />
       </View>

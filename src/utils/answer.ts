@@ -23,6 +23,11 @@ export type Answer = {
   mode: AnswerMode;
 };
 
+/** A null `choiceIndex` is a blank, which is wrong. */
+export function isCorrectChoice(question: Question, choiceIndex: number | null): boolean {
+  return choiceIndex === question.correctIndex;
+}
+
 export function createAnswer(
   question: Question,
   chosenIndex: number,
@@ -35,7 +40,7 @@ export function createAnswer(
   return {
     questionId: question.id,
     chosenIndex,
-    correct: chosenIndex === question.correctIndex,
+    correct: isCorrectChoice(question, chosenIndex),
     answeredAt: now.toISOString(),
     localDay: getLocalDay(now),
     mode,

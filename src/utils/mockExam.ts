@@ -1,3 +1,4 @@
+import { isCorrectChoice } from './answer';
 import { getChapterQuestions, shuffleChoiceIndexes, type Bank, type Chapter } from './bank';
 import { shuffleArray, type RandomSource } from './random';
 
@@ -69,13 +70,13 @@ export function countBlankItems(exam: MockExam): number {
   return exam.items.filter((item) => item.chosenIndex === null).length;
 }
 
-/** A blank scores as wrong. */
 export function scoreItems(exam: MockExam, bank: Bank): ScoredItem[] {
-  return exam.items.map(({ questionId, chosenIndex }) => ({
-    questionId,
-    chosenIndex,
-    isCorrect: chosenIndex === bank.questionsById.get(questionId)?.correctIndex,
-  }));
+  return exam.items.flatMap(({ questionId, chosenIndex }) => {
+    const question = bank.questionsById.get(questionId);
+    return question
+      ? { questionId, chosenIndex, isCorrect: isCorrectChoice(question, chosenIndex) }
+      : [];
+  });
 }
 
 export function calculateScore(items: readonly ScoredItem[]): ExamScore {

@@ -104,7 +104,7 @@ describe('isDue', () => {
 });
 
 describe('countQuestions', () => {
-  it('counts an unseen question as neither reached nor due', () => {
+  it('counts an unseen question as neither seen nor due', () => {
     const states = [
       createReviewState('c1-001'),
       createReviewState('c1-002', { dueDate: TOMORROW }),
@@ -112,7 +112,7 @@ describe('countQuestions', () => {
 
     const counts = countQuestions(freeBank.questions, indexByQuestionId(states), TODAY);
 
-    expect(counts).toEqual({ totalCount: 50, reachedCount: 2, dueCount: 1 });
+    expect(counts).toEqual({ totalCount: 50, seenCount: 2, dueCount: 1 });
   });
 
   it.each([
@@ -123,7 +123,7 @@ describe('countQuestions', () => {
 
     const counts = countQuestions(freeBank.questions, reviewStates, TODAY);
 
-    expect(counts).toEqual({ totalCount: 50, reachedCount: 0, dueCount: 0 });
+    expect(counts).toEqual({ totalCount: 50, seenCount: 0, dueCount: 0 });
   });
 });
 

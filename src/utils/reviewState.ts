@@ -16,7 +16,7 @@ export type ReviewState = ReviewSchedule & {
 /** Keyed by question id. A question with no entry is unseen. */
 export type ReviewStates = ReadonlyMap<string, ReviewState>;
 
-export type QuestionCounts = { totalCount: number; reachedCount: number; dueCount: number };
+export type QuestionCounts = { totalCount: number; seenCount: number; dueCount: number };
 
 /** Only the first answer to a question on a local day is graded; a repeat updates the counters. */
 export function calculateReviewState(
@@ -69,7 +69,7 @@ export function countQuestions(
   const states = findReviewStates(questions, reviewStates);
   return {
     totalCount: questions.length,
-    reachedCount: states.length,
+    seenCount: states.length,
     dueCount: getDueCount(states, localDay),
   };
 }

@@ -8,7 +8,7 @@ import {
   SAMPLE_STUDY_DATA,
 } from '../support/backupData';
 import { allowConsoleOutput } from '../support/consoleGuard';
-import { pressButton, queryButton } from '../support/interactions';
+import { getButton, pressButton, queryButton } from '../support/interactions';
 import { setReminderToggle } from '../support/serviceInteractions';
 import { importPickedFile, renderSettings } from '../support/settings';
 import { createReviewState } from '../support/testData';
@@ -152,5 +152,16 @@ describe('Replace', () => {
 
     expect(database.getRows('Entitlement')).toMatchObject([{ productId: 'unlock_all' }]);
     expect(screen.queryAllByRole('button', { name: /, locked$/ })).toHaveLength(0);
+  });
+});
+
+describe('an imported exam date', () => {
+  it('shows in Settings without a restart', async () => {
+    const { backupFiles } = await renderSettings();
+    backupFiles.setPickedText(createBackupText({ examDate: '2027-11-28' }));
+
+    await importPickedFile();
+
+    expect(getButton(/^Exam date/)).toHaveTextContent(/Nov 28/);
   });
 });

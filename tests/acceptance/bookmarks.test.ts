@@ -24,7 +24,7 @@ describe('Bookmarks', () => {
     await renderBookmarks(['c1-031', 'c2-001'], { ownedProductId: 'unlock_all' });
 
     expect(getQuestionRow('c1-031')).toHaveTextContent(/^Ch\. 1 · Topic 1D/);
-    expect(getQuestionRow('c2-001')).toHaveTextContent(/^Ch\. 2 · Miso and soy sauce/);
+    expect(getQuestionRow('c2-001')).toHaveTextContent(/^Ch\. 2 · Topic 2A/);
   });
 
   it('lists a bookmark that was added before a restart', async () => {

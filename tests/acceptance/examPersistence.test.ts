@@ -56,6 +56,15 @@ describe('a mock exam after a restart', () => {
     expect(screen.getByText('10:00 left')).toBeOnTheScreen();
   });
 
+  it('keeps the elapsed time when the app is killed right after an answer', async () => {
+    const device = await renderExam({ elapsedMs: 120_000 });
+    await answerQuestion('correct');
+
+    await restartApp(device);
+
+    expect(getButton(/^Resume mock exam/)).toHaveTextContent(/10:00 left/);
+  });
+
   it('keeps the exact time left when the app is killed in the background for a day', async () => {
     const device = await renderExam();
     await advanceTime(13_000);

@@ -20,7 +20,7 @@ describe.each([
 ])('the ownership check %s', (_trigger, runOwnershipCheck) => {
   it('adds a product that the store account owns', async () => {
     const device = await renderApp();
-    jest.spyOn(device.billing, 'getOwnedProductIds').mockResolvedValue({
+    jest.spyOn(device.billing, 'getOwnedPurchases').mockResolvedValue({
       status: 'success',
       purchases: [{ productId: 'unlock_all', transactionId: 'other-device-1' }],
     });
@@ -46,7 +46,7 @@ describe.each([
     async (isStoreUnreachable) => {
       const device = await renderApp({ ownedProductId: 'unlock_all_no_ads' });
       jest
-        .spyOn(device.billing, 'getOwnedProductIds')
+        .spyOn(device.billing, 'getOwnedPurchases')
         .mockResolvedValue({ status: 'error', isStoreUnreachable });
 
       await runOwnershipCheck(device);
@@ -154,5 +154,18 @@ describe('a revocation', () => {
     await waitForIdle();
 
     expect(getOpenChapterCount()).toBe(6);
+  });
+});
+
+describe('a revocation when nothing is owned', () => {
+  it('finishes the transaction', async () => {
+    const device = await createTestDevice({ ownedProductId: 'unlock_all' });
+    // Offline at launch, so that the entitlement is never stored.
+    device.billing.isOffline = true;
+    await launchApp(device);
+
+    await revokePurchase(device, 'unlock_all');
+
+    expect(device.billing.finishedPurchases).toMatchObject([{ productId: 'unlock_all' }]);
   });
 });

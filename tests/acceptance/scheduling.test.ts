@@ -3,8 +3,6 @@ import { restartApp, resumeAppAt } from '../support/renderApp';
 import { getStat, renderBookmarks, renderReviewSet } from '../support/studyLoop';
 import { createReviewState, TOMORROW } from '../support/testData';
 
-const SECOND_REPETITION = { repetitions: 2, intervalDays: 6 };
-
 describe('a second answer to a question', () => {
   it('is not graded on the same day, even in another set after a restart', async () => {
     const device = await renderBookmarks(['c1-001']);

@@ -39,7 +39,7 @@ function getChosenIndex({ questionId, isCorrect }: ModelAnswer) {
 
 export async function startSet(context: CommandContext, source: StudySource, outcomes: boolean[]) {
   const { model, app } = context;
-  if (await startStudySet(app.stores, source)) {
+  if ((await startStudySet(app.stores, source)) === 'changed') {
     model.queue = getUnansweredIds(app.stores).map((questionId) => ({
       questionId,
       isRepeat: false,
@@ -66,7 +66,7 @@ export async function answerQuestions(context: CommandContext, outcomes: boolean
 
 export async function startMockExam(context: CommandContext, type: ExamType, outcomes: boolean[]) {
   const { model, app } = context;
-  if (!(await startExam(app.stores, type))) return;
+  if ((await startExam(app.stores, type)) !== 'changed') return;
   const questionIds = getExamQuestionIds(app.stores);
   model.examAnswers = outcomes.map((isCorrect, index) => ({
     questionId: questionIds[index]!,

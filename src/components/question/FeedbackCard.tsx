@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { ChoiceNote } from './ChoiceNote';
 import { TermList } from './TermList';
 import { getChoiceText, type Question } from '../../utils/bank';
+import type { SetAnswer } from '../../utils/studySet';
 import { Card } from '../primitives/Card';
 import { FadeIn } from '../primitives/FadeIn';
 import { ScrollTarget } from '../primitives/ScrollArea';
@@ -17,18 +18,17 @@ const MEMO_TITLE_HEIGHT = 44;
 
 type FeedbackCardProps = {
   question: Question;
-  chosenIndex: number;
+  answer: SetAnswer;
   /** Says when the question is asked again. */
   scheduleText: string;
 };
 
 export function FeedbackCard({
   question,
-  chosenIndex,
+  answer: { chosenIndex, isCorrect },
   scheduleText,
 }: FeedbackCardProps): ReactElement {
   const { t, language } = useTranslation();
-  const isCorrect = chosenIndex === question.correctIndex;
   const questionText = question[language];
   const correctText = getChoiceText(questionText, question.correctIndex);
   const choiceNote = questionText.choiceNotes[chosenIndex];

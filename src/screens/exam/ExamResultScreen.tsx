@@ -46,7 +46,8 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
 
   async function retryMisses(): Promise<void> {
     const missedIds = misses.map(({ question }) => question.id);
-    if (await startRetrySet(stores, { type: 'weak' }, missedIds)) navigation.navigate('Quiz');
+    const commitResult = await startRetrySet(stores, { type: 'weak' }, missedIds);
+    if (commitResult === 'changed') navigation.navigate('Quiz');
   }
 
   const listHeader = (

@@ -12,7 +12,7 @@ import { ChoiceList } from '../../components/question/ChoiceList';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { QuestionStem } from '../../components/question/QuestionStem';
 import { useTranslation } from '../../components/translation';
-import { saveCurrentExamIndex, submitExam, updateExamItem } from '../../state/actions/mockExam';
+import { moveToExamItem, submitExam, updateExamItem } from '../../state/actions/mockExam';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { getTimeLimitMs } from '../../utils/mockExam';
@@ -28,7 +28,6 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
     stores.exam,
     (state) => state.exam !== null && state.elapsedMs >= getTimeLimitMs(state.exam.type),
   );
-  const [currentIndex, setCurrentIndex] = useState(exam?.currentIndex ?? 0);
   const [dialogStep, setDialogStep] = useState<ExamDialogStep | null>(null);
 
   const submitAndShowResult = useCallback(async () => {
@@ -40,14 +39,11 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
     if (isExpired) void submitAndShowResult();
   }, [isExpired, submitAndShowResult]);
 
-  // Moving between questions does not wait for the write.
-  useEffect(() => {
-    void saveCurrentExamIndex(stores, currentIndex);
-  }, [stores, currentIndex]);
-
-  const item = exam?.items[currentIndex];
+  if (!exam) return null;
+  const { currentIndex } = exam;
+  const item = exam.items[currentIndex];
   const question = item && bank.questionsById.get(item.questionId);
-  if (!exam || !item || !question) return null;
+  if (!question) return null;
 
   // An expired exam stays on screen only if its automatic submission failed.
   const shouldOfferSubmit = currentIndex === exam.items.length - 1 || isExpired;
@@ -60,7 +56,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
 
   const jumpToItem = (itemIndex: number): void => {
     setDialogStep(null);
-    setCurrentIndex(itemIndex);
+    void moveToExamItem(stores, itemIndex);
   };
 
   const header = (

@@ -39,7 +39,7 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
 
   async function openNewExam(): Promise<void> {
     closeDialog();
-    if (await startExam(stores, selectedType)) navigation.navigate('Exam');
+    if ((await startExam(stores, selectedType)) === 'changed') navigation.navigate('Exam');
   }
 
   const listHeader = (

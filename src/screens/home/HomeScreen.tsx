@@ -84,8 +84,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           { label: t('stats.dueToday'), value: `${counts.dueCount}` },
           { label: t('stats.answers', { count: answerCount }), value: `${answerCount}` },
           {
-            label: t('stats.reached'),
-            value: `${counts.reachedCount}`,
+            label: t('stats.seen'),
+            value: `${counts.seenCount}`,
             suffix: `/${fullBank.questions.length}`,
           },
         ]}

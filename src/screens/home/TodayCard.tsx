@@ -16,7 +16,7 @@ import { useStudyNavigation } from '../shared/useStudyNavigation';
 type TodayCardProps = { snapshot: StudySnapshot; counts: QuestionCounts; examPlan: ExamPlan };
 
 export function TodayCard({ snapshot, counts, examPlan }: TodayCardProps): ReactElement {
-  const { totalCount, reachedCount, dueCount } = counts;
+  const { totalCount, seenCount, dueCount } = counts;
   const { t } = useTranslation();
   const stores = useStores();
   const navigation = useStackNavigation();
@@ -38,7 +38,7 @@ export function TodayCard({ snapshot, counts, examPlan }: TodayCardProps): React
   };
 
   function getStudyAction(): HeroAction {
-    if (reachedCount < totalCount) return { label: t('chapter.startNew'), onPress: startNextQuiz };
+    if (seenCount < totalCount) return { label: t('chapter.startNew'), onPress: startNextQuiz };
     return unlockAll
       ? { label: t('home.testYourself'), onPress: () => navigation.navigate('ExamSetup') }
       : { label: t('home.unlockMore'), onPress: () => navigation.navigate('Unlock') };
@@ -49,7 +49,7 @@ export function TodayCard({ snapshot, counts, examPlan }: TodayCardProps): React
       overline={overline}
       headline={headline}
       captions={captions}
-      fillRatio={calculateRatio(reachedCount, bankSize)}
+      fillRatio={calculateRatio(seenCount, bankSize)}
       primaryAction={dueCount > 0 ? reviewAction : getStudyAction()}
       secondaryAction={dueCount > 0 ? getStudyAction() : reviewAction}
     />

@@ -26,7 +26,7 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactEleme
   const examCount = useScreenStore(stores.exam, (state) => state.results.length);
   const [progressRatio, setProgressRatio] = useState<number | null>(null);
 
-  function countReachedQuestions(states: ReviewState[]): number {
+  function countSeenQuestions(states: ReviewState[]): number {
     return states.filter(({ questionId }) => questionsById.has(questionId)).length;
   }
 
@@ -57,10 +57,10 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactEleme
             rows={[
               { label: t('backup.answers'), values: [answerCount, backup.answerLog.length] },
               {
-                label: t('backup.reached'),
+                label: t('backup.seen'),
                 values: [
-                  countReachedQuestions([...reviewStates.values()]),
-                  countReachedQuestions(backup.reviewStates),
+                  countSeenQuestions([...reviewStates.values()]),
+                  countSeenQuestions(backup.reviewStates),
                 ],
               },
               { label: t('backup.memos'), values: [memoCount, backup.memos.length] },

@@ -20,7 +20,7 @@ export function useStudyNavigation(): StudyNavigation {
 
   return useMemo(() => {
     async function startQuiz(source: StudySource): Promise<void> {
-      if (await startStudySet(stores, source)) navigation.navigate('Quiz');
+      if ((await startStudySet(stores, source)) === 'changed') navigation.navigate('Quiz');
     }
 
     async function startNextQuiz(): Promise<void> {

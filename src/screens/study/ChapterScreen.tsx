@@ -26,8 +26,8 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   if (!chapter) return null;
 
   const questions = getChapterQuestions(bank, chapterId);
-  const { totalCount, reachedCount, dueCount } = countQuestions(questions, reviewStates, today);
-  const isFinished = reachedCount === totalCount;
+  const { totalCount, seenCount, dueCount } = countQuestions(questions, reviewStates, today);
+  const isFinished = seenCount === totalCount;
 
   const footer = (
     <>
@@ -58,7 +58,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
       <ChapterBanner chapter={chapter} />
       <StatRow
         stats={[
-          { label: t('stats.answered'), value: `${reachedCount}`, suffix: `/${totalCount}` },
+          { label: t('stats.seenInChapter'), value: `${seenCount}`, suffix: `/${totalCount}` },
           { label: t('stats.dueToday'), value: `${dueCount}` },
         ]}
       />

@@ -9,13 +9,15 @@ import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useToday } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
+import { isCorrectChoice } from '../../utils/answer';
 import { shuffleChoiceIndexes, type Question } from '../../utils/bank';
+import type { SetAnswer } from '../../utils/studySet';
 import { QuestionMemo } from '../shared/QuestionMemo';
 
 type QuizQuestionProps = {
   question: Question;
   /** Undefined until the answer is stored. */
-  chosenIndex: number | undefined;
+  answer: SetAnswer | undefined;
   isFirstPass: boolean;
   onChoose: (chosenIndex: number) => void;
 };
@@ -23,7 +25,7 @@ type QuizQuestionProps = {
 /** One presentation of a question: each mount shuffles the choices. */
 export function QuizQuestion({
   question,
-  chosenIndex,
+  answer,
   isFirstPass,
   onChoose,
 }: QuizQuestionProps): ReactElement {
@@ -36,16 +38,15 @@ export function QuizQuestion({
     (state) => state.reviewStates.get(question.id)?.dueDate,
   );
   const [choiceOrder] = useState(() => shuffleChoiceIndexes(stores.services.random));
-  const isAnswered = chosenIndex !== undefined;
 
   function getChoiceStatus(choiceIndex: number): ChoiceStatus {
-    if (!isAnswered) return 'idle';
-    if (choiceIndex === question.correctIndex) return 'correct';
-    return choiceIndex === chosenIndex ? 'wrong' : 'dimmed';
+    if (!answer) return 'idle';
+    if (isCorrectChoice(question, choiceIndex)) return 'correct';
+    return choiceIndex === answer.chosenIndex ? 'wrong' : 'dimmed';
   }
 
-  function getScheduleText(): string {
-    if (isFirstPass && chosenIndex !== question.correctIndex) return t('quiz.requeued');
+  function getScheduleText({ isCorrect }: SetAnswer): string {
+    if (isFirstPass && !isCorrect) return t('quiz.requeued');
     return t('question.nextReview', { day: formatDueDay(dueDate ?? today, today) });
   }
 
@@ -58,14 +59,14 @@ export function QuizQuestion({
         choiceOrder={choiceOrder}
         choiceRole="button"
         getStatus={getChoiceStatus}
-        onChoose={isAnswered ? undefined : onChoose}
+        onChoose={answer ? undefined : onChoose}
       />
-      {isAnswered && (
+      {answer && (
         <>
           <FeedbackCard
             question={question}
-            chosenIndex={chosenIndex}
-            scheduleText={getScheduleText()}
+            answer={answer}
+            scheduleText={getScheduleText(answer)}
           />
           <QuestionMemo questionId={question.id} />
         </>

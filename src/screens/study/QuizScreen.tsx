@@ -60,7 +60,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
       <QuizQuestion
         key={queueIndex}
         question={question}
-        chosenIndex={answer?.chosenIndex}
+        answer={answer}
         isFirstPass={queueIndex < studySet.questionIds.length}
         onChoose={(chosenIndex) => recordAnswer(stores, queueIndex, chosenIndex)}
       />

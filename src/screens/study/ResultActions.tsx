@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { useTranslation } from '../../components/translation';
+import type { CommitResult } from '../../state/actions/commitChange';
 import { startRetrySet, startStudySet } from '../../state/actions/studySet';
 import { useStores } from '../../state/storesContext';
 import { getMissedIds, type StudySet } from '../../utils/studySet';
@@ -26,9 +27,9 @@ export function ResultActions({ studySet, snapshot }: ResultActionsProps): React
   const canRetry = getMissedIds(studySet).length > 0;
   const nextSet = findNextSet(studySet.source, snapshot);
 
-  function openQuiz(isStarted: boolean): void {
+  function openQuiz(commitResult: CommitResult): void {
     // After a double tap, the first call has already replaced this screen.
-    if (isStarted && navigation.isFocused()) navigation.replace('Quiz');
+    if (commitResult === 'changed' && navigation.isFocused()) navigation.replace('Quiz');
   }
 
   function getNextSetLabel({ remainingCount }: NextSet): string {

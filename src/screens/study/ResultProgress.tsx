@@ -23,9 +23,9 @@ export function ResultProgress({
   const { t } = useTranslation();
   const streak = useCurrentStreak();
   const { bank, reviewStates, today } = snapshot;
-  const { reachedCount, dueCount } = countQuestions(bank.questions, reviewStates, today);
+  const { seenCount, dueCount } = countQuestions(bank.questions, reviewStates, today);
   const tomorrowCounts = countQuestions(bank.questions, reviewStates, addLocalDays(today, 1));
-  const newlyReachedCount = answers.filter((answer) => answer.isFirstAttempt).length;
+  const newlySeenCount = answers.filter((answer) => answer.isFirstAttempt).length;
   const chapter = source.type === 'new' ? findChapter(bank, source.chapterId) : undefined;
   return (
     <>
@@ -33,8 +33,8 @@ export function ResultProgress({
         stats={[
           { label: t('stats.streak'), value: `${streak}`, icon: <StreakIcon streak={streak} /> },
           {
-            label: t('stats.reached'),
-            value: newlyReachedCount > 0 ? `+${newlyReachedCount}` : `${reachedCount}`,
+            label: t('stats.seen'),
+            value: newlySeenCount > 0 ? `+${newlySeenCount}` : `${seenCount}`,
           },
           dueCount > 0
             ? { label: t('stats.dueToday'), value: `${dueCount}` }
@@ -54,7 +54,7 @@ function ChapterProgress({ chapter, snapshot }: ChapterProgressProps): ReactElem
   const counts = countQuestions(questions, snapshot.reviewStates, snapshot.today);
   return (
     <>
-      {counts.reachedCount === counts.totalCount && <ChapterFinishedNotice />}
+      {counts.seenCount === counts.totalCount && <ChapterFinishedNotice />}
       <RowCard>
         <ChapterRow
           chapter={chapter}

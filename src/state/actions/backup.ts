@@ -45,7 +45,7 @@ export async function importBackup(
   backup: Backup,
   onProgress: ProgressListener,
 ): Promise<void> {
-  if (await replaceStudyData(stores, backup, onProgress)) {
+  if ((await replaceStudyData(stores, backup, onProgress)) === 'changed') {
     showToast(stores, { tone: 'success', text: stores.i18n.t('backup.imported') });
   }
 }

@@ -1,4 +1,4 @@
-import { commitChange } from './commitChange';
+import { commitChange, type CommitResult } from './commitChange';
 import { showToast } from './toast';
 import type { Bookmark } from '../../utils/bookmark';
 import { replaceEntry } from '../../utils/questionMap';
@@ -18,7 +18,7 @@ export async function setBookmarked(
 export async function removeBookmarkWithUndo(stores: Stores, questionId: string): Promise<boolean> {
   const bookmark = stores.bookmarks.getState().bookmarks.get(questionId);
   if (!bookmark) return true;
-  const isRemoved = await saveBookmark(stores, questionId, null);
+  const isRemoved = (await saveBookmark(stores, questionId, null)) === 'changed';
   if (isRemoved) {
     showToast(stores, {
       tone: 'info',
@@ -36,7 +36,7 @@ function saveBookmark(
   stores: Stores,
   questionId: string,
   bookmark: Bookmark | null,
-): Promise<boolean> {
+): Promise<CommitResult> {
   return commitChange(stores, async (connection) => {
     await (bookmark
       ? upsertBookmark(connection, bookmark)

@@ -1,4 +1,4 @@
-import { commitChange } from './commitChange';
+import { commitChange, type CommitResult } from './commitChange';
 import { showToast } from './toast';
 import {
   addPurchases,
@@ -13,8 +13,8 @@ import { replaceStudySet } from '../database/studySet';
 import type { PurchaseEvent } from '../services/billing';
 import type { Stores } from '../stores';
 
-/** Resolves to false if the write failed. The store then delivers the purchases again. */
-export function grantPurchases(stores: Stores, purchases: Purchase[]): Promise<boolean> {
+/** If the write fails, the store delivers the purchases again. */
+export function grantPurchases(stores: Stores, purchases: Purchase[]): Promise<CommitResult> {
   return updateEntitlements(stores, purchases, (entitlements, now) =>
     addPurchases(entitlements, purchases, now),
   );
@@ -23,7 +23,7 @@ export function grantPurchases(stores: Stores, purchases: Purchase[]): Promise<b
 /** Compares the stored entitlements with the store account. An error reply changes nothing. */
 export async function verifyOwnership(stores: Stores): Promise<void> {
   const entitlementsAtRequest = stores.entitlements.getState().entitlements;
-  const result = await stores.services.billing.getOwnedProductIds();
+  const result = await stores.services.billing.getOwnedPurchases();
   if (result.status !== 'success') return;
   await updateEntitlements(stores, result.purchases, (entitlements, now) =>
     applyOwnershipReply(entitlements, entitlementsAtRequest, result.purchases, now),
@@ -49,10 +49,10 @@ async function updateEntitlements(
   stores: Stores,
   purchases: Purchase[],
   changeEntitlements: (entitlements: Entitlement[], now: Date) => Entitlement[],
-): Promise<boolean> {
+): Promise<CommitResult> {
   const { billing, clock } = stores.services;
   const now = clock.getNow();
-  const isSaved = await commitChange(stores, async (connection) => {
+  const commitResult = await commitChange(stores, async (connection) => {
     const previous = stores.entitlements.getState();
     const entitlements = changeEntitlements(previous.entitlements, now);
     if (entitlements.length === 0 && previous.entitlements.length === 0) return null;
@@ -70,8 +70,9 @@ async function updateEntitlements(
       if (hasNewProduct && previous.isPurchasePending) publishPendingCompletion(stores);
     };
   });
-  if (isSaved) await Promise.all(purchases.map((purchase) => billing.finishPurchase(purchase)));
-  return isSaved;
+  if (commitResult !== 'failed')
+    await Promise.all(purchases.map((purchase) => billing.finishPurchase(purchase)));
+  return commitResult;
 }
 
 function publishRelock(stores: Stores): void {

@@ -16,14 +16,15 @@ export async function saveMemo(
   const draft: MemoDraft = { text, status: 'saving' };
   setDraft(stores, questionId, draft);
 
-  const isSaved = await commitChange(stores, async (connection) => {
+  const commitResult = await commitChange(stores, async (connection) => {
     await (memo ? upsertMemo(connection, memo) : deleteMemo(connection, questionId));
     const memos = replaceEntry(stores.memos.getState().memos, questionId, memo);
     return () => stores.memos.setState({ memos });
   });
 
   const isLatestDraft = stores.memos.getState().drafts.get(questionId) === draft;
-  if (isLatestDraft) setDraft(stores, questionId, isSaved ? null : { text, status: 'failed' });
+  if (!isLatestDraft) return;
+  setDraft(stores, questionId, commitResult === 'failed' ? { text, status: 'failed' } : null);
 }
 
 export function retryFailedMemos(stores: Stores): void {

@@ -1,4 +1,4 @@
-import { commitChange } from './commitChange';
+import { commitChange, type CommitResult } from './commitChange';
 import { writeAnswers } from './writeAnswers';
 import { createAnswer } from '../../utils/answer';
 import {
@@ -15,8 +15,8 @@ import { replaceMockExam } from '../database/mockExam';
 import { getEntitlementFlags, getStudySnapshot } from '../selectors';
 import type { Stores } from '../stores';
 
-/** Replaces the unfinished exam. Resolves to false if `type` is locked or the write failed. */
-export function startExam(stores: Stores, type: ExamType): Promise<boolean> {
+/** Replaces the unfinished exam. Changes nothing if `type` is locked. */
+export function startExam(stores: Stores, type: ExamType): Promise<CommitResult> {
   const { clock, random } = stores.services;
   return commitChange(stores, async (connection) => {
     if (isExamLocked(type, getEntitlementFlags(stores).unlockAll)) return null;
@@ -37,14 +37,14 @@ export function updateExamItem(
   }));
 }
 
-export function saveCurrentExamIndex(stores: Stores, itemIndex: number): Promise<void> {
+export function moveToExamItem(stores: Stores, itemIndex: number): Promise<void> {
   return updateExam(stores, (exam) => ({ ...exam, currentIndex: itemIndex }));
 }
 
 /** Resolves to null if the exam was already submitted or the write failed. */
 export async function submitExam(stores: Stores): Promise<ExamResult | null> {
   const now = stores.services.clock.getNow();
-  const isSubmitted = await commitChange(stores, async (connection) => {
+  const commitResult = await commitChange(stores, async (connection) => {
     const { exam, elapsedMs, results } = stores.exam.getState();
     if (!exam) return null;
 
@@ -70,7 +70,7 @@ export async function submitExam(stores: Stores): Promise<ExamResult | null> {
       stores.exam.setState({ exam: null, elapsedMs: 0, results: [...results, result] });
     };
   });
-  return isSubmitted ? (stores.exam.getState().results.at(-1) ?? null) : null;
+  return commitResult === 'changed' ? (stores.exam.getState().results.at(-1) ?? null) : null;
 }
 
 async function updateExam(stores: Stores, changeExam: (exam: MockExam) => MockExam): Promise<void> {

@@ -35,7 +35,7 @@ export async function restorePurchases(stores: Stores): Promise<void> {
     showBillingError(stores, result, stores.i18n.t('purchases.restoreFailed'));
   } else if (result.purchases.length === 0) {
     showToast(stores, { tone: 'info', text: stores.i18n.t('purchases.nothingToRestore') });
-  } else if (await grantPurchases(stores, result.purchases)) {
+  } else if ((await grantPurchases(stores, result.purchases)) !== 'failed') {
     showToast(stores, { tone: 'success', text: stores.i18n.t('purchases.restored') });
   }
 }

@@ -26,7 +26,7 @@ export async function refreshReminderPermission(stores: Stores): Promise<void> {
   }
   if (!isGranted && reminderEnabled) {
     const changes = { notificationPermission: 'denied', reminderEnabled: false } as const;
-    if (!(await updateSettings(stores, changes))) return;
+    if ((await updateSettings(stores, changes)) === 'failed') return;
     showToast(stores, {
       tone: 'info',
       text: stores.i18n.t('reminder.withdrawn'),

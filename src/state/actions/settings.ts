@@ -1,10 +1,10 @@
-import { commitChange } from './commitChange';
+import { commitChange, type CommitResult } from './commitChange';
 import { resolveLanguage } from '../../utils/language';
 import type { Settings } from '../../utils/settings';
 import { replaceSettings } from '../database/settings';
 import type { Stores } from '../stores';
 
-export function updateSettings(stores: Stores, changes: Partial<Settings>): Promise<boolean> {
+export function updateSettings(stores: Stores, changes: Partial<Settings>): Promise<CommitResult> {
   return commitChange(stores, async (connection) => {
     const settings = { ...stores.settings.getState(), ...changes };
     await replaceSettings(connection, settings);

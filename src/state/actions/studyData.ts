@@ -1,4 +1,4 @@
-import { commitChange } from './commitChange';
+import { commitChange, type CommitResult } from './commitChange';
 import { showToast } from './toast';
 import type { ProgressListener } from '../../utils/progressListener';
 import { EMPTY_STUDY_DATA, type StudyData } from '../../utils/studyData';
@@ -9,8 +9,9 @@ import { readStudyState } from '../studyState';
 /** Keeps the entitlements and the settings, the exam date included. */
 export async function resetProgress(stores: Stores): Promise<void> {
   const { examDate } = stores.settings.getState();
-  const isReset = await replaceStudyData(stores, { ...EMPTY_STUDY_DATA, examDate });
-  if (isReset) showToast(stores, { tone: 'success', text: stores.i18n.t('reset.done') });
+  const commitResult = await replaceStudyData(stores, { ...EMPTY_STUDY_DATA, examDate });
+  if (commitResult === 'failed') return;
+  showToast(stores, { tone: 'success', text: stores.i18n.t('reset.done') });
 }
 
 /** Replaces all study data in one transaction, and discards the unfinished set and exam. */
@@ -18,7 +19,7 @@ export function replaceStudyData(
   stores: Stores,
   studyData: StudyData,
   onProgress?: ProgressListener,
-): Promise<boolean> {
+): Promise<CommitResult> {
   return commitChange(stores, async (connection) => {
     await writeStudyData(connection, studyData, onProgress);
     const studyState = await readStudyState(connection, stores.bank);

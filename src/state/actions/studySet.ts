@@ -1,4 +1,4 @@
-import { commitChange } from './commitChange';
+import { commitChange, type CommitResult } from './commitChange';
 import { writeAnswers } from './writeAnswers';
 import { createAnswer } from '../../utils/answer';
 import { getBookmarkedIds } from '../../utils/bookmark';
@@ -13,8 +13,8 @@ import { replaceStudySet } from '../database/studySet';
 import { getStudySnapshot } from '../selectors';
 import type { Stores } from '../stores';
 
-/** Replaces the unfinished set. Resolves to false if `source` is empty or the write failed. */
-export function startStudySet(stores: Stores, source: StudySource): Promise<boolean> {
+/** Replaces the unfinished set. Changes nothing if `source` is empty. */
+export function startStudySet(stores: Stores, source: StudySource): Promise<CommitResult> {
   const bookmarkedIds = getBookmarkedIds(stores.bookmarks.getState().bookmarks);
   return saveNewSet(stores, source, (snapshot) =>
     selectQuestionIds(source, snapshot, bookmarkedIds, stores.services.random),
@@ -26,7 +26,7 @@ export function startRetrySet(
   stores: Stores,
   source: StudySource,
   missedIds: string[],
-): Promise<boolean> {
+): Promise<CommitResult> {
   return saveNewSet(stores, source, ({ bank }) =>
     missedIds.filter((questionId) => bank.questionsById.has(questionId)),
   );
@@ -68,7 +68,7 @@ function saveNewSet(
   stores: Stores,
   source: StudySource,
   selectIds: (snapshot: StudySnapshot) => string[],
-): Promise<boolean> {
+): Promise<CommitResult> {
   const now = stores.services.clock.getNow();
   return commitChange(stores, async (connection) => {
     const studySet = { source, questionIds: selectIds(getStudySnapshot(stores, now)), answers: [] };

@@ -6,11 +6,8 @@ export type Transaction = (connection: SqlConnection) => Promise<(() => void) | 
 
 export interface Database {
   runReads<Result>(read: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
-  /**
-   * Publishes after the commit and before the next task, so every task sees current stores.
-   * Resolves to whether a change was published.
-   */
-  runTransaction(transaction: Transaction): Promise<boolean>;
+  /** Publishes after the commit and before the next task, so every task sees current stores. */
+  runTransaction(transaction: Transaction): Promise<'changed' | 'unchanged'>;
 }
 
 export async function prepareDatabase(connection: SqlConnection): Promise<Database> {
@@ -43,7 +40,7 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
       enqueueTask(async () => {
         const publishChange = await runInTransaction(transaction);
         publishChange?.();
-        return publishChange !== null;
+        return publishChange ? 'changed' : 'unchanged';
       }),
   };
 }

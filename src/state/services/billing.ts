@@ -27,7 +27,7 @@ export interface Billing {
   /** May show the store's sign-in prompt, so it is called only from a tap. */
   restorePurchases(): Promise<RestoreResult>;
   /** Succeeds only when the store was reachable, so an absent product is not owned. */
-  getOwnedProductIds(): Promise<OwnershipResult>;
+  getOwnedPurchases(): Promise<OwnershipResult>;
   /** Finishes or acknowledges the transaction. Called after the change is stored; idempotent. */
   finishPurchase(purchase: Purchase): Promise<void>;
   /** Reports changes made outside buyProduct. Returns the unsubscribe function. */

@@ -33,7 +33,7 @@ export function createAppStoreClient(nativeModule: AppStoreModule): StoreClient 
       return isComplete || purchases.length > 0 ? { status: 'success', purchases } : STORE_ERROR;
     },
 
-    async getOwnedProductIds() {
+    async getOwnedPurchases() {
       const { purchases, isComplete } = await queryEntitlements(nativeModule);
       // The app removes the entitlement of every product that a success omits.
       return isComplete ? { status: 'success', purchases } : STORE_ERROR;

@@ -16,7 +16,7 @@ function createBilling(entitlements: AppStoreTransaction[]) {
   return createAppStoreFixture({ getCurrentEntitlements: async () => entitlements }).billing;
 }
 
-describe.each(['getOwnedProductIds', 'restorePurchases'] as const)('%s', (methodName) => {
+describe.each(['getOwnedPurchases', 'restorePurchases'] as const)('%s', (methodName) => {
   it('returns a verified entitlement', async () => {
     const billing = createBilling([createTransaction()]);
     expect(await billing[methodName]()).toEqual({ status: 'success', purchases: [PURCHASE] });
@@ -31,14 +31,14 @@ describe.each(['getOwnedProductIds', 'restorePurchases'] as const)('%s', (method
   });
 });
 
-describe('getOwnedProductIds', () => {
+describe('getOwnedPurchases', () => {
   it.each([
     { isRevoked: true },
     { productId: 'unknown' },
     { productId: 'unknown', isVerified: false },
   ])('ignores an entitlement with %j', async (overrides) => {
     const billing = createBilling([createTransaction(overrides)]);
-    expect(await billing.getOwnedProductIds()).toEqual({ status: 'success', purchases: [] });
+    expect(await billing.getOwnedPurchases()).toEqual({ status: 'success', purchases: [] });
   });
 
   it('ignores an unverified duplicate of a verified product', async () => {
@@ -46,7 +46,7 @@ describe('getOwnedProductIds', () => {
       createTransaction({ id: '2', isVerified: false }),
       createTransaction(),
     ]);
-    expect(await billing.getOwnedProductIds()).toEqual({
+    expect(await billing.getOwnedPurchases()).toEqual({
       status: 'success',
       purchases: [PURCHASE],
     });
@@ -54,12 +54,12 @@ describe('getOwnedProductIds', () => {
 
   it('fails when one of two products is unverified', async () => {
     const billing = createBilling([createTransaction(), UNVERIFIED_BUNDLE]);
-    expect(await billing.getOwnedProductIds()).toEqual(EXPECTED_STORE_ERROR);
+    expect(await billing.getOwnedPurchases()).toEqual(EXPECTED_STORE_ERROR);
   });
 
   it('does not prompt for sign-in', async () => {
     const syncTransactions = jest.fn();
-    await createAppStoreFixture({ syncTransactions }).billing.getOwnedProductIds();
+    await createAppStoreFixture({ syncTransactions }).billing.getOwnedPurchases();
     expect(syncTransactions).not.toHaveBeenCalled();
   });
 });

@@ -16,7 +16,7 @@ beforeEach(() => {
   allowConsoleOutput(/native call failed/);
 });
 
-describe.each(['getProducts', 'buyProduct', 'restorePurchases', 'getOwnedProductIds'] as const)(
+describe.each(['getProducts', 'buyProduct', 'restorePurchases', 'getOwnedPurchases'] as const)(
   '%s',
   (methodName) => {
     it('reports a store error without a native module', async () => {
@@ -37,13 +37,13 @@ describe('the reachability check', () => {
   it('fails when isInternetReachable is undefined', async () => {
     getNetworkState.mockResolvedValue({ isConnected: true });
     const { billing } = createAppStoreFixture();
-    expect(await billing.getOwnedProductIds()).toEqual(EXPECTED_UNREACHABLE_ERROR);
+    expect(await billing.getOwnedPurchases()).toEqual(EXPECTED_UNREACHABLE_ERROR);
   });
 
   it('fails when getNetworkStateAsync rejects', async () => {
     getNetworkState.mockImplementation(rejectCall);
     const { billing } = createAppStoreFixture();
-    expect(await billing.getOwnedProductIds()).toEqual(EXPECTED_UNREACHABLE_ERROR);
+    expect(await billing.getOwnedPurchases()).toEqual(EXPECTED_UNREACHABLE_ERROR);
   });
 
   it.each<[string, AppStoreModule['getProducts']]>([
@@ -52,7 +52,7 @@ describe('the reachability check', () => {
     ['rejects', rejectCall],
   ])('fails when the product lookup %s', async (_, getProducts) => {
     const { billing } = createAppStoreFixture({ getProducts });
-    expect(await billing.getOwnedProductIds()).toEqual(EXPECTED_UNREACHABLE_ERROR);
+    expect(await billing.getOwnedPurchases()).toEqual(EXPECTED_UNREACHABLE_ERROR);
   });
 });
 
@@ -67,7 +67,7 @@ describe('without a native module', () => {
 });
 
 describe('when a native call rejects', () => {
-  it.each(['buyProduct', 'restorePurchases', 'getOwnedProductIds'] as const)(
+  it.each(['buyProduct', 'restorePurchases', 'getOwnedPurchases'] as const)(
     'reports a store error from %s',
     async (methodName) => {
       const { billing } = createAppStoreFixture({

@@ -11,7 +11,7 @@ const UNAVAILABLE_BILLING: Billing = {
   getProducts: async () => STORE_ERROR,
   buyProduct: async () => STORE_ERROR,
   restorePurchases: async () => STORE_ERROR,
-  getOwnedProductIds: async () => STORE_ERROR,
+  getOwnedPurchases: async () => STORE_ERROR,
   finishPurchase: async () => {},
   subscribeToPurchases: () => () => {},
 };
@@ -39,8 +39,8 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null): Bil
 
     restorePurchases: () => runIfReachable(client, client.restorePurchases).catch(reportRejection),
 
-    getOwnedProductIds: () =>
-      runIfReachable(client, client.getOwnedProductIds).catch(reportRejection),
+    getOwnedPurchases: () =>
+      runIfReachable(client, client.getOwnedPurchases).catch(reportRejection),
 
     async finishPurchase(purchase) {
       // No retry: the app finishes every owned purchase again at launch and on foreground.

@@ -16,7 +16,7 @@ describe('the Play connection', () => {
   it('shares one attempt between concurrent calls', async () => {
     const startConnection = jest.fn().mockResolvedValue(OK);
     const { billing } = createPlayStoreFixture({ startConnection });
-    await Promise.all([billing.getProducts(), billing.getOwnedProductIds()]);
+    await Promise.all([billing.getProducts(), billing.getOwnedPurchases()]);
     expect(startConnection).toHaveBeenCalledTimes(1);
   });
 
@@ -51,7 +51,7 @@ describe('the Play connection', () => {
     const { billing } = createPlayStoreFixture({
       startConnection: async () => BILLING_UNAVAILABLE,
     });
-    expect(await billing.getOwnedProductIds()).toEqual(EXPECTED_STORE_ERROR);
+    expect(await billing.getOwnedPurchases()).toEqual(EXPECTED_STORE_ERROR);
   });
 
   it('reports unreachable when the attempt times out', async () => {

@@ -66,12 +66,12 @@ function createFixture(queryResponse: PlayPurchasesResponse) {
   return { billing, acknowledgePurchase };
 }
 
-describe('getOwnedProductIds', () => {
+describe('getOwnedPurchases', () => {
   it.each([true, false])(
     'returns a purchase whose isAcknowledged is %s',
     async (isAcknowledged) => {
       const { billing } = createFixture(createPurchasesResponse({ isAcknowledged }));
-      expect(await billing.getOwnedProductIds()).toEqual({
+      expect(await billing.getOwnedPurchases()).toEqual({
         status: 'success',
         purchases: [PURCHASE],
       });
@@ -80,7 +80,7 @@ describe('getOwnedProductIds', () => {
 
   it('leaves the purchase unacknowledged', async () => {
     const { billing, acknowledgePurchase } = createFixture(createPurchasesResponse());
-    await billing.getOwnedProductIds();
+    await billing.getOwnedPurchases();
     expect(acknowledgePurchase).not.toHaveBeenCalled();
   });
 
@@ -90,7 +90,7 @@ describe('getOwnedProductIds', () => {
     { productIds: ['unknown'] },
   ])('ignores a purchase with %j', async (overrides) => {
     const { billing } = createFixture(createPurchasesResponse(overrides));
-    expect(await billing.getOwnedProductIds()).toEqual({ status: 'success', purchases: [] });
+    expect(await billing.getOwnedPurchases()).toEqual({ status: 'success', purchases: [] });
   });
 
   it.each([
@@ -103,7 +103,7 @@ describe('getOwnedProductIds', () => {
     'reports $name with isStoreUnreachable $isStoreUnreachable',
     async ({ responseCode, isStoreUnreachable }) => {
       const { billing } = createFixture({ responseCode, purchases: [] });
-      expect(await billing.getOwnedProductIds()).toEqual({ status: 'error', isStoreUnreachable });
+      expect(await billing.getOwnedPurchases()).toEqual({ status: 'error', isStoreUnreachable });
     },
   );
 });

@@ -49,7 +49,7 @@ export function createPlayStoreClient(nativeModule: PlayStoreModule): StoreClien
     // Play has no restore call: the query already covers the signed-in account.
     restorePurchases: async () => parseOwnershipResponse(await queryPurchases()),
 
-    getOwnedProductIds: async () => parseOwnershipResponse(await queryPurchases()),
+    getOwnedPurchases: async () => parseOwnershipResponse(await queryPurchases()),
 
     async finishPurchase({ transactionId }) {
       const { purchases } = await queryPurchases();
