@@ -1,16 +1,16 @@
 import { addSeconds } from 'date-fns/addSeconds';
 
 import { createSeededRandom } from './seededRandom';
-import { createAnswer, type Answer } from '../src/utils/answer';
-import { CHOICE_INDEXES, type Bank, type Question } from '../src/utils/bank';
+import { CHOICE_INDEXES, type Bank, type Question } from '../src/utils/content/bank';
+import { createMockExam, scoreItems, type ExamResult } from '../src/utils/exam/mockExam';
 import type { Language } from '../src/utils/language';
 import { addLocalDays, parseLocalDay, type LocalDay } from '../src/utils/localDay';
-import { normalizeMemoText, type Memo } from '../src/utils/memo';
-import { createMockExam, scoreItems, type ExamResult } from '../src/utils/mockExam';
 import { shuffleArray, type RandomSource } from '../src/utils/random';
-import { calculateReviewState, isDue, type ReviewState } from '../src/utils/reviewState';
-import { calculateStreak, type Streak } from '../src/utils/streak';
-import type { StudyData } from '../src/utils/studyData';
+import { createAnswer, type Answer } from '../src/utils/study/answer';
+import { normalizeMemoText, type Memo } from '../src/utils/study/memo';
+import { calculateReviewState, isDue, type ReviewState } from '../src/utils/study/reviewState';
+import { calculateStreak, type Streak } from '../src/utils/study/streak';
+import type { StudyData } from '../src/utils/study/studyData';
 
 const TYPICAL_DAILY_ANSWER_COUNT = 30;
 const DAILY_NEW_QUESTION_COUNT = 8;

@@ -13,7 +13,7 @@ import { selectStreak } from '../src/state/database/streak';
 import { writeStudyData } from '../src/state/database/studyData';
 import { bundledContent } from '../src/state/services/bundledContent';
 import { deviceServices } from '../src/state/services/deviceServices';
-import { getUnlockedBank } from '../src/utils/bank';
+import { getUnlockedBank } from '../src/utils/content/bank';
 import { getSupportedLanguage } from '../src/utils/language';
 import { getLocalDay } from '../src/utils/localDay';
 

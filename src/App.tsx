@@ -6,11 +6,11 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from './components/ErrorBoundary';
 import {
   PlatformComponentsContext,
   type PlatformComponents,
 } from './components/platform/platformComponents';
+import { ErrorBoundary } from './components/primitives/ErrorBoundary';
 import { ThemeProvider } from './components/theme/theme';
 import { bundledFonts } from './components/theme/typography';
 import { TranslationProvider } from './components/translation';

@@ -5,7 +5,12 @@ import type { Scenario } from '../../dev/scenario';
 import { loadBank } from '../../src/state/bank';
 import { createI18n } from '../../src/state/i18n';
 import { bundledContent } from '../../src/state/services/bundledContent';
-import { CHOICE_INDEXES, getChoiceText, type Bank, type Question } from '../../src/utils/bank';
+import {
+  CHOICE_INDEXES,
+  getChoiceText,
+  type Bank,
+  type Question,
+} from '../../src/utils/content/bank';
 import type { Language } from '../../src/utils/language';
 
 /** Operates the browser preview by role and label, for the tests, screenshots and benchmark. */

@@ -1,5 +1,5 @@
 import type { Walkthrough } from './walkthrough';
-import type { QuestionText } from '../../src/utils/bank';
+import type { QuestionText } from '../../src/utils/content/bank';
 
 export const studyWalkthroughs: Record<string, Walkthrough> = {
   async captureFirstSet(app, captureState) {

@@ -1,5 +1,5 @@
-import type { Bank } from '../utils/bank';
-import { parseBank, type Content } from '../utils/bankValidation';
+import type { Bank } from '../utils/content/bank';
+import { parseBank, type Content } from '../utils/content/bankValidation';
 
 export function loadBank(content: Content): Bank {
   return parseBank(content, ({ id, cause }) =>

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import { useScreenStore, useStores } from './storesContext';
-import { getUnlockedBank, type Bank } from '../utils/bank';
+import { getUnlockedBank, type Bank } from '../utils/content/bank';
 import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
+import { getTimeLimitMs } from '../utils/exam/mockExam';
 import type { LocalDay } from '../utils/localDay';
 import { sumNumbers } from '../utils/math';
-import { getTimeLimitMs } from '../utils/mockExam';
 import type { Settings } from '../utils/settings';
-import { getCurrentStreak } from '../utils/streak';
-import type { StudySnapshot } from '../utils/studySource';
+import { getCurrentStreak } from '../utils/study/streak';
+import type { StudySnapshot } from '../utils/study/studySource';
 
 export function useToday(): LocalDay {
   return useScreenStore(useStores().calendar, (state) => state.today);

@@ -3,7 +3,7 @@ import { getStudySnapshot } from './selectors';
 import type { NotificationBody } from './services/reminders';
 import type { Stores } from './stores';
 import { listFireDays } from '../utils/reminderTime';
-import { findReviewStates, getDueCount } from '../utils/reviewState';
+import { findReviewStates, getDueCount } from '../utils/study/reviewState';
 
 /** Lets an answer's feedback render before the rebuild uses the JavaScript thread. */
 const REBUILD_DELAY_MS = 100;

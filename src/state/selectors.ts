@@ -1,8 +1,8 @@
 import type { Stores } from './stores';
-import { getUnlockedBank } from '../utils/bank';
+import { getUnlockedBank } from '../utils/content/bank';
 import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
 import { getLocalDay } from '../utils/localDay';
-import type { StudySnapshot } from '../utils/studySource';
+import type { StudySnapshot } from '../utils/study/studySource';
 
 export function getEntitlementFlags(stores: Stores): EntitlementFlags {
   return combineFlags(stores.entitlements.getState().entitlements);

@@ -7,7 +7,7 @@ import { selectEntitlements } from './database/entitlements';
 import { selectSettings } from './database/settings';
 import type { Services } from './services/services';
 import { readStudyState, type StudyState } from './studyState';
-import type { Bank } from '../utils/bank';
+import type { Bank } from '../utils/content/bank';
 import type { Entitlement } from '../utils/entitlements';
 import { getLocalDay, type LocalDay } from '../utils/localDay';
 import type { Settings } from '../utils/settings';

@@ -7,15 +7,15 @@ import { selectMockExam } from './database/mockExam';
 import { selectReviewStates } from './database/reviewStates';
 import { selectStreak } from './database/streak';
 import { selectStudySet } from './database/studySet';
-import type { Bank } from '../utils/bank';
-import type { Bookmark } from '../utils/bookmark';
+import type { Bank } from '../utils/content/bank';
+import { restrictExamToBank, type ExamResult, type MockExam } from '../utils/exam/mockExam';
 import type { LocalDay } from '../utils/localDay';
-import type { Memo, MemoDraft } from '../utils/memo';
-import { restrictExamToBank, type ExamResult, type MockExam } from '../utils/mockExam';
-import { indexByQuestionId } from '../utils/questionMap';
-import type { ReviewStates } from '../utils/reviewState';
-import type { Streak } from '../utils/streak';
-import { restrictSetToBank, type StudySet } from '../utils/studySet';
+import type { Bookmark } from '../utils/study/bookmark';
+import type { Memo, MemoDraft } from '../utils/study/memo';
+import { indexByQuestionId } from '../utils/study/questionMap';
+import type { ReviewStates } from '../utils/study/reviewState';
+import type { Streak } from '../utils/study/streak';
+import { restrictSetToBank, type StudySet } from '../utils/study/studySet';
 
 /** The state of each store that a reset or an import replaces. */
 export type StudyState = {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 
-import { RANDOM_SET_SIZES } from '../utils/studySource';
+import { RANDOM_SET_SIZES } from '../utils/study/studySource';
 
 const STORAGE_KEY = 'randomOptions';
 

@@ -1,4 +1,4 @@
-import { selectQuestionIds, type StudySource } from './studySource';
+import { selectQuestionIds, type StudySource } from './study/studySource';
 import { createSeededRandom } from '../../dev/seededRandom';
 import { createStudySnapshot, freeBank } from '../../tests/support/fixedBank';
 import { listIdRange } from '../../tests/support/fixedContent';

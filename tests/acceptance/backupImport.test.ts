@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { EMPTY_STUDY_DATA } from '../../src/utils/studyData';
+import { EMPTY_STUDY_DATA } from '../../src/utils/study/studyData';
 import {
   BACKUP_TIMESTAMP,
   createAnswerLog,

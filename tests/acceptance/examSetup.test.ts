@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ExamItem } from '../../src/utils/mockExam';
+import type { ExamItem } from '../../src/utils/exam/mockExam';
 import { getButton, pressButton, pressRadio, queryButton } from '../support/interactions';
 import { renderExam } from '../support/mockExam';
 import { renderApp } from '../support/renderApp';

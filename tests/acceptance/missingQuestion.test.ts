@@ -1,4 +1,4 @@
-import type { StudyData } from '../../src/utils/studyData';
+import type { StudyData } from '../../src/utils/study/studyData';
 import { createLoggedAnswer } from '../support/backupData';
 import {
   answerQuestions,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ExamResult } from '../../src/utils/mockExam';
-import type { StudyData } from '../../src/utils/studyData';
+import type { ExamResult } from '../../src/utils/exam/mockExam';
+import type { StudyData } from '../../src/utils/study/studyData';
 import { createLoggedAnswer } from '../support/backupData';
 import { answerQuestion, pressButton } from '../support/interactions';
 import { renderExam, submitExam } from '../support/mockExam';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ReviewState } from '../../src/utils/reviewState';
+import type { ReviewState } from '../../src/utils/study/reviewState';
 import { answerQuestion, pressButton } from '../support/interactions';
 import { renderApp, resumeAppAt } from '../support/renderApp';
 import { getTestBank, listQuestionIds } from '../support/testContent';

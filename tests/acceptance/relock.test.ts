@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { StudyData } from '../../src/utils/studyData';
+import type { StudyData } from '../../src/utils/study/studyData';
 import { getDisplayedQuestion, pressButton, queryButton } from '../support/interactions';
 import { renderApp, waitForIdle } from '../support/renderApp';
 import { typeQuery } from '../support/search';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ReviewState } from '../../src/utils/reviewState';
+import type { ReviewState } from '../../src/utils/study/reviewState';
 import { answerQuestion, answerQuestions, pressButton, queryButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { getQuestion, listQuestionIds } from '../support/testContent';

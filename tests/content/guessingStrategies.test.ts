@@ -1,5 +1,5 @@
 import { bundledBank } from './bundledBank';
-import type { QuestionText } from '../../src/utils/bank';
+import type { QuestionText } from '../../src/utils/content/bank';
 import { sumNumbers } from '../../src/utils/math';
 
 const MAX_SCORE_RATIO = 0.32;

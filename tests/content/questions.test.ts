@@ -4,7 +4,7 @@ import {
   getTopicQuestions,
   indexById,
   type Question,
-} from '../../src/utils/bank';
+} from '../../src/utils/content/bank';
 
 const JAPANESE_CHARACTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
 

@@ -1,5 +1,5 @@
 import { bundledBank } from './bundledBank';
-import { searchQuestions } from '../../src/utils/questionSearch';
+import { searchQuestions } from '../../src/utils/contentSearch/questionSearch';
 import { splitSearchWords } from '../../src/utils/search';
 
 describe.each(['en', 'ja'] as const)('searching the bank in %s', (language) => {

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { test } from './fixtures';
 import type { PreviewApp } from '../../scripts/preview/PreviewApp';
-import { searchQuestions } from '../../src/utils/questionSearch';
+import { searchQuestions } from '../../src/utils/contentSearch/questionSearch';
 
 function getResultRows(page: Page) {
   return page.getByRole('button', { name: /^Ch\. \d/ });

@@ -8,7 +8,7 @@ import { recordAnswer } from '../../src/state/actions/studySet';
 import { selectMockExam } from '../../src/state/database/mockExam';
 import { readStudyData } from '../../src/state/database/studyData';
 import { bundledContent } from '../../src/state/services/bundledContent';
-import { parseBackup } from '../../src/utils/backupFile';
+import { parseBackup } from '../../src/utils/backup/backupFile';
 import { setTestContent } from '../support/testContent';
 import { createTestDatabase } from '../support/TestDatabase';
 import { createTestDevice } from '../support/testDevice';

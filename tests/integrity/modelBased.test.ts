@@ -4,8 +4,8 @@ import * as commands from './modelCommands';
 import { assertInvariants } from './modelInvariants';
 import { INITIAL_TIME_ZONE, StudyModel } from './StudyModel';
 import { PRODUCT_IDS } from '../../src/utils/entitlements';
-import { EXAM_TYPES } from '../../src/utils/mockExam';
-import type { StudySource } from '../../src/utils/studySource';
+import { EXAM_TYPES } from '../../src/utils/exam/mockExam';
+import type { StudySource } from '../../src/utils/study/studySource';
 import { getQuestion } from '../support/testContent';
 import { createTestDevice } from '../support/testDevice';
 

@@ -8,8 +8,8 @@ import { resetProgress } from '../../src/state/actions/studyData';
 import { recordAnswer, startStudySet } from '../../src/state/actions/studySet';
 import { startLifecycle } from '../../src/state/lifecycle';
 import type { ProductId } from '../../src/utils/entitlements';
-import type { ExamType } from '../../src/utils/mockExam';
-import type { StudySource } from '../../src/utils/studySource';
+import type { ExamType } from '../../src/utils/exam/mockExam';
+import type { StudySource } from '../../src/utils/study/studySource';
 import { getQuestion } from '../support/testContent';
 import type { TestDevice } from '../support/testDevice';
 

@@ -3,9 +3,9 @@ import type { StudyModel } from './StudyModel';
 import { getEntitlementFlags, getStudySnapshot } from '../../src/state/selectors';
 import type { Stores } from '../../src/state/stores';
 import { readStudyState } from '../../src/state/studyState';
-import { countQuestions } from '../../src/utils/reviewState';
-import { getCurrentStreak } from '../../src/utils/streak';
-import { getQueue } from '../../src/utils/studySet';
+import { countQuestions } from '../../src/utils/study/reviewState';
+import { getCurrentStreak } from '../../src/utils/study/streak';
+import { getQueue } from '../../src/utils/study/studySet';
 
 export async function assertInvariants(model: StudyModel, app: HeadlessApp) {
   assertRowsMatchModel(model, app);

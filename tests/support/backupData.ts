@@ -1,6 +1,6 @@
 import { createReviewState, TOMORROW, YESTERDAY } from './testData';
-import type { Answer } from '../../src/utils/answer';
-import type { StudyData } from '../../src/utils/studyData';
+import type { Answer } from '../../src/utils/study/answer';
+import type { StudyData } from '../../src/utils/study/studyData';
 
 /** 12:00 on YESTERDAY in Tokyo. */
 export const BACKUP_TIMESTAMP = '2027-10-09T03:00:00.000Z';

@@ -1,10 +1,10 @@
 import { createFixedContent } from './fixedContent';
 import { TODAY } from './testData';
 import { loadBank } from '../../src/state/bank';
-import { getUnlockedBank } from '../../src/utils/bank';
-import { indexByQuestionId } from '../../src/utils/questionMap';
-import type { ReviewState } from '../../src/utils/reviewState';
-import type { StudySnapshot } from '../../src/utils/studySource';
+import { getUnlockedBank } from '../../src/utils/content/bank';
+import { indexByQuestionId } from '../../src/utils/study/questionMap';
+import type { ReviewState } from '../../src/utils/study/reviewState';
+import type { StudySnapshot } from '../../src/utils/study/studySource';
 
 export const fullBank = loadBank(createFixedContent());
 

@@ -1,5 +1,5 @@
-import { CHOICE_INDEXES, type QuestionText } from '../../src/utils/bank';
-import type { Content } from '../../src/utils/bankValidation';
+import { CHOICE_INDEXES, type QuestionText } from '../../src/utils/content/bank';
+import type { Content } from '../../src/utils/content/bankValidation';
 import type { Language } from '../../src/utils/language';
 
 // Tests run on this content, so that an edit of the bundled content cannot fail them.

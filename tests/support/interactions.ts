@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { waitForIdle } from './renderApp';
 import { getTestBank } from './testContent';
-import { CHOICE_INDEXES, type Question } from '../../src/utils/bank';
+import { CHOICE_INDEXES, type Question } from '../../src/utils/content/bank';
 
 export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });

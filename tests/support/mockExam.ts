@@ -3,7 +3,7 @@ import { launchApp } from './renderApp';
 import { getQuestion, listQuestionIds } from './testContent';
 import { createTestDevice, type DeviceOptions } from './testDevice';
 import { replaceMockExam } from '../../src/state/database/mockExam';
-import type { ExamType } from '../../src/utils/mockExam';
+import type { ExamType } from '../../src/utils/exam/mockExam';
 
 type ExamOptions = {
   type?: ExamType;

@@ -5,7 +5,7 @@ import { renderApp, waitForIdle } from './renderApp';
 import { getQuestion, getTestBank, listQuestionIds } from './testContent';
 import { createBookmarks, createReviewState } from './testData';
 import type { DeviceOptions } from './testDevice';
-import type { ReviewState } from '../../src/utils/reviewState';
+import type { ReviewState } from '../../src/utils/study/reviewState';
 
 /** Longer than AUTOSAVE_DEBOUNCE_MS. */
 export const AUTOSAVE_WAIT_MS = 1000;

@@ -1,7 +1,7 @@
 import { createFixedContent } from './fixedContent';
 import { loadBank } from '../../src/state/bank';
-import { getChapterQuestions } from '../../src/utils/bank';
-import type { Content } from '../../src/utils/bankValidation';
+import { getChapterQuestions } from '../../src/utils/content/bank';
+import type { Content } from '../../src/utils/content/bankValidation';
 
 let content = createFixedContent();
 let bank = loadBank(content);

@@ -1,6 +1,6 @@
-import type { Bookmark } from '../../src/utils/bookmark';
-import type { Memo } from '../../src/utils/memo';
-import type { ReviewState } from '../../src/utils/reviewState';
+import type { Bookmark } from '../../src/utils/study/bookmark';
+import type { Memo } from '../../src/utils/study/memo';
+import type { ReviewState } from '../../src/utils/study/reviewState';
 
 export const YESTERDAY = '2027-10-09';
 /** A Sunday. */

@@ -9,7 +9,7 @@ import { migrateDatabase } from '../../src/state/database/migrations/migrateData
 import { writeStudyData } from '../../src/state/database/studyData';
 import type { Services } from '../../src/state/services/services';
 import type { ProductId } from '../../src/utils/entitlements';
-import { EMPTY_STUDY_DATA, type StudyData } from '../../src/utils/studyData';
+import { EMPTY_STUDY_DATA, type StudyData } from '../../src/utils/study/studyData';
 
 export type DeviceOptions = {
   /** Stored before the app starts. */

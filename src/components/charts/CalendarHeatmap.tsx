@@ -6,7 +6,7 @@ import {
   CALENDAR_WEEK_COUNT,
   DAYS_PER_WEEK,
   type DailyCount,
-} from '../../utils/progressStatistics';
+} from '../../utils/progress/progressStatistics';
 import { useTheme } from '../theme/theme';
 
 const CELL_PITCH = 20;

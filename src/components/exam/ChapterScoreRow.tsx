@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Chapter } from '../../utils/bank';
-import type { ExamScore } from '../../utils/mockExam';
+import type { Chapter } from '../../utils/content/bank';
+import type { ExamScore } from '../../utils/exam/mockExam';
 import { ChapterArt } from '../illustrations/ChapterArt';
 import { LabeledProgressBar } from '../primitives/LabeledProgressBar';
 import { ListRow } from '../primitives/ListRow';

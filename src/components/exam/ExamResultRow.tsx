@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { calculateScore, type ExamResult } from '../../utils/mockExam';
+import { calculateScore, type ExamResult } from '../../utils/exam/mockExam';
 import { Chip } from '../primitives/Chip';
 import { ListRow } from '../primitives/ListRow';
 import { SplitLine } from '../primitives/SplitLine';

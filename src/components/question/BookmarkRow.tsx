@@ -5,7 +5,7 @@ import ReanimatedSwipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { QuestionRow } from './QuestionRow';
-import type { Question } from '../../utils/bank';
+import type { Question } from '../../utils/content/bank';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { createStylesHook } from '../theme/theme';

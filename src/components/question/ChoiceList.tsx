@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
-import { getChoiceText, type Question } from '../../utils/bank';
+import { getChoiceText, type Question } from '../../utils/content/bank';
 import { spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';
 

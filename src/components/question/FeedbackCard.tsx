@@ -4,8 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { ChoiceNote } from './ChoiceNote';
 import { TermList } from './TermList';
-import { getChoiceText, type Question } from '../../utils/bank';
-import type { SetAnswer } from '../../utils/studySet';
+import { getChoiceText, type Question } from '../../utils/content/bank';
+import type { SetAnswer } from '../../utils/study/studySet';
 import { Card } from '../primitives/Card';
 import { FadeIn } from '../primitives/FadeIn';
 import { ScrollTarget } from '../primitives/ScrollArea';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAutosave } from './useAutosave';
-import { getMemoLength, MAX_MEMO_LENGTH, type MemoSaveStatus } from '../../utils/memo';
+import { getMemoLength, MAX_MEMO_LENGTH, type MemoSaveStatus } from '../../utils/study/memo';
 import { Button } from '../primitives/Button';
 import { Card } from '../primitives/Card';
 import { Icon } from '../primitives/Icon';

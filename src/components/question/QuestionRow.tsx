@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { QuestionTag } from './QuestionTag';
-import type { Question } from '../../utils/bank';
+import type { Question } from '../../utils/content/bank';
 import { ListRow } from '../primitives/ListRow';
 import { Text } from '../primitives/Text';
 import { spacing } from '../theme/tokens';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Question } from '../../utils/bank';
+import type { Question } from '../../utils/content/bank';
 import { Chip } from '../primitives/Chip';
 import { getChapterColorName } from '../theme/tokens';
 import { useTranslation } from '../translation';

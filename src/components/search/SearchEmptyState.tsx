@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SearchFilter } from '../../utils/questionSearch';
+import type { SearchFilter } from '../../utils/contentSearch/questionSearch';
 import { Button } from '../primitives/Button';
 import { ChipButton } from '../primitives/Chip';
 import { EmptyState } from '../primitives/EmptyState';

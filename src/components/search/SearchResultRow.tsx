@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HighlightedText } from './HighlightedText';
-import { createExcerpt, type SearchField, type SearchResult } from '../../utils/questionSearch';
+import {
+  createExcerpt,
+  type SearchField,
+  type SearchResult,
+} from '../../utils/contentSearch/questionSearch';
 import { Icon, type IconName } from '../primitives/Icon';
 import { QuestionRow } from '../question/QuestionRow';
 import { useTranslation } from '../translation';

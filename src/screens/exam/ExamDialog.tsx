@@ -4,7 +4,7 @@ import { ExamGrid } from '../../components/exam/ExamGrid';
 import { ConfirmActions, Dialog } from '../../components/primitives/Dialog';
 import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
-import { countBlankItems, type MockExam } from '../../utils/mockExam';
+import { countBlankItems, type MockExam } from '../../utils/exam/mockExam';
 
 export type ExamDialogStep = 'overview' | 'confirmBlanks';
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Confetti } from '../../components/Confetti';
 import { ChapterScoreRow } from '../../components/exam/ChapterScoreRow';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
@@ -12,19 +11,20 @@ import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { StatRow } from '../../components/primitives/StatRow';
 import { Text } from '../../components/primitives/Text';
 import { QuestionRow } from '../../components/question/QuestionRow';
-import { ScoreSummary } from '../../components/ScoreSummary';
+import { Confetti } from '../../components/result/Confetti';
+import { ScoreSummary } from '../../components/result/ScoreSummary';
 import { useTranslation } from '../../components/translation';
 import { startRetrySet } from '../../state/actions/studySet';
 import { useFullBank, useUnlockedBank } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';
-import { getChoiceText } from '../../utils/bank';
+import { getChoiceText } from '../../utils/content/bank';
 import {
   calculateChapterScores,
   calculateScore,
   countAnswersToPass,
   formatDuration,
   PASS_PERCENT,
-} from '../../utils/mockExam';
+} from '../../utils/exam/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
 import { ScreenHeader } from '../shared/ScreenHeader';

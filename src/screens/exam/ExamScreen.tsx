@@ -15,7 +15,7 @@ import { useTranslation } from '../../components/translation';
 import { moveToExamItem, submitExam, updateExamItem } from '../../state/actions/mockExam';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { getTimeLimitMs } from '../../utils/mockExam';
+import { getTimeLimitMs } from '../../utils/exam/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
 

@@ -22,7 +22,7 @@ import {
   isExamLocked,
   PASS_PERCENT,
   type ExamType,
-} from '../../utils/mockExam';
+} from '../../utils/exam/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { ResumeExamCard } from '../shared/ResumeExamCard';
 import { ScreenHeader } from '../shared/ScreenHeader';

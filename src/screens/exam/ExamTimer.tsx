@@ -7,7 +7,7 @@ import { useTranslation } from '../../components/translation';
 import { runExamTimer } from '../../state/actions/examTimer';
 import { useRemainingExamMs } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';
-import { formatDuration } from '../../utils/mockExam';
+import { formatDuration } from '../../utils/exam/mockExam';
 
 const WARNING_THRESHOLD_MS = 60_000;
 

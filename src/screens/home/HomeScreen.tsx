@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { ResumeSetCard } from './ResumeSetCard';
 import { ShortcutGrid } from './ShortcutGrid';
 import { TodayCard } from './TodayCard';
-import { ChapterRow } from '../../components/ChapterRow';
+import { ChapterRow } from '../../components/chapter/ChapterRow';
+import { StreakIcon } from '../../components/home/StreakIcon';
 import { RowCard } from '../../components/primitives/Card';
 import { IconButton } from '../../components/primitives/IconButton';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { StatRow } from '../../components/primitives/StatRow';
 import { Text } from '../../components/primitives/Text';
-import { StreakIcon } from '../../components/StreakIcon';
 import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import {
@@ -21,9 +21,9 @@ import {
   useSettings,
   useStudySnapshot,
 } from '../../state/hooks';
-import { findChapter, getChapterQuestions } from '../../utils/bank';
-import { calculateExamPlan } from '../../utils/examPlan';
-import { countQuestions } from '../../utils/reviewState';
+import { findChapter, getChapterQuestions } from '../../utils/content/bank';
+import { calculateExamPlan } from '../../utils/progress/examPlan';
+import { countQuestions } from '../../utils/study/reviewState';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
 import { ExamDateRow, RemoveExamDateRow } from '../shared/ExamDateRow';

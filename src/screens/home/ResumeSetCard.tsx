@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
-import { ResumeCard } from '../../components/ResumeCard';
+import { ResumeCard } from '../../components/home/ResumeCard';
 import { useTranslation } from '../../components/translation';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { findChapter, type Bank } from '../../utils/bank';
+import { findChapter, type Bank } from '../../utils/content/bank';
 import type { Language } from '../../utils/language';
-import { getQueue, isSetFinished } from '../../utils/studySet';
-import type { StudySource } from '../../utils/studySource';
+import { getQueue, isSetFinished } from '../../utils/study/studySet';
+import type { StudySource } from '../../utils/study/studySource';
 import { useStackNavigation } from '../navigation/routes';
 
 export function ResumeSetCard(): ReactElement | null {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { useTodayText } from './useTodayText';
-import { HeroCard, type HeroAction } from '../../components/HeroCard';
+import { HeroCard, type HeroAction } from '../../components/home/HeroCard';
 import { useTranslation } from '../../components/translation';
 import { showToast } from '../../state/actions/toast';
 import { useEntitlementFlags, useFullBank } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';
-import type { ExamPlan } from '../../utils/examPlan';
 import { calculateRatio } from '../../utils/math';
-import type { QuestionCounts } from '../../utils/reviewState';
-import type { StudySnapshot } from '../../utils/studySource';
+import type { ExamPlan } from '../../utils/progress/examPlan';
+import type { QuestionCounts } from '../../utils/study/reviewState';
+import type { StudySnapshot } from '../../utils/study/studySource';
 import { useStackNavigation } from '../navigation/routes';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 

@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useEntitlementFlags } from '../../state/hooks';
-import type { ExamPlan } from '../../utils/examPlan';
 import { parseLocalDay } from '../../utils/localDay';
-import { findEarliestDueDate, findReviewStates } from '../../utils/reviewState';
-import { NEW_SET_SIZE, type StudySnapshot } from '../../utils/studySource';
+import type { ExamPlan } from '../../utils/progress/examPlan';
+import { findEarliestDueDate, findReviewStates } from '../../utils/study/reviewState';
+import { NEW_SET_SIZE, type StudySnapshot } from '../../utils/study/studySource';
 
 /** An allowance for reading the question and its explanation. */
 const SECONDS_PER_QUESTION = 24;

@@ -13,7 +13,7 @@ import { TermList } from '../../components/question/TermList';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useStudySnapshot } from '../../state/hooks';
-import { getChoiceText } from '../../utils/bank';
+import { getChoiceText } from '../../utils/content/bank';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { QuestionMemo } from '../shared/QuestionMemo';

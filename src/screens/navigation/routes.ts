@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
-import type { ExamResult } from '../../utils/mockExam';
-import type { StudySet } from '../../utils/studySet';
+import type { ExamResult } from '../../utils/exam/mockExam';
+import type { StudySet } from '../../utils/study/studySet';
 
 export type RouteParams = {
   Home: undefined;

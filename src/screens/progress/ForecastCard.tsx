@@ -6,8 +6,8 @@ import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { parseLocalDay } from '../../utils/localDay';
-import { calculateReviewForecast } from '../../utils/progressStatistics';
-import type { StudySnapshot } from '../../utils/studySource';
+import { calculateReviewForecast } from '../../utils/progress/progressStatistics';
+import type { StudySnapshot } from '../../utils/study/studySource';
 
 export function ForecastCard({ snapshot }: { snapshot: StudySnapshot }): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { calculateScore, PASS_PERCENT } from '../../utils/mockExam';
+import { calculateScore, PASS_PERCENT } from '../../utils/exam/mockExam';
 import { useStackNavigation } from '../navigation/routes';
 
 const CHARTED_RESULT_COUNT = 6;

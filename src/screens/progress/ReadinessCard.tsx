@@ -9,9 +9,13 @@ import { useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import { useFullBank } from '../../state/hooks';
-import { PASS_PERCENT } from '../../utils/mockExam';
-import { calculateReadiness, MIN_SEEN_QUESTION_COUNT, type Readiness } from '../../utils/readiness';
-import type { StudySnapshot } from '../../utils/studySource';
+import { PASS_PERCENT } from '../../utils/exam/mockExam';
+import {
+  calculateReadiness,
+  MIN_SEEN_QUESTION_COUNT,
+  type Readiness,
+} from '../../utils/progress/readiness';
+import type { StudySnapshot } from '../../utils/study/studySource';
 
 type ReadinessDisplay = {
   ratio: number;

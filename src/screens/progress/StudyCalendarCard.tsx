@@ -7,7 +7,7 @@ import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import type { LocalDay } from '../../utils/localDay';
-import { CALENDAR_WEEK_COUNT, listCalendarDays } from '../../utils/progressStatistics';
+import { CALENDAR_WEEK_COUNT, listCalendarDays } from '../../utils/progress/progressStatistics';
 
 export function StudyCalendarCard({ today }: { today: LocalDay }): ReactElement {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { Text } from '../../components/primitives/Text';
 import { useTheme } from '../../components/theme/theme';
 import { useTranslation } from '../../components/translation';
 import { convertToPercent } from '../../utils/math';
-import { findWeakestTopics, MIN_TOPIC_ANSWER_COUNT } from '../../utils/progressStatistics';
-import type { StudySnapshot } from '../../utils/studySource';
+import { findWeakestTopics, MIN_TOPIC_ANSWER_COUNT } from '../../utils/progress/progressStatistics';
+import type { StudySnapshot } from '../../utils/study/studySource';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function WeakestTopics({ snapshot }: { snapshot: StudySnapshot }): ReactElement {

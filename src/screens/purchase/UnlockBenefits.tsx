@@ -7,7 +7,7 @@ import { Text } from '../../components/primitives/Text';
 import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import { useFullBank, useUnlockedBank } from '../../state/hooks';
-import { EXAM_FORMATS } from '../../utils/mockExam';
+import { EXAM_FORMATS } from '../../utils/exam/mockExam';
 
 /** The tile sizes are for a screen of this width, and shrink on a narrower one. */
 const DESIGN_WIDTH = 390;

@@ -9,7 +9,7 @@ import { SearchEmptyState } from '../../components/search/SearchEmptyState';
 import { SearchResultRow } from '../../components/search/SearchResultRow';
 import { useTranslation } from '../../components/translation';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import type { SearchFilter, SearchResult } from '../../utils/questionSearch';
+import type { SearchFilter, SearchResult } from '../../utils/contentSearch/questionSearch';
 import { UnlockLink } from '../shared/UnlockLink';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 

@@ -4,7 +4,7 @@ import { SearchResults } from './SearchResults';
 import { Screen } from '../../components/primitives/Screen';
 import { FilterChips } from '../../components/search/FilterChips';
 import { SearchInput } from '../../components/search/SearchInput';
-import type { SearchFilter } from '../../utils/questionSearch';
+import type { SearchFilter } from '../../utils/contentSearch/questionSearch';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function SearchScreen(): ReactElement {

@@ -3,15 +3,15 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from '../../components/translation';
 import { useFullBank, useStudySnapshot } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import type { Question } from '../../utils/bank';
-import type { Memo } from '../../utils/memo';
+import type { Question } from '../../utils/content/bank';
 import {
   getSearchDocument,
   searchQuestions,
   type SearchFilter,
   type SearchResult,
-} from '../../utils/questionSearch';
+} from '../../utils/contentSearch/questionSearch';
 import { splitSearchWords } from '../../utils/search';
+import type { Memo } from '../../utils/study/memo';
 
 const INDEX_BATCH_SIZE = 15;
 const NO_MEMOS: ReadonlyMap<string, Memo> = new Map();

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ComparisonTable } from '../../components/ComparisonTable';
+import { ComparisonTable } from '../../components/primitives/ComparisonTable';
 import { DestructiveDialog } from '../../components/primitives/DestructiveDialog';
 import { TaskProgress } from '../../components/primitives/TaskProgress';
 import { Text } from '../../components/primitives/Text';
@@ -9,8 +9,8 @@ import { useDateFormatter } from '../../components/useDateFormatter';
 import { importBackup } from '../../state/actions/backup';
 import { useAnswerCount, useFullBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import type { Backup } from '../../utils/backupSchema';
-import type { ReviewState } from '../../utils/reviewState';
+import type { Backup } from '../../utils/backup/backupSchema';
+import type { ReviewState } from '../../utils/study/reviewState';
 
 type ImportDialogProps = { backup: Backup; onClose: () => void };
 

@@ -9,7 +9,7 @@ import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
 import { pickBackup } from '../../state/actions/backup';
 import { useStores } from '../../state/storesContext';
-import { MAX_BACKUP_MEGABYTES, type ParseResult } from '../../utils/backupFile';
+import { MAX_BACKUP_MEGABYTES, type ParseResult } from '../../utils/backup/backupFile';
 import { useAsyncAction } from '../shared/useAsyncAction';
 
 export function LoadBackupRow(): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ResumeCard } from '../../components/ResumeCard';
+import { ResumeCard } from '../../components/home/ResumeCard';
 import { useTranslation } from '../../components/translation';
 import { useRemainingExamMs } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { countBlankItems, formatDuration } from '../../utils/mockExam';
+import { countBlankItems, formatDuration } from '../../utils/exam/mockExam';
 import { useStackNavigation } from '../navigation/routes';
 
 export function ResumeExamCard(): ReactElement | null {

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { startStudySet } from '../../state/actions/studySet';
 import { getStudySnapshot } from '../../state/selectors';
 import { useStores } from '../../state/storesContext';
-import { findNextChapterId, type StudySource } from '../../utils/studySource';
+import { findNextChapterId, type StudySource } from '../../utils/study/studySource';
 import { useStackNavigation } from '../navigation/routes';
 
 type StudyNavigation = {

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { ChapterBanner } from '../../components/ChapterBanner';
-import { ChapterFinishedNotice } from '../../components/ChapterFinishedNotice';
+import { ChapterBanner } from '../../components/chapter/ChapterBanner';
+import { ChapterFinishedNotice } from '../../components/chapter/ChapterFinishedNotice';
+import { TopicRow } from '../../components/chapter/TopicRow';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { RowCard } from '../../components/primitives/Card';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { StatRow } from '../../components/primitives/StatRow';
-import { TopicRow } from '../../components/TopicRow';
 import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
-import { findChapter, getChapterQuestions, getTopicQuestions } from '../../utils/bank';
-import { countQuestions } from '../../utils/reviewState';
+import { findChapter, getChapterQuestions, getTopicQuestions } from '../../utils/content/bank';
+import { countQuestions } from '../../utils/study/reviewState';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';

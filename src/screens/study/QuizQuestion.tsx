@@ -9,9 +9,9 @@ import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useToday } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { isCorrectChoice } from '../../utils/answer';
-import { shuffleChoiceIndexes, type Question } from '../../utils/bank';
-import type { SetAnswer } from '../../utils/studySet';
+import { shuffleChoiceIndexes, type Question } from '../../utils/content/bank';
+import { isCorrectChoice } from '../../utils/study/answer';
+import type { SetAnswer } from '../../utils/study/studySet';
 import { QuestionMemo } from '../shared/QuestionMemo';
 
 type QuizQuestionProps = {

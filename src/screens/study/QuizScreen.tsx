@@ -10,7 +10,7 @@ import { useTranslation } from '../../components/translation';
 import { recordAnswer } from '../../state/actions/studySet';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { findQueuedQuestion, getQueue, isSetFinished } from '../../utils/studySet';
+import { findQueuedQuestion, getQueue, isSetFinished } from '../../utils/study/studySet';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { ScreenHeader } from '../shared/ScreenHeader';

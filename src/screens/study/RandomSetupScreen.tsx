@@ -12,7 +12,7 @@ import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
 import { useEntitlementFlags, useUnlockedBank } from '../../state/hooks';
 import { useRandomOptions } from '../../state/useRandomOptions';
-import { getRandomPoolIds, RANDOM_SET_SIZES } from '../../utils/studySource';
+import { getRandomPoolIds, RANDOM_SET_SIZES } from '../../utils/study/studySource';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { UnlockLink } from '../shared/UnlockLink';
 import { useStudyNavigation } from '../shared/useStudyNavigation';

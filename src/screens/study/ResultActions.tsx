@@ -6,13 +6,13 @@ import { useTranslation } from '../../components/translation';
 import type { CommitResult } from '../../state/actions/commitChange';
 import { startRetrySet, startStudySet } from '../../state/actions/studySet';
 import { useStores } from '../../state/storesContext';
-import { getMissedIds, type StudySet } from '../../utils/studySet';
+import { getMissedIds, type StudySet } from '../../utils/study/studySet';
 import {
   countRemainingQuestions,
   findNextChapterId,
   type StudySnapshot,
   type StudySource,
-} from '../../utils/studySource';
+} from '../../utils/study/studySource';
 import { useStackNavigation } from '../navigation/routes';
 
 type ResultActionsProps = { studySet: StudySet; snapshot: StudySnapshot };

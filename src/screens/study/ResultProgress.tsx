@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { ChapterFinishedNotice } from '../../components/ChapterFinishedNotice';
-import { ChapterRow } from '../../components/ChapterRow';
+import { ChapterFinishedNotice } from '../../components/chapter/ChapterFinishedNotice';
+import { ChapterRow } from '../../components/chapter/ChapterRow';
+import { StreakIcon } from '../../components/home/StreakIcon';
 import { RowCard } from '../../components/primitives/Card';
 import { StatRow } from '../../components/primitives/StatRow';
-import { StreakIcon } from '../../components/StreakIcon';
 import { useTranslation } from '../../components/translation';
 import { useCurrentStreak } from '../../state/hooks';
-import { findChapter, getChapterQuestions, type Chapter } from '../../utils/bank';
+import { findChapter, getChapterQuestions, type Chapter } from '../../utils/content/bank';
 import { addLocalDays } from '../../utils/localDay';
-import { countQuestions } from '../../utils/reviewState';
-import type { StudySet } from '../../utils/studySet';
-import type { StudySnapshot } from '../../utils/studySource';
+import { countQuestions } from '../../utils/study/reviewState';
+import type { StudySet } from '../../utils/study/studySet';
+import type { StudySnapshot } from '../../utils/study/studySource';
 import { useStackNavigation } from '../navigation/routes';
 
 type ResultProgressProps = { studySet: StudySet; snapshot: StudySnapshot };

@@ -6,10 +6,10 @@ import {
   parseBackup,
   serializeBackup,
   type ParseResult,
-} from '../../utils/backupFile';
-import type { Backup } from '../../utils/backupSchema';
+} from '../../utils/backup/backupFile';
+import type { Backup } from '../../utils/backup/backupSchema';
+import type { ProgressListener } from '../../utils/backup/progressListener';
 import { getLocalDay } from '../../utils/localDay';
-import type { ProgressListener } from '../../utils/progressListener';
 import { readStudyData } from '../database/studyData';
 import type { Stores } from '../stores';
 

@@ -1,7 +1,7 @@
 import { commitChange, type CommitResult } from './commitChange';
 import { showToast } from './toast';
-import type { Bookmark } from '../../utils/bookmark';
-import { replaceEntry } from '../../utils/questionMap';
+import type { Bookmark } from '../../utils/study/bookmark';
+import { replaceEntry } from '../../utils/study/questionMap';
 import { deleteBookmark, upsertBookmark } from '../database/bookmarks';
 import type { Stores } from '../stores';
 

@@ -1,5 +1,5 @@
 import { commitChange } from './commitChange';
-import { getTimeLimitMs } from '../../utils/mockExam';
+import { getTimeLimitMs } from '../../utils/exam/mockExam';
 import { updateElapsedTime } from '../database/mockExam';
 import type { Stores } from '../stores';
 

@@ -1,6 +1,6 @@
 import { commitChange } from './commitChange';
-import { normalizeMemoText, type MemoDraft } from '../../utils/memo';
-import { replaceEntry } from '../../utils/questionMap';
+import { normalizeMemoText, type MemoDraft } from '../../utils/study/memo';
+import { replaceEntry } from '../../utils/study/questionMap';
 import { deleteMemo, upsertMemo } from '../database/memos';
 import type { Stores } from '../stores';
 

@@ -1,6 +1,5 @@
 import { commitChange, type CommitResult } from './commitChange';
 import { writeAnswers } from './writeAnswers';
-import { createAnswer } from '../../utils/answer';
 import {
   createMockExam,
   isExamLocked,
@@ -9,7 +8,8 @@ import {
   type ExamResult,
   type ExamType,
   type MockExam,
-} from '../../utils/mockExam';
+} from '../../utils/exam/mockExam';
+import { createAnswer } from '../../utils/study/answer';
 import { insertExamResult } from '../database/examResults';
 import { replaceMockExam } from '../database/mockExam';
 import { getEntitlementFlags, getStudySnapshot } from '../selectors';

@@ -1,7 +1,7 @@
 import { commitChange, type CommitResult } from './commitChange';
 import { showToast } from './toast';
-import type { ProgressListener } from '../../utils/progressListener';
-import { EMPTY_STUDY_DATA, type StudyData } from '../../utils/studyData';
+import type { ProgressListener } from '../../utils/backup/progressListener';
+import { EMPTY_STUDY_DATA, type StudyData } from '../../utils/study/studyData';
 import { writeStudyData } from '../database/studyData';
 import type { Stores } from '../stores';
 import { readStudyState } from '../studyState';

@@ -1,14 +1,14 @@
 import { commitChange, type CommitResult } from './commitChange';
 import { writeAnswers } from './writeAnswers';
-import { createAnswer } from '../../utils/answer';
-import { getBookmarkedIds } from '../../utils/bookmark';
-import { appendAnswer, findQueuedQuestion } from '../../utils/studySet';
+import { createAnswer } from '../../utils/study/answer';
+import { getBookmarkedIds } from '../../utils/study/bookmark';
+import { appendAnswer, findQueuedQuestion } from '../../utils/study/studySet';
 import {
   ANSWER_MODE_BY_SOURCE_TYPE,
   selectQuestionIds,
   type StudySnapshot,
   type StudySource,
-} from '../../utils/studySource';
+} from '../../utils/study/studySource';
 import { replaceStudySet } from '../database/studySet';
 import { getStudySnapshot } from '../selectors';
 import type { Stores } from '../stores';

@@ -1,8 +1,8 @@
-import type { Answer } from '../../utils/answer';
 import type { LocalDay } from '../../utils/localDay';
-import { indexByQuestionId } from '../../utils/questionMap';
-import { calculateReviewState } from '../../utils/reviewState';
-import { calculateStreak } from '../../utils/streak';
+import type { Answer } from '../../utils/study/answer';
+import { indexByQuestionId } from '../../utils/study/questionMap';
+import { calculateReviewState } from '../../utils/study/reviewState';
+import { calculateStreak } from '../../utils/study/streak';
 import { insertAnswers, selectAnsweredIds } from '../database/answerLog';
 import type { SqlConnection } from '../database/connection';
 import { upsertReviewStates } from '../database/reviewStates';

@@ -1,8 +1,8 @@
 import type { SqlConnection } from './connection';
 import { replaceAllRows, selectRows, upsertRows, type Table } from './table';
-import type { Answer } from '../../utils/answer';
+import type { ProgressListener } from '../../utils/backup/progressListener';
 import type { LocalDay } from '../../utils/localDay';
-import type { ProgressListener } from '../../utils/progressListener';
+import type { Answer } from '../../utils/study/answer';
 
 const READ_BATCH_SIZE = 5000;
 

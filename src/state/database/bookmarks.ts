@@ -1,6 +1,6 @@
 import type { SqlConnection } from './connection';
 import { replaceAllRows, selectRows, upsertRows, type Table } from './table';
-import type { Bookmark } from '../../utils/bookmark';
+import type { Bookmark } from '../../utils/study/bookmark';
 
 const table: Table<Bookmark> = {
   name: 'Bookmark',

@@ -1,6 +1,6 @@
 import type { SqlConnection } from './connection';
 import { replaceAllRows, selectRows, upsertRows, type Table } from './table';
-import type { ExamResult } from '../../utils/mockExam';
+import type { ExamResult } from '../../utils/exam/mockExam';
 
 const table: Table<ExamResult> = {
   name: 'ExamResult',

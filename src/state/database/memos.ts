@@ -1,6 +1,6 @@
 import type { SqlConnection } from './connection';
 import { replaceAllRows, selectRows, upsertRows, type Table } from './table';
-import type { Memo } from '../../utils/memo';
+import type { Memo } from '../../utils/study/memo';
 
 const table: Table<Memo> = {
   name: 'Memo',

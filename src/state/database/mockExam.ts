@@ -1,6 +1,6 @@
 import type { SqlConnection } from './connection';
 import { replaceSingletonRow, selectSingletonRow, type Table } from './table';
-import type { MockExam } from '../../utils/mockExam';
+import type { MockExam } from '../../utils/exam/mockExam';
 
 const table: Table<MockExam & { elapsedMs: number }> = {
   name: 'MockExam',

@@ -1,6 +1,6 @@
 import type { SqlConnection } from './connection';
 import { replaceAllRows, selectRows, upsertRows, type Table } from './table';
-import type { ReviewState } from '../../utils/reviewState';
+import type { ReviewState } from '../../utils/study/reviewState';
 
 const table: Table<ReviewState> = {
   name: 'ReviewState',

@@ -1,6 +1,6 @@
 import type { SqlConnection } from './connection';
 import { replaceSingletonRow, selectSingletonRow, type Table } from './table';
-import type { Streak } from '../../utils/streak';
+import type { Streak } from '../../utils/study/streak';
 
 const table: Table<Streak> = {
   name: 'Streak',

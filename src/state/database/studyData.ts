@@ -8,8 +8,8 @@ import { replaceReviewStates, selectReviewStates } from './reviewStates';
 import { replaceSettings, selectSettings } from './settings';
 import { replaceStreak, selectStreak } from './streak';
 import { replaceStudySet } from './studySet';
-import type { ProgressListener } from '../../utils/progressListener';
-import type { StudyData } from '../../utils/studyData';
+import type { ProgressListener } from '../../utils/backup/progressListener';
+import type { StudyData } from '../../utils/study/studyData';
 
 export async function readStudyData(
   connection: SqlConnection,

@@ -1,6 +1,6 @@
 import type { SqlConnection } from './connection';
 import { replaceSingletonRow, selectSingletonRow, type Table } from './table';
-import type { StudySet } from '../../utils/studySet';
+import type { StudySet } from '../../utils/study/studySet';
 
 const table: Table<StudySet> = {
   name: 'StudySet',

@@ -1,5 +1,5 @@
 import type { SqlConnection, SqlValue } from './connection';
-import type { ProgressListener } from '../../utils/progressListener';
+import type { ProgressListener } from '../../utils/backup/progressListener';
 
 const WRITE_BATCH_SIZE = 2000;
 

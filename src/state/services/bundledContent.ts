@@ -11,7 +11,7 @@ import questions5 from '../../../assets/content/chapter-5/questions.json';
 import glossary6 from '../../../assets/content/chapter-6/glossary.json';
 import questions6 from '../../../assets/content/chapter-6/questions.json';
 import chapters from '../../../assets/content/chapters.json';
-import type { Content } from '../../utils/bankValidation';
+import type { Content } from '../../utils/content/bankValidation';
 
 export const bundledContent: Content = {
   chapters,

@@ -1,7 +1,7 @@
 import type { BackupFiles } from './backupFiles';
 import type { Billing } from './billing';
 import type { Reminders } from './reminders';
-import type { Content } from '../../utils/bankValidation';
+import type { Content } from '../../utils/content/bankValidation';
 import type { RandomSource } from '../../utils/random';
 import type { SqlConnection } from '../database/connection';
 

@@ -1,0 +1,122 @@
+import {
+  getChapterQuestions,
+  shuffleChoiceIndexes,
+  type Bank,
+  type Chapter,
+} from '../content/bank';
+import { shuffleArray, type RandomSource } from '../random';
+import { isCorrectChoice } from '../study/answer';
+
+export const EXAM_TYPES = ['full', 'short'] as const;
+export const PASS_PERCENT = 70;
+
+export type ExamType = (typeof EXAM_TYPES)[number];
+
+export const EXAM_FORMATS: Record<ExamType, { questionCount: number; minuteCount: number }> = {
+  full: { questionCount: 100, minuteCount: 60 },
+  short: { questionCount: 20, minuteCount: 12 },
+};
+
+export type ExamItem = {
+  questionId: string;
+  /** Stored, so that a question looks the same when the candidate returns to it. */
+  choiceOrder: number[];
+  chosenIndex: number | null;
+  isFlagged: boolean;
+};
+
+export type MockExam = { type: ExamType; items: ExamItem[]; currentIndex: number };
+
+export type ScoredItem = { questionId: string; chosenIndex: number | null; isCorrect: boolean };
+
+export type ExamResult = {
+  type: ExamType;
+  submittedAt: string;
+  durationMs: number;
+  items: ScoredItem[];
+};
+
+export type ExamScore = {
+  correctCount: number;
+  totalCount: number;
+  percent: number;
+  isPassed: boolean;
+};
+
+/** Draws evenly from the chapters of `bank`: their counts differ by at most one. */
+export function createMockExam(type: ExamType, bank: Bank, random: RandomSource): MockExam {
+  const roundRobinQuestions = shuffleArray(bank.chapters, random)
+    .flatMap((chapter) =>
+      shuffleArray(getChapterQuestions(bank, chapter.id), random).map((question, roundIndex) => ({
+        question,
+        roundIndex,
+      })),
+    )
+    .sort((first, second) => first.roundIndex - second.roundIndex)
+    .slice(0, EXAM_FORMATS[type].questionCount);
+  const items = shuffleArray(roundRobinQuestions, random).map(({ question }) => ({
+    questionId: question.id,
+    choiceOrder: shuffleChoiceIndexes(random),
+    chosenIndex: null,
+    isFlagged: false,
+  }));
+  return { type, items, currentIndex: 0 };
+}
+
+export function isExamLocked(type: ExamType, unlockAll: boolean): boolean {
+  return type === 'full' && !unlockAll;
+}
+
+export function getTimeLimitMs(type: ExamType): number {
+  return EXAM_FORMATS[type].minuteCount * 60_000;
+}
+
+export function countBlankItems(exam: MockExam): number {
+  return exam.items.filter((item) => item.chosenIndex === null).length;
+}
+
+export function scoreItems(exam: MockExam, bank: Bank): ScoredItem[] {
+  return exam.items.flatMap(({ questionId, chosenIndex }) => {
+    const question = bank.questionsById.get(questionId);
+    return question
+      ? { questionId, chosenIndex, isCorrect: isCorrectChoice(question, chosenIndex) }
+      : [];
+  });
+}
+
+export function calculateScore(items: readonly ScoredItem[]): ExamScore {
+  const correctCount = items.filter((item) => item.isCorrect).length;
+  // Rounded down, so that a score under the pass mark never displays as the pass mark.
+  const percent = Math.floor((correctCount * 100) / items.length);
+  return { correctCount, totalCount: items.length, percent, isPassed: percent >= PASS_PERCENT };
+}
+
+export function countAnswersToPass({ correctCount, totalCount }: ExamScore): number {
+  return Math.ceil((totalCount * PASS_PERCENT) / 100) - correctCount;
+}
+
+/** Leaves out the chapters that the exam did not draw from. */
+export function calculateChapterScores(
+  items: readonly ScoredItem[],
+  bank: Bank,
+): { chapter: Chapter; score: ExamScore }[] {
+  return bank.chapters.flatMap((chapter) => {
+    const chapterItems = items.filter(
+      ({ questionId }) => bank.questionsById.get(questionId)?.chapter === chapter.id,
+    );
+    return chapterItems.length > 0 ? [{ chapter, score: calculateScore(chapterItems) }] : [];
+  });
+}
+
+/** An exam stored by an earlier release can name a question that `bank` no longer has. */
+export function restrictExamToBank(exam: MockExam, bank: Bank): MockExam | null {
+  const items = exam.items.filter(({ questionId }) => bank.questionsById.has(questionId));
+  if (items.length === 0) return null;
+  return { ...exam, items, currentIndex: Math.min(exam.currentIndex, items.length - 1) };
+}
+
+/** Formats as `M:SS`, rounded up so that a countdown shows 0:00 only when it has expired. */
+export function formatDuration(durationMs: number): string {
+  const secondCount = Math.ceil(durationMs / 1000);
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+}

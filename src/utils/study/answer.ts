@@ -1,0 +1,48 @@
+import { CHOICE_INDEXES, type Question } from '../content/bank';
+import { getLocalDay, type LocalDay } from '../localDay';
+
+export const ANSWER_MODES = [
+  'chapter',
+  'review',
+  'random',
+  'bookmarks',
+  'exam',
+  'weak_questions',
+] as const;
+
+export type AnswerMode = (typeof ANSWER_MODES)[number];
+
+/** One row of the answer log. */
+export type Answer = {
+  questionId: string;
+  /** The index in the bank, not the shuffled position on screen. */
+  chosenIndex: number;
+  correct: boolean;
+  answeredAt: string;
+  localDay: LocalDay;
+  mode: AnswerMode;
+};
+
+/** A null `choiceIndex` is a blank, which is wrong. */
+export function isCorrectChoice(question: Question, choiceIndex: number | null): boolean {
+  return choiceIndex === question.correctIndex;
+}
+
+export function createAnswer(
+  question: Question,
+  chosenIndex: number,
+  mode: AnswerMode,
+  now: Date,
+): Answer {
+  if (!CHOICE_INDEXES.includes(chosenIndex)) {
+    throw new RangeError(`chosenIndex must be 0-3, received ${chosenIndex}`);
+  }
+  return {
+    questionId: question.id,
+    chosenIndex,
+    correct: isCorrectChoice(question, chosenIndex),
+    answeredAt: now.toISOString(),
+    localDay: getLocalDay(now),
+    mode,
+  };
+}

@@ -1,0 +1,28 @@
+import type { Answer } from './answer';
+import type { Bookmark } from './bookmark';
+import type { Memo } from './memo';
+import type { ReviewState } from './reviewState';
+import type { Streak } from './streak';
+import type { ExamResult } from '../exam/mockExam';
+import type { LocalDay } from '../localDay';
+
+/** What a backup holds and an import replaces. Entitlements are never part of it. */
+export type StudyData = {
+  examDate: LocalDay | null;
+  streak: Streak | null;
+  reviewStates: ReviewState[];
+  memos: Memo[];
+  bookmarks: Bookmark[];
+  examResults: ExamResult[];
+  answerLog: Answer[];
+};
+
+export const EMPTY_STUDY_DATA: StudyData = {
+  examDate: null,
+  streak: null,
+  reviewStates: [],
+  memos: [],
+  bookmarks: [],
+  examResults: [],
+  answerLog: [],
+};

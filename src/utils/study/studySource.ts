@@ -1,0 +1,120 @@
+import type { AnswerMode } from './answer';
+import { findReviewStates, isDue, type ReviewState, type ReviewStates } from './reviewState';
+import { getChapterQuestions, getTopicQuestions, type Bank, type Question } from '../content/bank';
+import { getLocalDay, type LocalDay } from '../localDay';
+import { shuffleArray, type RandomSource } from '../random';
+
+export const NEW_SET_SIZE = 10;
+export const RANDOM_SET_SIZES = [10, 20, 50] as const;
+const REVIEW_SET_SIZE = 20;
+export const WEAK_SET_SIZE = 10;
+
+/** Describes which questions a set is drawn from. */
+export type StudySource =
+  | { type: 'new'; chapterId: number }
+  | { type: 'review'; chapterId?: number }
+  | { type: 'chapter'; chapterId: number }
+  | { type: 'topic'; chapterId: number; topicId: string }
+  | { type: 'random'; chapterIds: number[]; setSize: number }
+  | { type: 'bookmarks' }
+  | { type: 'weak' };
+
+/** What the study rules read. `bank` holds the unlocked chapters only. */
+export type StudySnapshot = { bank: Bank; reviewStates: ReviewStates; today: LocalDay };
+
+export const ANSWER_MODE_BY_SOURCE_TYPE: Record<StudySource['type'], AnswerMode> = {
+  new: 'chapter',
+  review: 'review',
+  chapter: 'chapter',
+  topic: 'chapter',
+  random: 'random',
+  bookmarks: 'bookmarks',
+  weak: 'weak_questions',
+};
+
+/** Returns the question ids of the next set from `source`. A short pool gives a shorter set. */
+export function selectQuestionIds(
+  source: StudySource,
+  snapshot: StudySnapshot,
+  bookmarkedIds: readonly string[],
+  random: RandomSource,
+): string[] {
+  const { bank } = snapshot;
+  switch (source.type) {
+    case 'new':
+      return getUnseenIds(snapshot, source.chapterId).slice(0, NEW_SET_SIZE);
+    case 'review':
+      return getDueIds(snapshot, source.chapterId).slice(0, REVIEW_SET_SIZE);
+    case 'chapter':
+      return getIds(getChapterQuestions(bank, source.chapterId));
+    case 'topic':
+      return getIds(getTopicQuestions(bank, source.topicId));
+    case 'random':
+      return shuffleArray(getRandomPoolIds(bank, source.chapterIds), random).slice(
+        0,
+        source.setSize,
+      );
+    case 'bookmarks': {
+      const pool = bookmarkedIds.filter((questionId) => bank.questionsById.has(questionId));
+      return shuffleArray(pool, random);
+    }
+    case 'weak':
+      return getWeakIds(snapshot).slice(0, WEAK_SET_SIZE);
+  }
+}
+
+export function getRandomPoolIds(bank: Bank, chapterIds: readonly number[]): string[] {
+  return getIds(bank.questions.filter(({ chapter }) => chapterIds.includes(chapter)));
+}
+
+/** Counts the new or due questions that `source` has left, for Result's "Continue". */
+export function countRemainingQuestions(source: StudySource, snapshot: StudySnapshot): number {
+  if (source.type === 'new') return getUnseenIds(snapshot, source.chapterId).length;
+  if (source.type === 'review') return getDueIds(snapshot, source.chapterId).length;
+  return 0;
+}
+
+/** Returns the most recently studied chapter with unseen questions, else the first with some. */
+export function findNextChapterId(snapshot: StudySnapshot): number | undefined {
+  const getLastAnswerTime = (chapterId: number): number => {
+    const questions = getChapterQuestions(snapshot.bank, chapterId);
+    const states = findReviewStates(questions, snapshot.reviewStates);
+    return Math.max(0, ...states.map((state) => Date.parse(state.lastAnsweredAt)));
+  };
+  return snapshot.bank.chapters
+    .map((chapter) => chapter.id)
+    .filter((chapterId) => getUnseenIds(snapshot, chapterId).length > 0)
+    .sort((first, second) => getLastAnswerTime(second) - getLastAnswerTime(first))[0];
+}
+
+/** Orders the weak questions: those not yet answered today first, then the most missed. */
+export function getWeakIds({ bank, reviewStates, today }: StudySnapshot): string[] {
+  const weakStates = findReviewStates(bank.questions, reviewStates)
+    .filter((state) => state.timesWrong > 0 && state.repetitions < 2)
+    .sort((first, second) => second.timesWrong - first.timesWrong);
+  const isUnansweredToday = (state: ReviewState): boolean =>
+    getLocalDay(new Date(state.lastAnsweredAt)) !== today;
+  return moveMatchesToFront(weakStates, isUnansweredToday).map((state) => state.questionId);
+}
+
+/** Orders the due questions: those ever missed first, then by oldest due date. */
+function getDueIds({ bank, reviewStates, today }: StudySnapshot, chapterId?: number): string[] {
+  const questions = chapterId ? getChapterQuestions(bank, chapterId) : bank.questions;
+  const dueStates = findReviewStates(questions, reviewStates)
+    .filter((state) => isDue(state, today))
+    .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate));
+  const wasMissed = (state: ReviewState): boolean => state.timesWrong > 0;
+  return moveMatchesToFront(dueStates, wasMissed).map((state) => state.questionId);
+}
+
+function getUnseenIds({ bank, reviewStates }: StudySnapshot, chapterId: number): string[] {
+  return getIds(getChapterQuestions(bank, chapterId)).filter((id) => !reviewStates.has(id));
+}
+
+function getIds(questions: readonly Question[]): string[] {
+  return questions.map((question) => question.id);
+}
+
+function moveMatchesToFront<Item>(items: Item[], isMatch: (item: Item) => boolean): Item[] {
+  return [...items.filter(isMatch), ...items.filter((item) => !isMatch(item))];
+}
