@@ -13,7 +13,7 @@ import { selectStreak } from '../src/state/database/streak';
 import { writeStudyData } from '../src/state/database/studyData';
 import { bundledContent } from '../src/state/services/bundledContent';
 import { deviceServices } from '../src/state/services/deviceServices';
-import { getUnlockedBank } from '../src/utils/content/bank';
+import { createFreeBank } from '../src/utils/content/bank';
 import { getSupportedLanguage } from '../src/utils/language';
 import { getLocalDay } from '../src/utils/localDay';
 
@@ -50,7 +50,8 @@ async function writeSampleDataIfEmpty(
   if ((await selectStreak(connection)) || (await selectMemos(connection)).length > 0) return;
 
   const language = getSupportedLanguage(deviceServices.getDeviceLanguageCode());
-  const bank = getUnlockedBank(loadBank(bundledContent), scenario.ownedProductId !== undefined);
+  const fullBank = loadBank(bundledContent);
+  const bank = scenario.ownedProductId ? fullBank : createFreeBank(fullBank);
   const today = getLocalDay(deviceServices.clock.getNow());
   const studyData = {
     ...createSampleHistory(bank, scenario.sampleAnswerCount, today),

@@ -11,6 +11,7 @@ import {
   type Bank,
   type Question,
 } from '../../src/utils/content/bank';
+import { stripMarkup } from '../../src/utils/content/markup';
 import type { Language } from '../../src/utils/language';
 
 /** Operates the browser preview by role and label, for the tests, screenshots and benchmark. */
@@ -83,7 +84,7 @@ export class PreviewApp {
     await this.getChoiceList().waitFor();
     const headings = await this.page.getByRole('heading').allTextContents();
     const question = this.bank.questions.find((entry) =>
-      headings.includes(entry[this.language].stem),
+      headings.includes(stripMarkup(entry[this.language].stem)),
     );
     if (!question) throw new Error(`No stem among the headings: ${headings.join(' | ')}`);
     return question;

@@ -1,7 +1,6 @@
-import { useMemo } from 'react';
-
+import { getUnlockedBank } from './selectors';
 import { useScreenStore, useStores } from './storesContext';
-import { getUnlockedBank, type Bank } from '../utils/content/bank';
+import type { Bank } from '../utils/content/bank';
 import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
 import { getTimeLimitMs } from '../utils/exam/mockExam';
 import type { LocalDay } from '../utils/localDay';
@@ -28,9 +27,7 @@ export function useFullBank(): Bank {
 }
 
 export function useUnlockedBank(): Bank {
-  const fullBank = useFullBank();
-  const { unlockAll } = useEntitlementFlags();
-  return useMemo(() => getUnlockedBank(fullBank, unlockAll), [fullBank, unlockAll]);
+  return getUnlockedBank(useStores(), useEntitlementFlags().unlockAll);
 }
 
 export function useStudySnapshot(): StudySnapshot {

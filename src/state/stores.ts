@@ -7,7 +7,7 @@ import { selectEntitlements } from './database/entitlements';
 import { selectSettings } from './database/settings';
 import type { Services } from './services/services';
 import { readStudyState, type StudyState } from './studyState';
-import type { Bank } from '../utils/content/bank';
+import { createFreeBank, type Bank } from '../utils/content/bank';
 import type { Entitlement } from '../utils/entitlements';
 import { getLocalDay, type LocalDay } from '../utils/localDay';
 import type { Settings } from '../utils/settings';
@@ -22,6 +22,7 @@ export type Stores = {
   i18n: I18n;
   /** Includes the locked chapters. */
   bank: Bank;
+  freeBank: Bank;
   progress: StoreApi<StudyState['progress']>;
   studySet: StoreApi<StudyState['studySet']>;
   exam: StoreApi<StudyState['exam']>;
@@ -47,6 +48,7 @@ export async function createStores(services: Services, i18n: I18n): Promise<Stor
       database,
       i18n,
       bank,
+      freeBank: createFreeBank(bank),
       progress: createStore(() => studyState.progress),
       studySet: createStore(() => studyState.studySet),
       exam: createStore(() => studyState.exam),

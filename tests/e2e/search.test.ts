@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { test } from './fixtures';
 import type { PreviewApp } from '../../scripts/preview/PreviewApp';
+import { stripMarkup } from '../../src/utils/content/markup';
 import { searchQuestions } from '../../src/utils/contentSearch/questionSearch';
 
 function getResultRows(page: Page) {
@@ -9,8 +10,8 @@ function getResultRows(page: Page) {
 }
 
 function listExpectedStems({ bank }: PreviewApp, word: string) {
-  return searchQuestions(bank.questions, new Map(), [word], 'en').map(
-    ({ question }) => question.en.stem,
+  return searchQuestions(bank.questions, new Map(), [word], 'en').map(({ question }) =>
+    stripMarkup(question.en.stem),
   );
 }
 

@@ -15,6 +15,42 @@ const CHAPTER_TITLES = [
 const TOPIC_LETTERS = ['A', 'B', 'C', 'D', 'E'];
 const TOPIC_SIZE = 10;
 
+const GLOSSARY = [
+  {
+    id: 'hakko',
+    text: '発酵',
+    kana: 'はっこう',
+    romaji: 'hakkō',
+    englishName: 'fermentation',
+    aliases: ['醗酵'],
+    definition: { en: 'A useful change by microbes.', ja: '微生物による有益な変化。' },
+    sectionId: 'section-1-1-1',
+  },
+  {
+    id: 'koji',
+    text: '麹',
+    kana: 'こうじ',
+    romaji: 'kōji',
+    englishName: 'koji',
+    aliases: ['糀'],
+    definition: { en: 'Grain grown with mold.', ja: '穀物にカビを生やしたもの。' },
+    sectionId: 'section-1-2-1',
+  },
+  {
+    id: 'miso',
+    text: '味噌',
+    kana: 'みそ',
+    romaji: 'miso',
+    englishName: 'miso',
+    aliases: [],
+    definition: { en: 'A soybean paste.', ja: '大豆の調味料。' },
+    sectionId: 'section-2-1-1',
+    origin: { en: 'Japan', ja: '日本' },
+    ingredients: { en: 'Soybeans, salt', ja: '大豆、塩' },
+    microbes: { en: 'Mold, yeast', ja: 'カビ、酵母' },
+  },
+];
+
 /** `listIdRange(2, 1, 3)` returns c2-001, c2-002 and c2-003. */
 export function listIdRange(chapterId: number, firstNumber: number, lastNumber: number) {
   return Array.from(
@@ -29,6 +65,7 @@ type EntryOverrides = Record<string, unknown> & Partial<Record<Language, Partial
 export function createQuestionEntry(id: string, overrides: EntryOverrides = {}) {
   const chapter = Number(id[1]);
   const questionNumber = Number(id.slice(3));
+  const topicKey = `${chapter}-${Math.ceil(questionNumber / TOPIC_SIZE)}`;
   const correctIndex = (questionNumber + 1) % 4;
   const listChoices = (label: string) => CHOICE_INDEXES.map((index) => `${label} ${id}/${index}`);
   const listNotes = (label: string) =>
@@ -36,7 +73,8 @@ export function createQuestionEntry(id: string, overrides: EntryOverrides = {}) 
   return {
     id,
     chapter,
-    topic: `topic-${chapter}-${Math.ceil(questionNumber / TOPIC_SIZE)}`,
+    topic: `topic-${topicKey}`,
+    sectionId: `section-${topicKey}-2`,
     correctIndex,
     termIds: ['hakko'],
     sourceUrls: [`https://example.org/${id}`],
@@ -58,7 +96,41 @@ export function createQuestionEntry(id: string, overrides: EntryOverrides = {}) 
   };
 }
 
-/** Six chapters of five topics of ten questions. Topic 3 of chapter 2 is "Topic 2C". */
+/** The lesson of topic-2-3 is lesson-2-3. The topic's questions point to section-2-3-2. */
+function createLessonEntry(topicId: string) {
+  const topicKey = topicId.replace('topic-', '');
+  const createText = (en: string, ja: string) => ({
+    en: `${en} ${topicKey}`,
+    ja: `${ja} ${topicKey}`,
+  });
+  const sourceUrls = [`https://example.org/lesson-${topicKey}`];
+  return {
+    id: `lesson-${topicKey}`,
+    topic: topicId,
+    title: createText('Lesson', 'レッスン'),
+    drawing: ["<circle cx='48' cy='48' r='40' fill='#F0B04A'/>"],
+    introduction: createText('Introduction', '導入'),
+    sections: [
+      {
+        id: `section-${topicKey}-1`,
+        title: createText('First section', '第1節'),
+        sourceUrls,
+        blocks: [{ type: 'paragraph', text: createText('Paragraph', '段落') }],
+      },
+      {
+        id: `section-${topicKey}-2`,
+        title: createText('Second section', '第2節'),
+        sourceUrls,
+        blocks: [{ type: 'keyPoints', points: [createText('**Key** point', '**重要**な点')] }],
+      },
+    ],
+  };
+}
+
+/**
+ * Six chapters of five topics, each with ten questions and one lesson. Topic 3 of chapter 2 is
+ * "Topic 2C". `overridesById` is keyed by question or lesson id.
+ */
 export function createFixedContent(overridesById: Record<string, EntryOverrides> = {}): Content {
   const chapters = CHAPTER_TITLES.map((title, chapterIndex) => {
     const id = chapterIndex + 1;
@@ -73,9 +145,9 @@ export function createFixedContent(overridesById: Record<string, EntryOverrides>
     questions: chapters
       .flatMap(({ id }) => listIdRange(id, 1, TOPIC_LETTERS.length * TOPIC_SIZE))
       .map((id) => createQuestionEntry(id, overridesById[id])),
-    glossary: [
-      { id: 'hakko', text: '発酵', kana: 'はっこう', romaji: 'hakkō' },
-      { id: 'koji', text: '麹', kana: 'こうじ', romaji: 'kōji' },
-    ],
+    lessons: chapters
+      .flatMap(({ topics }) => topics.map(({ id }) => createLessonEntry(id)))
+      .map((lesson) => ({ ...lesson, ...overridesById[lesson.id] })),
+    glossary: GLOSSARY,
   };
 }

@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { ChoiceNote } from './ChoiceNote';
 import { TermList } from './TermList';
 import { getChoiceText, type Question } from '../../utils/content/bank';
+import { stripMarkup } from '../../utils/content/markup';
 import type { SetAnswer } from '../../utils/study/studySet';
 import { Card } from '../primitives/Card';
 import { FadeIn } from '../primitives/FadeIn';
@@ -61,7 +62,7 @@ export function FeedbackCard({
               {t('quiz.answer', { text: correctText })}
             </Text>
           )}
-          <Text>{questionText.explanation}</Text>
+          <Text>{stripMarkup(questionText.explanation)}</Text>
           {choiceNote ? (
             <ChoiceNote
               title={t('quiz.whyNot', { text: getChoiceText(questionText, chosenIndex) })}

@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { QuestionTag } from './QuestionTag';
 import type { Question } from '../../utils/content/bank';
+import { stripMarkup } from '../../utils/content/markup';
 import { ListRow } from '../primitives/ListRow';
 import { Text } from '../primitives/Text';
 import { spacing } from '../theme/tokens';
@@ -32,7 +33,7 @@ export function QuestionRow({
     <ListRow hasChevron onPress={() => onPress(question.id)} {...accessibilityProps}>
       <View style={styles.content}>
         {tag ?? <QuestionTag question={question} />}
-        {stem ?? <Text variant="bodyMedium">{question[language].stem}</Text>}
+        {stem ?? <Text variant="bodyMedium">{stripMarkup(question[language].stem)}</Text>}
         {children}
       </View>
     </ListRow>

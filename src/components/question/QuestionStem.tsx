@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { stripMarkup } from '../../utils/content/markup';
 import { Text } from '../primitives/Text';
 import { spacing } from '../theme/tokens';
 import { useAnnouncement } from '../useAnnouncement';
 
 export function QuestionStem({ stem }: { stem: string }): ReactElement {
   // The next question replaces this one on the same screen, which screen readers do not report.
-  useAnnouncement(stem);
+  useAnnouncement(stripMarkup(stem));
   return (
     <Text role="heading" variant="title" style={styles.stem}>
-      {stem}
+      {stripMarkup(stem)}
     </Text>
   );
 }

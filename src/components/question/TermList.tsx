@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Term } from '../../utils/content/bank';
+import type { Term } from '../../utils/content/term';
 import type { Language } from '../../utils/language';
 import { Chip } from '../primitives/Chip';
 import { spacing } from '../theme/tokens';

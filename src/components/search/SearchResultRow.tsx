@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HighlightedText } from './HighlightedText';
+import { stripMarkup } from '../../utils/content/markup';
 import {
   createExcerpt,
   type SearchField,
@@ -36,7 +37,7 @@ export function SearchResultRow({
   return (
     <QuestionRow
       question={question}
-      stem={<HighlightedText text={question[language].stem} words={words} />}
+      stem={<HighlightedText text={stripMarkup(question[language].stem)} words={words} />}
       onPress={onPress}
     >
       {detailField && (

@@ -14,6 +14,7 @@ import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useStudySnapshot } from '../../state/hooks';
 import { getChoiceText } from '../../utils/content/bank';
+import { stripMarkup } from '../../utils/content/markup';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { QuestionMemo } from '../shared/QuestionMemo';
@@ -49,7 +50,7 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
         <Text role="heading" variant="heading">
           {t('question.explanation')}
         </Text>
-        <Text>{questionText.explanation}</Text>
+        <Text>{stripMarkup(questionText.explanation)}</Text>
         <TermList terms={question.terms} />
       </Card>
       <Disclosure title={t('question.otherChoices')}>

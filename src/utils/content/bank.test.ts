@@ -1,29 +1,44 @@
 import {
+  createFreeBank,
   findChapter,
   findQuestions,
   getChoiceText,
   getTopicQuestions,
-  getUnlockedBank,
   shuffleChoiceIndexes,
 } from './bank';
 import { createSeededRandom } from '../../../dev/seededRandom';
 import { freeBank, fullBank } from '../../../tests/support/fixedBank';
-import { createQuestionEntry, listIdRange } from '../../../tests/support/fixedContent';
+import {
+  createFixedContent,
+  createQuestionEntry,
+  listIdRange,
+} from '../../../tests/support/fixedContent';
+import { loadBank } from '../../state/bank';
 
-describe('getUnlockedBank', () => {
-  it('holds only chapter 1 without unlockAll', () => {
-    const bank = getUnlockedBank(fullBank, false);
+describe('createFreeBank', () => {
+  it('holds only the questions of chapter 1', () => {
+    const bank = createFreeBank(fullBank);
 
     expect(bank.chapters.map(({ id }) => id)).toEqual([1]);
     expect(bank.questions.map(({ id }) => id)).toEqual(listIdRange(1, 1, 50));
     expect([...bank.questionsById.keys()]).toEqual(listIdRange(1, 1, 50));
   });
 
-  it('holds every chapter with unlockAll', () => {
-    const bank = getUnlockedBank(fullBank, true);
+  it('holds only the lessons of chapter 1', () => {
+    expect(freeBank.lessons.map(({ topic }) => topic.chapterId)).toEqual([1, 1, 1, 1, 1]);
+  });
 
-    expect(bank.chapters.map(({ id }) => id)).toEqual([1, 2, 3, 4, 5, 6]);
-    expect(bank.questions).toHaveLength(300);
+  it('holds the terms that a free lesson teaches, and not those of a locked one', () => {
+    expect(freeBank.terms.map(({ id }) => id)).toEqual(['hakko', 'koji']);
+  });
+
+  it.each([
+    ['question', { 'c1-001': { termIds: ['miso'] } }],
+    ['lesson', { 'lesson-1-1': { introduction: { en: 'Miso', ja: '[味噌](miso)' } } }],
+  ])('holds a term of a locked chapter that a free %s uses', (_name, overridesById) => {
+    const bank = createFreeBank(loadBank(createFixedContent(overridesById)));
+
+    expect(bank.termsById.has('miso')).toBe(true);
   });
 });
 

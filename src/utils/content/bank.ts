@@ -1,9 +1,10 @@
+import { indexSections, listLessonTexts, type Lesson, type LessonSection } from './lesson';
+import { listLinkedTermIds } from './markup';
+import type { Term } from './term';
 import type { Language, LocalizedText } from '../language';
 import { shuffleArray, type RandomSource } from '../random';
 
 export const CHOICE_INDEXES: readonly number[] = [0, 1, 2, 3];
-
-export type Term = { id: string; text: string; kana: string; romaji: string };
 
 export type Topic = { id: string; chapterId: number; title: LocalizedText };
 
@@ -21,20 +22,33 @@ export type Question = Record<Language, QuestionText> & {
   id: string;
   chapter: number;
   topic: Topic;
+  /** The lesson section that teaches the answer. */
+  sectionId: string;
   correctIndex: number;
   terms: Term[];
   sourceUrls: string[];
 };
 
-/** The chapters and the valid questions, in study order. */
+/** The valid content, in study order. */
 export type Bank = {
   chapters: Chapter[];
   questions: Question[];
   questionsById: ReadonlyMap<string, Question>;
+  lessons: Lesson[];
+  sectionsById: ReadonlyMap<string, LessonSection>;
+  terms: Term[];
+  termsById: ReadonlyMap<string, Term>;
 };
 
-export function createBank(chapters: Chapter[], questions: Question[]): Bank {
-  return { chapters, questions, questionsById: indexById(questions) };
+export function createBank(
+  entries: Pick<Bank, 'chapters' | 'questions' | 'lessons' | 'terms'>,
+): Bank {
+  return {
+    ...entries,
+    questionsById: indexById(entries.questions),
+    sectionsById: indexSections(entries.lessons),
+    termsById: indexById(entries.terms),
+  };
 }
 
 export function indexById<Entry extends { id: string }>(
@@ -43,12 +57,20 @@ export function indexById<Entry extends { id: string }>(
   return new Map(entries.map((entry) => [entry.id, entry]));
 }
 
-/** Sets, lists and due counts are all built from the returned bank. */
-export function getUnlockedBank(bank: Bank, unlockAll: boolean): Bank {
-  if (unlockAll) return bank;
-  const freeChapters = bank.chapters.filter((chapter) => chapter.free);
-  const freeQuestions = freeChapters.flatMap((chapter) => getChapterQuestions(bank, chapter.id));
-  return createBank(freeChapters, freeQuestions);
+/** Returns the free chapters, with each glossary entry that their lessons or questions use. */
+export function createFreeBank(bank: Bank): Bank {
+  const chapters = bank.chapters.filter((chapter) => chapter.free);
+  const questions = chapters.flatMap((chapter) => getChapterQuestions(bank, chapter.id));
+  const lessons = chapters.flatMap((chapter) => getChapterLessons(bank, chapter.id));
+  const sectionsById = indexSections(lessons);
+  const usedTermIds = new Set([
+    ...questions.flatMap(({ terms }) => terms.map((term) => term.id)),
+    ...lessons.flatMap(listLessonTexts).flatMap(({ en, ja }) => listLinkedTermIds(en + ja)),
+  ]);
+  const terms = bank.terms.filter(
+    (term) => usedTermIds.has(term.id) || sectionsById.has(term.sectionId),
+  );
+  return createBank({ chapters, questions, lessons, terms });
 }
 
 export function findChapter(bank: Bank, chapterId: number): Chapter | undefined {
@@ -57,6 +79,10 @@ export function findChapter(bank: Bank, chapterId: number): Chapter | undefined 
 
 export function getChapterQuestions(bank: Bank, chapterId: number): Question[] {
   return bank.questions.filter((question) => question.chapter === chapterId);
+}
+
+export function getChapterLessons(bank: Bank, chapterId: number): Lesson[] {
+  return bank.lessons.filter((lesson) => lesson.topic.chapterId === chapterId);
 }
 
 export function getTopicQuestions(bank: Bank, topicId: string): Question[] {

@@ -50,7 +50,7 @@ describe.each([
   ['a blank stem', { en: { stem: '  ' } }, 'en.stem'],
   ['no explanation', { en: { explanation: undefined } }, 'en.explanation'],
   ['three choice notes', { en: { choiceNotes: ['A', 'B', 'C'] } }, 'en.choiceNotes'],
-  ['an unknown term', { termIds: ['koji', 'miso'] }, 'termIds.1: unknown id "miso"'],
+  ['an unknown term', { termIds: ['koji', 'natto'] }, 'termIds.1: unknown id "natto"'],
   ['an unknown topic', { topic: 'topic-1-9' }, 'topic: unknown id "topic-1-9"'],
   ['an unknown chapter', { chapter: 7 }, 'chapter: must be the chapter of topic'],
   ['a topic of another chapter', { topic: 'topic-2-1' }, 'chapter: must be the chapter of topic'],
@@ -70,10 +70,10 @@ describe.each([
 
 describe('parseBank with an invalid term', () => {
   it('reports its id and the cause', () => {
-    const glossary = [...createFixedContent().glossary, { id: 'miso', text: '味噌' }];
+    const glossary = [...createFixedContent().glossary, { id: 'natto', text: '納豆' }];
 
     expect(parseContent({ glossary }).errors).toEqual([
-      { id: 'miso', cause: expect.stringContaining('kana') },
+      { id: 'natto', cause: expect.stringContaining('kana') },
     ]);
   });
 });

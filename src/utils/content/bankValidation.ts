@@ -7,14 +7,18 @@ import {
   type Bank,
   type Chapter,
   type Question,
-  type Term,
   type Topic,
 } from './bank';
+import { blockSchema, drawingSchema } from './block';
+import type { Lesson } from './lesson';
+import { termSchema, type Term } from './term';
+import { localizedTextSchema, textSchema } from './textSchemas';
 
 /** The entries of the content files, before validation. */
 export type Content = {
   chapters: (Omit<Chapter, 'topics'> & { topics: Omit<Topic, 'chapterId'>[] })[];
   questions: unknown[];
+  lessons: unknown[];
   glossary: unknown[];
 };
 
@@ -22,13 +26,11 @@ export type ContentError = { id: string; cause: string };
 
 type ErrorListener = (error: ContentError) => void;
 
-const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
-
-const termSchema = v.object({
+const sectionSchema = v.object({
   id: textSchema,
-  text: textSchema,
-  kana: textSchema,
-  romaji: textSchema,
+  title: localizedTextSchema,
+  sourceUrls: v.array(textSchema),
+  blocks: v.array(blockSchema),
 });
 
 const questionTextSchema = v.object({
@@ -36,7 +38,10 @@ const questionTextSchema = v.object({
   choices: v.pipe(
     v.array(textSchema),
     v.length(CHOICE_INDEXES.length),
-    v.check((choices) => new Set(choices).size === choices.length, 'must be distinct'),
+    v.check(
+      (choices) => new Set(choices.map((choice) => choice.trim())).size === choices.length,
+      'must be distinct',
+    ),
   ),
   explanation: textSchema,
   choiceNotes: v.pipe(v.array(v.nullable(textSchema)), v.length(CHOICE_INDEXES.length)),
@@ -51,10 +56,24 @@ export function parseBank(content: Content, onError: ErrorListener): Bank {
     topics: chapter.topics.map((topic) => ({ ...topic, chapterId: chapter.id })),
   }));
   const topicsById = indexById(chapters.flatMap((chapter) => chapter.topics));
-  const termsById = parseEntries(content.glossary, termSchema, onError);
-  const questionSchema = createQuestionSchema(topicsById, termsById);
-  const questionsById = parseEntries(content.questions, questionSchema, onError);
-  return createBank(chapters, [...questionsById.values()]);
+  const terms = parseEntries(content.glossary, termSchema, onError);
+  const questionSchema = createQuestionSchema(topicsById, indexById(terms));
+  const questions = parseEntries(content.questions, questionSchema, onError);
+  const lessons = parseEntries(content.lessons, createLessonSchema(topicsById), onError);
+  return createBank({ chapters, questions, lessons, terms });
+}
+
+function createLessonSchema(
+  topicsById: ReadonlyMap<string, Topic>,
+): v.GenericSchema<unknown, Lesson> {
+  return v.object({
+    id: textSchema,
+    topic: createReferenceSchema(topicsById),
+    title: localizedTextSchema,
+    drawing: drawingSchema,
+    introduction: localizedTextSchema,
+    sections: v.array(sectionSchema),
+  });
 }
 
 function createQuestionSchema(
@@ -66,6 +85,7 @@ function createQuestionSchema(
       id: textSchema,
       chapter: v.number(),
       topic: createReferenceSchema(topicsById),
+      sectionId: textSchema,
       correctIndex: v.picklist(CHOICE_INDEXES),
       termIds: v.array(createReferenceSchema(termsById)),
       sourceUrls: v.array(textSchema),
@@ -94,12 +114,12 @@ function createReferenceSchema<Entry>(
   );
 }
 
-/** Returns the valid entries by id, in their original order. */
+/** Returns the valid entries, in their original order. */
 function parseEntries<Entry extends { id: string }>(
   entries: unknown[],
   schema: v.GenericSchema<unknown, Entry>,
   onError: ErrorListener,
-): Map<string, Entry> {
+): Entry[] {
   const entriesById = new Map<string, Entry>();
   entries.forEach((entry, entryIndex) => {
     const result = v.safeParse(schema, entry);
@@ -113,5 +133,5 @@ function parseEntries<Entry extends { id: string }>(
       entriesById.set(result.output.id, result.output);
     }
   });
-  return entriesById;
+  return [...entriesById.values()];
 }

@@ -1,7 +1,8 @@
 import { createExcerpt, searchQuestions } from './questionSearch';
-import { getQuestion } from '../../../tests/support/testContent';
+import { getQuestion, getTestBank } from '../../../tests/support/testContent';
 import { createMemo } from '../../../tests/support/testData';
-import type { Question, QuestionText, Term } from '../content/bank';
+import type { Question, QuestionText } from '../content/bank';
+import type { Term } from '../content/term';
 import { splitSearchWords } from '../search';
 import type { Memo } from '../study/memo';
 import { indexByQuestionId } from '../study/questionMap';
@@ -18,7 +19,7 @@ const QUESTION = createQuestion(
     choices: ['Amylase', 'Protease', 'Lipase', 'Cellulase'],
     explanation: 'Starch becomes sugar by saccharification.',
   },
-  [{ id: 'koji', text: '麹', kana: 'こうじ', romaji: 'kōji' }],
+  [getTestBank().termsById.get('koji')!],
 );
 
 function runSearch(query: string, questions: Question[], memos: Memo[] = []) {

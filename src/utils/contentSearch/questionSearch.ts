@@ -1,4 +1,6 @@
-import type { Question, QuestionText, Term } from '../content/bank';
+import type { Question, QuestionText } from '../content/bank';
+import { stripMarkup } from '../content/markup';
+import type { Term } from '../content/term';
 import type { Language } from '../language';
 import { findMatchRanges, normalizeSearchText } from '../search';
 import type { Memo } from '../study/memo';
@@ -105,10 +107,10 @@ function createFields(
   memo: Memo | undefined,
 ): SearchField[] {
   return [
-    createField('stem', stem),
+    createField('stem', stripMarkup(stem)),
     ...terms.map((term) => createField('term', `${term.text} ${term.kana} ${term.romaji}`)),
     ...choices.map((choice) => createField('choice', choice)),
-    createField('explanation', explanation),
+    createField('explanation', stripMarkup(explanation)),
     ...(memo ? [createField('memo', memo.text)] : []),
   ];
 }

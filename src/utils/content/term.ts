@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+import { localizedTextSchema, textSchema } from './textSchemas';
+
+/** A glossary entry. A fermented food also has `origin`, `ingredients` and `microbes`. */
+export type Term = v.InferOutput<typeof termSchema>;
+
+export const termSchema = v.object({
+  id: textSchema,
+  text: textSchema,
+  kana: textSchema,
+  romaji: textSchema,
+  englishName: textSchema,
+  aliases: v.array(textSchema),
+  definition: localizedTextSchema,
+  sectionId: textSchema,
+  origin: v.optional(localizedTextSchema),
+  ingredients: v.optional(localizedTextSchema),
+  microbes: v.optional(localizedTextSchema),
+});
