@@ -1,5 +1,5 @@
-import en from '../../assets/locales/en.json';
-import ja from '../../assets/locales/ja.json';
+import { englishMessages } from '../../src/state/messages/englishMessages';
+import { japaneseMessages } from '../../src/state/messages/japaneseMessages';
 
 type Message = [key: string, text: string];
 
@@ -24,40 +24,40 @@ function getPlaceholdersByKey(messages: Message[]) {
   return Object.fromEntries(messages.map(([key, text]) => [key, listPlaceholders(text)]));
 }
 
-const englishMessages = listMessages(en);
-const japaneseMessages = listMessages(ja);
+const englishEntries = listMessages(englishMessages);
+const japaneseEntries = listMessages(japaneseMessages);
 /** Japanese has one plural category, `other`. */
-const translatableMessages = englishMessages.filter(([key]) => !key.endsWith('_one'));
+const translatableMessages = englishEntries.filter(([key]) => !key.endsWith('_one'));
 
 describe('the locale files', () => {
   it('have the same keys, except that Japanese has no _one forms', () => {
-    expect(listKeys(japaneseMessages)).toEqual(listKeys(translatableMessages));
+    expect(listKeys(japaneseEntries)).toEqual(listKeys(translatableMessages));
   });
 
   it('have the same placeholders under each key', () => {
     const expectedPlaceholders = getPlaceholdersByKey(translatableMessages);
 
-    expect(getPlaceholdersByKey(japaneseMessages)).toEqual(expectedPlaceholders);
+    expect(getPlaceholdersByKey(japaneseEntries)).toEqual(expectedPlaceholders);
   });
 
   it('have no blank text', () => {
-    const messages = [...englishMessages, ...japaneseMessages];
+    const messages = [...englishEntries, ...japaneseEntries];
 
     expect(messages.filter(([, text]) => text.trim() === '')).toEqual([]);
   });
 });
 
 describe('the English plural forms', () => {
-  const singularKeys = listKeys(englishMessages, '_one');
+  const singularKeys = listKeys(englishEntries, '_one');
   const getPluralKey = (singularKey: string) => singularKey.replace(/_one$/, '_other');
 
   it('come in pairs of _one and _other', () => {
-    expect(singularKeys.map(getPluralKey)).toEqual(listKeys(englishMessages, '_other'));
+    expect(singularKeys.map(getPluralKey)).toEqual(listKeys(englishEntries, '_other'));
   });
 
   it('have the same placeholders in a pair, apart from count', () => {
     const placeholdersByKey = getPlaceholdersByKey(
-      englishMessages.map(([key, text]) => [key, text.replaceAll('{{count}}', '')]),
+      englishEntries.map(([key, text]) => [key, text.replaceAll('{{count}}', '')]),
     );
 
     const faultyKeys = singularKeys.filter(

@@ -1,0 +1,23 @@
+import backup from '../../../assets/locales/en/backup.json';
+import chapter from '../../../assets/locales/en/chapter.json';
+import common from '../../../assets/locales/en/common.json';
+import exam from '../../../assets/locales/en/exam.json';
+import home from '../../../assets/locales/en/home.json';
+import progress from '../../../assets/locales/en/progress.json';
+import purchase from '../../../assets/locales/en/purchase.json';
+import quiz from '../../../assets/locales/en/quiz.json';
+import search from '../../../assets/locales/en/search.json';
+import settings from '../../../assets/locales/en/settings.json';
+
+export const englishMessages = {
+  ...backup,
+  ...chapter,
+  ...common,
+  ...exam,
+  ...home,
+  ...progress,
+  ...purchase,
+  ...quiz,
+  ...search,
+  ...settings,
+};

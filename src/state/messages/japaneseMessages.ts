@@ -1,0 +1,23 @@
+import backup from '../../../assets/locales/ja/backup.json';
+import chapter from '../../../assets/locales/ja/chapter.json';
+import common from '../../../assets/locales/ja/common.json';
+import exam from '../../../assets/locales/ja/exam.json';
+import home from '../../../assets/locales/ja/home.json';
+import progress from '../../../assets/locales/ja/progress.json';
+import purchase from '../../../assets/locales/ja/purchase.json';
+import quiz from '../../../assets/locales/ja/quiz.json';
+import search from '../../../assets/locales/ja/search.json';
+import settings from '../../../assets/locales/ja/settings.json';
+
+export const japaneseMessages = {
+  ...backup,
+  ...chapter,
+  ...common,
+  ...exam,
+  ...home,
+  ...progress,
+  ...purchase,
+  ...quiz,
+  ...search,
+  ...settings,
+};
