@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { browserBackupFiles } from './browser/browserBackupFiles';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { emulateLargestText } from './browser/emulateLargestText';
 import { createFakeAdSlot } from './FakeAdSlot';
 import { FakeBilling } from './FakeBilling';
 import { FakeReminders } from './FakeReminders';
@@ -20,6 +21,8 @@ import { systemBackupFiles } from '../src/state/services/systemBackupFiles';
 
 const scenario = parseScenario(getLinkingURL());
 const isBrowser = Platform.OS === 'web';
+
+if (isBrowser && scenario.textSize === 'largest') emulateLargestText();
 
 const appProps: AppProps = {
   services: {

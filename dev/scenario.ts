@@ -14,6 +14,7 @@ const scenarioSchema = v.object({
   notificationPermission: v.optional(v.picklist(['granted', 'denied']), 'granted'),
   adStatus: v.optional(v.picklist(['loaded', 'slow', 'failed', 'throws', 'house']), 'loaded'),
   databaseFault: v.optional(v.picklist(['open', 'newer', 'write', 'hang'])),
+  textSize: v.optional(v.picklist(['default', 'largest']), 'default'),
   sampleAnswerCount: v.optional(countSchema, '0'),
   sampleMemoCount: v.optional(countSchema, '0'),
 });

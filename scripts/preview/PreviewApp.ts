@@ -19,17 +19,22 @@ export class PreviewApp {
   readonly page: Page;
   readonly t: TFunction;
   readonly language: Language;
+  readonly baseScenario: Partial<Scenario>;
   readonly bank: Bank = loadBank(bundledContent);
 
-  /** `language` must match the browser's locale. */
-  constructor(page: Page, language: Language = 'en') {
+  /** `language` must match the browser's locale. `baseScenario` applies to every launch. */
+  constructor(page: Page, language: Language = 'en', baseScenario: Partial<Scenario> = {}) {
+    this.baseScenario = baseScenario;
     this.page = page;
     this.t = createI18n(language).t;
     this.language = language;
   }
 
   async launchApp(scenario: Partial<Scenario> = {}): Promise<void> {
-    const entries = Object.entries(scenario).map(([name, value]) => [name, String(value)]);
+    const entries = Object.entries({ ...this.baseScenario, ...scenario }).map(([name, value]) => [
+      name,
+      String(value),
+    ]);
     await this.page.goto(`/?${new URLSearchParams(entries)}`);
     await this.page.getByRole('heading').first().waitFor();
     if (scenario.ownedProductId) {

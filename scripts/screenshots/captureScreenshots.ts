@@ -5,22 +5,23 @@ import { walkthroughs } from './walkthroughs';
 import { PreviewApp } from '../preview/PreviewApp';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
+const LAYOUTS = [
+  { name: '320', viewport: { width: 320, height: 568 }, textSize: 'default' },
+  { name: '390', viewport: { width: 390, height: 844 }, textSize: 'default' },
+  { name: 'large', viewport: { width: 320, height: 568 }, textSize: 'largest' },
+] as const;
 /** Longer than any fade or scroll animation. */
 const ANIMATION_WAIT_MS = 600;
 
 for (const language of ['en', 'ja'] as const) {
-  for (const viewport of VIEWPORTS) {
-    const variantName = `${language}-${viewport.width}`;
+  for (const { name: layoutName, viewport, textSize } of LAYOUTS) {
+    const variantName = `${language}-${layoutName}`;
     test.describe(variantName, () => {
       test.use({ locale: language, viewport, deviceScaleFactor: 2 });
       for (const [name, runWalkthrough] of Object.entries(walkthroughs)) {
         test(name, async ({ page }) => {
           await page.clock.install({ time: WALKTHROUGH_START_TIME });
-          await runWalkthrough(new PreviewApp(page, language), (stateName) =>
+          await runWalkthrough(new PreviewApp(page, language, { textSize }), (stateName) =>
             captureState(page, variantName, stateName),
           );
         });
