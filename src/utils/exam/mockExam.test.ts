@@ -53,7 +53,7 @@ describe('createMockExam', () => {
   });
 
   it('fills the exam from other chapters when one has too few valid questions', () => {
-    const bank = createBank(fullBank.chapters, fullBank.questions.slice(0, 255));
+    const bank = createBank({ ...fullBank, questions: fullBank.questions.slice(0, 255) });
 
     expect(countByChapter(drawQuestionIds('full', bank))).toEqual([19, 19, 19, 19, 19, 5]);
   });
