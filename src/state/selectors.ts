@@ -13,6 +13,17 @@ export function getUnlockedBank(stores: Stores, unlockAll: boolean): Bank {
   return unlockAll ? stores.bank : stores.freeBank;
 }
 
+/** An id that the bank lacks is not counted, since no purchase would show it. */
+export function countLockedQuestions(
+  { bank, freeBank }: Stores,
+  unlockAll: boolean,
+  questionIds: readonly string[],
+): number {
+  if (unlockAll) return 0;
+  return questionIds.filter((id) => bank.questionsById.has(id) && !freeBank.questionsById.has(id))
+    .length;
+}
+
 /** For actions. Screens use useStudySnapshot. */
 export function getStudySnapshot(stores: Stores, now: Date): StudySnapshot {
   return {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { StudyData } from '../../src/utils/study/studyData';
 import { getDisplayedQuestion, pressButton, queryButton } from '../support/interactions';
-import { renderApp, waitForIdle } from '../support/renderApp';
+import { renderApp, restartApp, waitForIdle } from '../support/renderApp';
 import { typeQuery } from '../support/search';
 import { buyProduct, getOpenChapterCount, revokePurchase } from '../support/serviceInteractions';
 import { getMemoField, getStat } from '../support/studyLoop';
@@ -133,18 +133,50 @@ describe('a relock', () => {
     expect(device.database.getRows('Memo')).toMatchObject([{ text: 'Edited text' }]);
   });
 
-  it.each([
-    { tableName: 'StudySet', buttonNames: ["Today's review"] },
-    { tableName: 'MockExam', buttonNames: ['Mock exam', 'Start exam'] },
-  ])('discards the unfinished $tableName', async ({ tableName, buttonNames }) => {
-    const device = await renderUnlockedApp();
-    for (const buttonName of buttonNames) await pressButton(buttonName);
-    expect(device.database.getRows(tableName)).toHaveLength(1);
+  it('leaves a set of free questions resumable', async () => {
+    const device = await renderApp({ ownedProductId: 'unlock_all' });
+    await pressButton('Start new');
 
     await revokePurchase(device, 'unlock_all');
 
-    expect(getOpenChapterCount()).toBe(1);
+    expect(queryButton(/^Resume/)).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  { itemName: 'set', tableName: 'StudySet', buttonNames: ["Today's review"] },
+  { itemName: 'exam', tableName: 'MockExam', buttonNames: ['Mock exam', /^Start/] },
+])('an unfinished $itemName with locked questions', ({ itemName, tableName, buttonNames }) => {
+  async function startAndRelock() {
+    const device = await renderUnlockedApp();
+    for (const buttonName of buttonNames) await pressButton(buttonName);
+    const expectedQuestion = getDisplayedQuestion();
+    await revokePurchase(device, 'unlock_all');
+    return { device, expectedQuestion };
+  }
+
+  it('stays stored', async () => {
+    const { device } = await startAndRelock();
+
+    expect(device.database.getRows(tableName)).toHaveLength(1);
+  });
+
+  it('leads to Unlock instead of resuming', async () => {
+    await startAndRelock();
     expect(queryButton(/^Resume/)).toBeNull();
-    expect(device.database.getRows(tableName)).toEqual([]);
+
+    await pressButton(`Unlock to resume your ${itemName}`);
+
+    expect(queryButton(/^Buy/)).toBeOnTheScreen();
+  });
+
+  it('resumes after a restart and a new purchase', async () => {
+    const { device, expectedQuestion } = await startAndRelock();
+    await restartApp(device);
+    await buyProduct('unlock_all');
+
+    await pressButton(/^Resume/);
+
+    expect(getDisplayedQuestion()).toEqual(expectedQuestion);
   });
 });

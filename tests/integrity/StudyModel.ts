@@ -57,10 +57,6 @@ export class StudyModel {
 
   replaceData(data: ModelData) {
     this.data = data;
-    this.discardSetAndExam();
-  }
-
-  discardSetAndExam() {
     this.queue = [];
     this.examAnswers = null;
   }

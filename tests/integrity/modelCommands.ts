@@ -1,5 +1,5 @@
 import { exportFileText, importFileText, openStores, type HeadlessApp } from './headlessApp';
-import { getExamQuestionIds, getUnansweredIds } from './modelInvariants';
+import { assertUnlocked, getExamQuestionIds, getUnansweredIds } from './modelInvariants';
 import { EMPTY_MODEL_DATA, isPaidQuestion, type ModelAnswer, type StudyModel } from './StudyModel';
 import { setBookmarked } from '../../src/state/actions/bookmarks';
 import { startExam, submitExam, updateExamItem } from '../../src/state/actions/mockExam';
@@ -40,6 +40,7 @@ function getChosenIndex({ questionId, isCorrect }: ModelAnswer) {
 export async function startSet(context: CommandContext, source: StudySource, outcomes: boolean[]) {
   const { model, app } = context;
   if ((await startStudySet(app.stores, source)) === 'changed') {
+    assertUnlocked(model, getUnansweredIds(app.stores));
     model.queue = getUnansweredIds(app.stores).map((questionId) => ({
       questionId,
       isRepeat: false,
@@ -52,8 +53,9 @@ export async function startSet(context: CommandContext, source: StudySource, out
 export async function answerQuestions(context: CommandContext, outcomes: boolean[]) {
   const { model, app, recordCoverage } = context;
   for (const isCorrect of outcomes) {
-    const queueEntry = model.queue.shift();
-    if (!queueEntry) return;
+    const [queueEntry] = model.queue;
+    if (!queueEntry || model.isLocked(queueEntry.questionId)) return;
+    model.queue.shift();
     const { questionId, isRepeat } = queueEntry;
     const queueIndex = app.stores.studySet.getState().studySet!.answers.length;
     await recordAnswer(app.stores, queueIndex, getChosenIndex({ questionId, isCorrect }));
@@ -68,6 +70,7 @@ export async function startMockExam(context: CommandContext, type: ExamType, out
   const { model, app } = context;
   if ((await startExam(app.stores, type)) !== 'changed') return;
   const questionIds = getExamQuestionIds(app.stores);
+  assertUnlocked(model, questionIds);
   model.examAnswers = outcomes.map((isCorrect, index) => ({
     questionId: questionIds[index]!,
     isCorrect,
@@ -78,8 +81,9 @@ export async function startMockExam(context: CommandContext, type: ExamType, out
 }
 
 export async function submitMockExam({ model, app, recordCoverage }: CommandContext) {
+  const isLocked = getExamQuestionIds(app.stores).some((questionId) => model.isLocked(questionId));
   await submitExam(app.stores);
-  if (!model.examAnswers) return;
+  if (!model.examAnswers || isLocked) return;
   model.appendAnswers(model.examAnswers);
   model.examAnswers = null;
   recordCoverage('exam submission');
@@ -132,7 +136,6 @@ export async function revokeProducts(
   shouldNotify: boolean,
 ) {
   const { model, app, recordCoverage } = context;
-  const wasUnlocked = model.ownedProductIds.size > 0;
   for (const productId of productIds) {
     await app.device.billing.revokePurchase(productId, { shouldNotify });
     model.ownedProductIds.delete(productId);
@@ -143,7 +146,6 @@ export async function revokeProducts(
       shouldNotify ? 'revocation event in a paid set' : 'silent revocation in a paid set',
     );
   }
-  if (wasUnlocked && model.ownedProductIds.size === 0) model.discardSetAndExam();
 }
 
 export async function resetData({ model, app }: CommandContext) {

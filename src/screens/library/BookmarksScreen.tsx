@@ -8,10 +8,12 @@ import { BookmarkRow } from '../../components/question/BookmarkRow';
 import { useTranslation } from '../../components/translation';
 import { removeBookmarkWithUndo } from '../../state/actions/bookmarks';
 import { useUnlockedBank } from '../../state/hooks';
+import { useLockedCount } from '../../state/locking';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { findQuestions } from '../../utils/content/bank';
 import { getBookmarkedIds } from '../../utils/study/bookmark';
 import { EmptyListScreen } from '../shared/EmptyListScreen';
+import { LockedCountLink, type LockedItems } from '../shared/LockedCountLink';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
@@ -20,11 +22,20 @@ export function BookmarksScreen(): ReactElement {
   const stores = useStores();
   const { startQuiz, openQuestion } = useStudyNavigation();
   const bookmarks = useScreenStore(stores.bookmarks, (state) => state.bookmarks);
-  const questions = findQuestions(useUnlockedBank(), getBookmarkedIds(bookmarks));
+  const bookmarkedIds = getBookmarkedIds(bookmarks);
+  const questions = findQuestions(useUnlockedBank(), bookmarkedIds);
+  const lockedItems: LockedItems = { type: 'bookmarks', count: useLockedCount(bookmarkedIds) };
   const header = <ScreenHeader title={t('bookmarks.title')} />;
 
   if (questions.length === 0) {
-    return <EmptyListScreen header={header} icon="bookmark" message={t('bookmarks.empty')} />;
+    return (
+      <EmptyListScreen
+        header={header}
+        icon="bookmark"
+        message={t('bookmarks.empty')}
+        lockedItems={lockedItems}
+      />
+    );
   }
   return (
     <Screen
@@ -41,6 +52,7 @@ export function BookmarksScreen(): ReactElement {
             {t('bookmarks.summary', { count: questions.length })}
           </Text>
         }
+        footer={<LockedCountLink {...lockedItems} />}
         renderRow={(question) => (
           <BookmarkRow
             question={question}

@@ -8,8 +8,6 @@ import {
   type Purchase,
 } from '../../utils/entitlements';
 import { replaceEntitlements } from '../database/entitlements';
-import { replaceMockExam } from '../database/mockExam';
-import { replaceStudySet } from '../database/studySet';
 import type { PurchaseEvent } from '../services/billing';
 import type { Stores } from '../stores';
 
@@ -60,10 +58,6 @@ async function updateEntitlements(
     const hasNewProduct = entitlements.length > previous.entitlements.length;
     const isRelocked = isRelock(previous.entitlements, entitlements);
     await replaceEntitlements(connection, entitlements);
-    if (isRelocked) {
-      await replaceStudySet(connection, null);
-      await replaceMockExam(connection, null);
-    }
     return () => {
       stores.entitlements.setState({ entitlements });
       if (isRelocked) publishRelock(stores);
@@ -76,8 +70,6 @@ async function updateEntitlements(
 }
 
 function publishRelock(stores: Stores): void {
-  stores.studySet.setState({ studySet: null });
-  stores.exam.setState({ exam: null, elapsedMs: 0 });
   showToast(stores, { tone: 'info', text: stores.i18n.t('purchases.relocked') });
 }
 

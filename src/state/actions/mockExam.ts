@@ -12,7 +12,7 @@ import {
 import { createAnswer } from '../../utils/study/answer';
 import { insertExamResult } from '../database/examResults';
 import { replaceMockExam } from '../database/mockExam';
-import { getEntitlementFlags, getStudySnapshot } from '../selectors';
+import { countLockedQuestions, getEntitlementFlags, getStudySnapshot } from '../selectors';
 import type { Stores } from '../stores';
 
 /** Replaces the unfinished exam. Changes nothing if `type` is locked. */
@@ -41,12 +41,16 @@ export function moveToExamItem(stores: Stores, itemIndex: number): Promise<void>
   return updateExam(stores, (exam) => ({ ...exam, currentIndex: itemIndex }));
 }
 
-/** Resolves to null if the exam was already submitted or the write failed. */
+/** Resolves to null if the exam was already submitted, is locked, or the write failed. */
 export async function submitExam(stores: Stores): Promise<ExamResult | null> {
   const now = stores.services.clock.getNow();
   const commitResult = await commitChange(stores, async (connection) => {
     const { exam, elapsedMs, results } = stores.exam.getState();
     if (!exam) return null;
+    // A relock can commit between the tap and this transaction.
+    const questionIds = exam.items.map((item) => item.questionId);
+    if (countLockedQuestions(stores, getEntitlementFlags(stores).unlockAll, questionIds) > 0)
+      return null;
 
     const { bank, today } = getStudySnapshot(stores, now);
     const answers = exam.items.flatMap(({ questionId, chosenIndex }) => {
