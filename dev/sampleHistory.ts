@@ -116,9 +116,12 @@ function createExamResults(
     }
     return {
       type: exam.type,
+      paperId: null,
       submittedAt: new Date(`${addLocalDays(today, examIndex - examCount)}T19:30`).toISOString(),
       durationMs: 9 * 60_000,
       items: scoreItems(exam, bank),
+      flaggedQuestionIds: [],
+      practicedCount: null,
     };
   });
 }

@@ -1,4 +1,4 @@
-import { getUnlockedBank } from './selectors';
+import { getFullBank, getUnlockedBank } from './selectors';
 import { useScreenStore, useStores } from './storesContext';
 import type { Bank } from '../utils/content/bank';
 import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
@@ -23,11 +23,14 @@ export function useEntitlementFlags(): EntitlementFlags {
 
 /** Includes locked chapters: never render a question's text from it. */
 export function useFullBank(): Bank {
-  return useStores().bank;
+  const stores = useStores();
+  return useScreenStore(stores.exam, () => getFullBank(stores));
 }
 
 export function useUnlockedBank(): Bank {
-  return getUnlockedBank(useStores(), useEntitlementFlags().unlockAll);
+  const stores = useStores();
+  const { unlockAll } = useEntitlementFlags();
+  return useScreenStore(stores.exam, () => getUnlockedBank(stores, unlockAll));
 }
 
 export function useStudySnapshot(): StudySnapshot {

@@ -2,6 +2,7 @@ import { reportFailure } from './actions/toast';
 import { getStudySnapshot } from './selectors';
 import type { NotificationBody } from './services/reminders';
 import type { Stores } from './stores';
+import { getReviewableQuestions } from '../utils/content/bank';
 import { listFireDays } from '../utils/reminderTime';
 import { findReviewStates, getDueCount } from '../utils/study/reviewState';
 
@@ -44,7 +45,7 @@ function createBodies(stores: Stores, reminderTime: string): NotificationBody[] 
   const { t } = stores.i18n;
   const now = stores.services.clock.getNow();
   const { bank, reviewStates } = getStudySnapshot(stores, now);
-  const states = findReviewStates(bank.questions, reviewStates);
+  const states = findReviewStates(getReviewableQuestions(bank), reviewStates);
   return listFireDays(now, reminderTime).map((fireDay) => {
     const count = getDueCount(states, fireDay);
     return { fireDay, text: count > 0 ? t('reminder.body', { count }) : t('reminder.emptyBody') };

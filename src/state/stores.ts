@@ -20,7 +20,7 @@ export type Stores = {
   services: Services;
   database: Database;
   i18n: I18n;
-  /** Includes the locked chapters. */
+  /** Includes locked chapters and unsubmitted papers. Lists and sets use getUnlockedBank. */
   bank: Bank;
   freeBank: Bank;
   progress: StoreApi<StudyState['progress']>;

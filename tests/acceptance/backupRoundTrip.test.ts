@@ -6,6 +6,7 @@ import {
   createLoggedAnswer,
   SAMPLE_STUDY_DATA,
 } from '../support/backupData';
+import { createExamResult } from '../support/examResults';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { importPickedFile, renderSettings, resetProgress } from '../support/settings';
@@ -55,7 +56,7 @@ describe('export, reset and import', () => {
         answerLog: [createLoggedAnswer(questionId)],
         memos: [{ questionId, text: 'Removed question', updatedAt: BACKUP_TIMESTAMP }],
         bookmarks: [{ questionId, createdAt: BACKUP_TIMESTAMP }],
-        examResults: [{ type: 'short', submittedAt: BACKUP_TIMESTAMP, durationMs: 5000, items }],
+        examResults: [createExamResult({ items })],
       },
     });
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { ExamResult } from '../../src/utils/exam/mockExam';
 import type { StudyData } from '../../src/utils/study/studyData';
 import { createLoggedAnswer } from '../support/backupData';
+import { createExamResult } from '../support/examResults';
 import { answerQuestion, pressButton } from '../support/interactions';
 import { renderExam, submitExam } from '../support/mockExam';
 import { renderApp } from '../support/renderApp';
@@ -19,14 +20,14 @@ function createAnswerOnDay(localDay: string) {
   return createLoggedAnswer('c1-001', { localDay, answeredAt, chosenIndex: 0, correct: false });
 }
 
-function createExamResult(localDay: string, correctCount: number): ExamResult {
+function createResultOnDay(localDay: string, correctCount: number): ExamResult {
   const items = listQuestionIds(1, 20).map((questionId, itemIndex) => ({
     questionId,
     chosenIndex: 0,
     isCorrect: itemIndex < correctCount,
   }));
   const submittedAt = new Date(`${localDay}T08:00`).toISOString();
-  return { type: 'short', submittedAt, durationMs: 300_000, items };
+  return createExamResult({ submittedAt, items });
 }
 
 describe('the review forecast', () => {
@@ -127,7 +128,7 @@ describe('the weakest topics', () => {
 describe('the mock exam scores', () => {
   it('are shown by date against the pass line', async () => {
     await renderProgress({
-      examResults: [createExamResult('2027-10-02', 13), createExamResult('2027-10-08', 14)],
+      examResults: [createResultOnDay('2027-10-02', 13), createResultOnDay('2027-10-08', 14)],
     });
 
     expect(screen.getByLabelText('Oct 2: 65%, not passed. Oct 8: 70%, passed.')).toBeOnTheScreen();
@@ -135,7 +136,7 @@ describe('the mock exam scores', () => {
   });
 
   it('end with the exam just submitted, however many came before', async () => {
-    const examResults = Array.from({ length: 10 }, () => createExamResult(YESTERDAY, 10));
+    const examResults = Array.from({ length: 10 }, () => createResultOnDay(YESTERDAY, 10));
     await renderExam({ correctCount: 16, wrongCount: 4, studyData: { examResults } });
 
     await submitExam();

@@ -76,6 +76,9 @@ export const EXPECTED_STUDY_DATA = {
       type: 'short',
       submittedAt: '2027-10-09T12:01:35.000Z',
       durationMs: 95_000,
+      paperId: null,
+      flaggedQuestionIds: [],
+      practicedCount: null,
       items: [
         { questionId: 'c1-044', chosenIndex: 0, isCorrect: true },
         ...BLANK_RESULT_ITEM_IDS.map((questionId) => ({

@@ -3,6 +3,7 @@ import type { StudyModel } from './StudyModel';
 import { getEntitlementFlags, getStudySnapshot } from '../../src/state/selectors';
 import type { Stores } from '../../src/state/stores';
 import { readStudyState } from '../../src/state/studyState';
+import { getReviewableQuestions } from '../../src/utils/content/bank';
 import { countQuestions } from '../../src/utils/study/reviewState';
 import { getCurrentStreak } from '../../src/utils/study/streak';
 import { getQueue } from '../../src/utils/study/studySet';
@@ -50,7 +51,7 @@ function assertCountsMatchLog(model: StudyModel, { stores }: HeadlessApp) {
     answerCountsByDay: Object.fromEntries(answerCountsByDay),
     timesCorrect: getCountsByQuestion('timesCorrect'),
     timesWrong: getCountsByQuestion('timesWrong'),
-    dueCount: countQuestions(bank.questions, reviewStates, today).dueCount,
+    dueCount: countQuestions(getReviewableQuestions(bank), reviewStates, today).dueCount,
     streak: getCurrentStreak(streak, today),
   }).toEqual({
     today: model.getToday(),

@@ -54,6 +54,9 @@ export const SAMPLE_STUDY_DATA: StudyData = {
       type: 'short',
       submittedAt: BACKUP_TIMESTAMP,
       durationMs: 95_000,
+      paperId: null,
+      flaggedQuestionIds: [],
+      practicedCount: null,
       items: [
         { questionId: 'c1-004', chosenIndex: 1, isCorrect: true },
         { questionId: 'c1-005', chosenIndex: null, isCorrect: false },

@@ -1,12 +1,15 @@
 import { createFixedContent } from './fixedContent';
 import { TODAY } from './testData';
 import { loadBank } from '../../src/state/bank';
-import { createFreeBank } from '../../src/utils/content/bank';
+import { createFreeBank, restrictBankToPapers } from '../../src/utils/content/bank';
 import { indexByQuestionId } from '../../src/utils/study/questionMap';
 import type { ReviewState } from '../../src/utils/study/reviewState';
 import type { StudySnapshot } from '../../src/utils/study/studySource';
 
-export const fullBank = loadBank(createFixedContent());
+export const bankWithPapers = loadBank(createFixedContent());
+
+/** The bank of an owner who has submitted no paper. */
+export const fullBank = restrictBankToPapers(bankWithPapers, []);
 
 export const freeBank = createFreeBank(fullBank);
 

@@ -1,4 +1,9 @@
-import { CHOICE_INDEXES, type QuestionText } from '../../src/utils/content/bank';
+import {
+  CHOICE_INDEXES,
+  PAPER_IDS,
+  type PaperId,
+  type QuestionText,
+} from '../../src/utils/content/bank';
 import type { Content } from '../../src/utils/content/bankValidation';
 import type { Language } from '../../src/utils/language';
 
@@ -14,6 +19,7 @@ const CHAPTER_TITLES = [
 ];
 const TOPIC_LETTERS = ['A', 'B', 'C', 'D', 'E'];
 const TOPIC_SIZE = 10;
+const PAPER_SIZES_BY_CHAPTER = [17, 17, 17, 17, 16, 16];
 
 const GLOSSARY = [
   {
@@ -59,12 +65,21 @@ export function listIdRange(chapterId: number, firstNumber: number, lastNumber: 
   );
 }
 
+/** The 100 ids of a paper, by chapter: p2-c1-01 to p2-c1-17, p2-c2-01, and so on to p2-c6-16. */
+export function listPaperQuestionIds(paperId: PaperId) {
+  return PAPER_SIZES_BY_CHAPTER.flatMap((length, chapterIndex) =>
+    Array.from(
+      { length },
+      (_, index) => `p${paperId}-c${chapterIndex + 1}-${String(index + 1).padStart(2, '0')}`,
+    ),
+  );
+}
+
 type EntryOverrides = Record<string, unknown> & Partial<Record<Language, Partial<QuestionText>>>;
 
 /** A question in the shape of the content files. `id` gives its chapter, topic and answer key. */
 export function createQuestionEntry(id: string, overrides: EntryOverrides = {}) {
-  const chapter = Number(id[1]);
-  const questionNumber = Number(id.slice(3));
+  const [, chapter = 0, questionNumber = 0] = /c(\d)-(\d+)$/.exec(id)!.map(Number);
   const topicKey = `${chapter}-${Math.ceil(questionNumber / TOPIC_SIZE)}`;
   const correctIndex = (questionNumber + 1) % 4;
   const listChoices = (label: string) => CHOICE_INDEXES.map((index) => `${label} ${id}/${index}`);
@@ -129,7 +144,8 @@ function createLessonEntry(topicId: string) {
 
 /**
  * Six chapters of five topics, each with ten questions and one lesson. Topic 3 of chapter 2 is
- * "Topic 2C". `overridesById` is keyed by question or lesson id.
+ * "Topic 2C". Three papers have 100 questions each. `overridesById` is keyed by question or
+ * lesson id.
  */
 export function createFixedContent(overridesById: Record<string, EntryOverrides> = {}): Content {
   const chapters = CHAPTER_TITLES.map((title, chapterIndex) => {
@@ -145,6 +161,11 @@ export function createFixedContent(overridesById: Record<string, EntryOverrides>
     questions: chapters
       .flatMap(({ id }) => listIdRange(id, 1, TOPIC_LETTERS.length * TOPIC_SIZE))
       .map((id) => createQuestionEntry(id, overridesById[id])),
+    paperQuestions: PAPER_IDS.flatMap((paperId) =>
+      listPaperQuestionIds(paperId).map((id) =>
+        createQuestionEntry(id, { paperId, ...overridesById[id] }),
+      ),
+    ),
     lessons: chapters
       .flatMap(({ topics }) => topics.map(({ id }) => createLessonEntry(id)))
       .map((lesson) => ({ ...lesson, ...overridesById[lesson.id] })),

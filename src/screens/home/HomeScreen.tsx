@@ -21,7 +21,7 @@ import {
   useSettings,
   useStudySnapshot,
 } from '../../state/hooks';
-import { findChapter, getChapterQuestions } from '../../utils/content/bank';
+import { findChapter, getReviewableQuestions } from '../../utils/content/bank';
 import { calculateExamPlan } from '../../utils/progress/examPlan';
 import { countQuestions } from '../../utils/study/reviewState';
 import type { ScreenProps } from '../navigation/routes';
@@ -37,7 +37,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const answerCount = useAnswerCount();
   const examPlan = calculateExamPlan(useSettings().examDate, snapshot);
   const { bank, reviewStates, today } = snapshot;
-  const counts = countQuestions(bank.questions, reviewStates, today);
+  const counts = countQuestions(getReviewableQuestions(bank), reviewStates, today);
   const chapterCounts = {
     unlockedCount: bank.chapters.length,
     totalCount: fullBank.chapters.length,
@@ -107,7 +107,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               key={chapter.id}
               chapter={chapter}
               counts={countQuestions(
-                getChapterQuestions(fullBank, chapter.id),
+                getReviewableQuestions(fullBank, chapter.id),
                 reviewStates,
                 today,
               )}

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useEntitlementFlags } from '../../state/hooks';
+import { getReviewableQuestions } from '../../utils/content/bank';
 import { parseLocalDay } from '../../utils/localDay';
 import type { ExamPlan } from '../../utils/progress/examPlan';
 import { findEarliestDueDate, findReviewStates } from '../../utils/study/reviewState';
@@ -27,7 +28,9 @@ export function useTodayText(
   const { t } = useTranslation();
   const { formatDate, formatDueDay } = useDateFormatter();
   const { unlockAll } = useEntitlementFlags();
-  const nextDueDate = findEarliestDueDate(findReviewStates(bank.questions, reviewStates));
+  const nextDueDate = findEarliestDueDate(
+    findReviewStates(getReviewableQuestions(bank), reviewStates),
+  );
   const countdown = describeCountdown(examPlan, t);
   const advice = describeAdvice(examPlan, dueCount, unlockAll, t);
   const overline = countdown ?? formatDate(parseLocalDay(today), 'weekdayMonthDay');

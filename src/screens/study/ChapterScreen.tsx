@@ -11,7 +11,7 @@ import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { StatRow } from '../../components/primitives/StatRow';
 import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
-import { findChapter, getChapterQuestions, getTopicQuestions } from '../../utils/content/bank';
+import { findChapter, getReviewableQuestions, getTopicQuestions } from '../../utils/content/bank';
 import { countQuestions } from '../../utils/study/reviewState';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -25,7 +25,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   const chapter = findChapter(bank, chapterId);
   if (!chapter) return null;
 
-  const questions = getChapterQuestions(bank, chapterId);
+  const questions = getReviewableQuestions(bank, chapterId);
   const { totalCount, seenCount, dueCount } = countQuestions(questions, reviewStates, today);
   const isFinished = seenCount === totalCount;
 

@@ -7,7 +7,12 @@ import { RowCard } from '../../components/primitives/Card';
 import { StatRow } from '../../components/primitives/StatRow';
 import { useTranslation } from '../../components/translation';
 import { useCurrentStreak } from '../../state/hooks';
-import { findChapter, getChapterQuestions, type Chapter } from '../../utils/content/bank';
+import {
+  findChapter,
+  getChapterQuestions,
+  getReviewableQuestions,
+  type Chapter,
+} from '../../utils/content/bank';
 import { addLocalDays } from '../../utils/localDay';
 import { countQuestions } from '../../utils/study/reviewState';
 import type { StudySet } from '../../utils/study/studySet';
@@ -23,8 +28,12 @@ export function ResultProgress({
   const { t } = useTranslation();
   const streak = useCurrentStreak();
   const { bank, reviewStates, today } = snapshot;
-  const { seenCount, dueCount } = countQuestions(bank.questions, reviewStates, today);
-  const tomorrowCounts = countQuestions(bank.questions, reviewStates, addLocalDays(today, 1));
+  const { seenCount, dueCount } = countQuestions(getReviewableQuestions(bank), reviewStates, today);
+  const tomorrowCounts = countQuestions(
+    getReviewableQuestions(bank),
+    reviewStates,
+    addLocalDays(today, 1),
+  );
   const newlySeenCount = answers.filter((answer) => answer.isFirstAttempt).length;
   const chapter = source.type === 'new' ? findChapter(bank, source.chapterId) : undefined;
   return (

@@ -52,7 +52,7 @@ export async function submitExam(stores: Stores): Promise<ExamResult | null> {
     if (countLockedQuestions(stores, getEntitlementFlags(stores).unlockAll, questionIds) > 0)
       return null;
 
-    const { bank, today } = getStudySnapshot(stores, now);
+    const { bank, reviewStates, today } = getStudySnapshot(stores, now);
     const answers = exam.items.flatMap(({ questionId, chosenIndex }) => {
       const question = bank.questionsById.get(questionId);
       return question && chosenIndex !== null
@@ -61,9 +61,12 @@ export async function submitExam(stores: Stores): Promise<ExamResult | null> {
     });
     const result: ExamResult = {
       type: exam.type,
+      paperId: null,
       submittedAt: now.toISOString(),
       durationMs: elapsedMs,
       items: scoreItems(exam, bank),
+      flaggedQuestionIds: exam.items.flatMap((item) => (item.isFlagged ? item.questionId : [])),
+      practicedCount: exam.items.filter((item) => reviewStates.has(item.questionId)).length,
     };
     const progress = await writeAnswers(connection, stores.progress.getState(), answers, today);
     await insertExamResult(connection, result);

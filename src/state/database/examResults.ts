@@ -4,7 +4,15 @@ import type { ExamResult } from '../../utils/exam/mockExam';
 
 const table: Table<ExamResult> = {
   name: 'ExamResult',
-  columns: { type: 'scalar', submittedAt: 'scalar', durationMs: 'scalar', items: 'json' },
+  columns: {
+    type: 'scalar',
+    paperId: 'scalar',
+    submittedAt: 'scalar',
+    durationMs: 'scalar',
+    items: 'json',
+    flaggedQuestionIds: 'json',
+    practicedCount: 'scalar',
+  },
 };
 
 export function selectExamResults(connection: SqlConnection): Promise<ExamResult[]> {

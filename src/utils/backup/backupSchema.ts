@@ -1,11 +1,15 @@
 import * as v from 'valibot';
 
 import { backupSchemaV1, type BackupV1 } from './backupSchemaV1';
+import { examResultSchemaV2, upgradeExamResultV1 } from './examResultSchema';
 import type { StudyData } from '../study/studyData';
 
 export type Backup = StudyData & { createdAt: string };
 
-const backupSchemaV2 = v.object(backupSchemaV1.entries);
+const backupSchemaV2 = v.object({
+  ...backupSchemaV1.entries,
+  examResults: v.array(examResultSchemaV2),
+});
 
 /** Entry N - 1 validates a file of `formatVersion` N, and upgrades it to the latest version. */
 export const BACKUP_SCHEMAS: readonly v.GenericSchema<unknown, Backup>[] = [
@@ -14,5 +18,8 @@ export const BACKUP_SCHEMAS: readonly v.GenericSchema<unknown, Backup>[] = [
 ];
 
 function upgradeBackupV1(backup: BackupV1): Backup {
-  return backup;
+  return {
+    ...backup,
+    examResults: backup.examResults.map(upgradeExamResultV1),
+  };
 }

@@ -4,20 +4,22 @@ import {
   findQuestions,
   getChoiceText,
   getTopicQuestions,
+  restrictBankToPapers,
   shuffleChoiceIndexes,
 } from './bank';
 import { createSeededRandom } from '../../../dev/seededRandom';
-import { freeBank, fullBank } from '../../../tests/support/fixedBank';
+import { bankWithPapers, freeBank, fullBank } from '../../../tests/support/fixedBank';
 import {
   createFixedContent,
   createQuestionEntry,
   listIdRange,
+  listPaperQuestionIds,
 } from '../../../tests/support/fixedContent';
 import { loadBank } from '../../state/bank';
 
 describe('createFreeBank', () => {
-  it('holds only the questions of chapter 1', () => {
-    const bank = createFreeBank(fullBank);
+  it('holds only the practice questions of chapter 1', () => {
+    const bank = createFreeBank(bankWithPapers);
 
     expect(bank.chapters.map(({ id }) => id)).toEqual([1]);
     expect(bank.questions.map(({ id }) => id)).toEqual(listIdRange(1, 1, 50));
@@ -39,6 +41,15 @@ describe('createFreeBank', () => {
     const bank = createFreeBank(loadBank(createFixedContent(overridesById)));
 
     expect(bank.termsById.has('miso')).toBe(true);
+  });
+});
+
+describe('restrictBankToPapers', () => {
+  it('removes the other papers from the list and from the index', () => {
+    const bank = restrictBankToPapers(bankWithPapers, [2]);
+
+    expect(bank.paperQuestions.map(({ id }) => id)).toEqual(listPaperQuestionIds(2));
+    expect([...bank.questionsById.keys()].slice(300)).toEqual(listPaperQuestionIds(2));
   });
 });
 

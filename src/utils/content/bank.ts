@@ -6,6 +6,10 @@ import { shuffleArray, type RandomSource } from '../random';
 
 export const CHOICE_INDEXES: readonly number[] = [0, 1, 2, 3];
 
+export const PAPER_IDS = [1, 2, 3] as const;
+
+export type PaperId = (typeof PAPER_IDS)[number];
+
 export type Topic = { id: string; chapterId: number; title: LocalizedText };
 
 export type Chapter = { id: number; title: LocalizedText; topics: Topic[]; free: boolean };
@@ -27,12 +31,18 @@ export type Question = Record<Language, QuestionText> & {
   correctIndex: number;
   terms: Term[];
   sourceUrls: string[];
+  /** Absent from a practice question. */
+  paperId?: PaperId;
 };
 
 /** The valid content, in study order. */
 export type Bank = {
   chapters: Chapter[];
+  /** The practice questions. */
   questions: Question[];
+  /** In the bank that screens and sets read, only those of submitted papers. */
+  paperQuestions: Question[];
+  /** Indexes both `questions` and `paperQuestions`. */
   questionsById: ReadonlyMap<string, Question>;
   lessons: Lesson[];
   sectionsById: ReadonlyMap<string, LessonSection>;
@@ -41,11 +51,11 @@ export type Bank = {
 };
 
 export function createBank(
-  entries: Pick<Bank, 'chapters' | 'questions' | 'lessons' | 'terms'>,
+  entries: Pick<Bank, 'chapters' | 'questions' | 'paperQuestions' | 'lessons' | 'terms'>,
 ): Bank {
   return {
     ...entries,
-    questionsById: indexById(entries.questions),
+    questionsById: indexById([...entries.questions, ...entries.paperQuestions]),
     sectionsById: indexSections(entries.lessons),
     termsById: indexById(entries.terms),
   };
@@ -70,7 +80,13 @@ export function createFreeBank(bank: Bank): Bank {
   const terms = bank.terms.filter(
     (term) => usedTermIds.has(term.id) || sectionsById.has(term.sectionId),
   );
-  return createBank({ chapters, questions, lessons, terms });
+  return createBank({ chapters, questions, paperQuestions: [], lessons, terms });
+}
+
+/** Returns `bank` without the questions of the papers that `paperIds` lacks. */
+export function restrictBankToPapers(bank: Bank, paperIds: readonly PaperId[]): Bank {
+  const paperQuestions = paperIds.flatMap((paperId) => getPaperQuestions(bank, paperId));
+  return createBank({ ...bank, paperQuestions });
 }
 
 export function findChapter(bank: Bank, chapterId: number): Chapter | undefined {
@@ -79,6 +95,16 @@ export function findChapter(bank: Bank, chapterId: number): Chapter | undefined 
 
 export function getChapterQuestions(bank: Bank, chapterId: number): Question[] {
   return bank.questions.filter((question) => question.chapter === chapterId);
+}
+
+export function getPaperQuestions(bank: Bank, paperId: PaperId): Question[] {
+  return bank.paperQuestions.filter((question) => question.paperId === paperId);
+}
+
+/** Returns the questions that can be due or weak: practice questions, then paper questions. */
+export function getReviewableQuestions(bank: Bank, chapterId?: number): Question[] {
+  const questions = [...bank.questions, ...bank.paperQuestions];
+  return chapterId ? questions.filter((question) => question.chapter === chapterId) : questions;
 }
 
 export function getChapterLessons(bank: Bank, chapterId: number): Lesson[] {

@@ -68,6 +68,37 @@ describe.each([
   });
 });
 
+describe('parseBank with paper questions', () => {
+  it('keeps them out of the practice questions', () => {
+    const { bank } = parseContent();
+
+    expect(bank.questions).toHaveLength(1);
+    expect(bank.paperQuestions).toHaveLength(300);
+  });
+
+  it.each([undefined, 4])('reports paperId %s', (paperId) => {
+    const paperQuestions = [createQuestionEntry('p1-c1-01', { paperId })];
+
+    expect(parseContent({ paperQuestions }).errors).toEqual([
+      { id: 'p1-c1-01', cause: expect.stringContaining('paperId') },
+    ]);
+  });
+
+  it('excludes one that is filed with the practice questions', () => {
+    const questions = [createQuestionEntry('p1-c1-99', { paperId: 1 })];
+
+    expect(parseContent({ questions }).bank.questions).toEqual([]);
+  });
+
+  it('reports one that has the id of a practice question', () => {
+    const paperQuestions = [{ ...VALID_ENTRY, paperId: 1 }];
+
+    expect(parseContent({ paperQuestions }).errors).toEqual([
+      { id: 'c1-001', cause: 'id: must be unique' },
+    ]);
+  });
+});
+
 describe('parseBank with an invalid term', () => {
   it('reports its id and the cause', () => {
     const glossary = [...createFixedContent().glossary, { id: 'natto', text: '納豆' }];

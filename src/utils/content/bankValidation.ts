@@ -4,8 +4,10 @@ import {
   CHOICE_INDEXES,
   createBank,
   indexById,
+  PAPER_IDS,
   type Bank,
   type Chapter,
+  type PaperId,
   type Question,
   type Topic,
 } from './bank';
@@ -18,6 +20,7 @@ import { localizedTextSchema, textSchema } from './textSchemas';
 export type Content = {
   chapters: (Omit<Chapter, 'topics'> & { topics: Omit<Topic, 'chapterId'>[] })[];
   questions: unknown[];
+  paperQuestions: unknown[];
   lessons: unknown[];
   glossary: unknown[];
 };
@@ -57,10 +60,14 @@ export function parseBank(content: Content, onError: ErrorListener): Bank {
   }));
   const topicsById = indexById(chapters.flatMap((chapter) => chapter.topics));
   const terms = parseEntries(content.glossary, termSchema, onError);
-  const questionSchema = createQuestionSchema(topicsById, indexById(terms));
-  const questions = parseEntries(content.questions, questionSchema, onError);
+  const termsById = indexById(terms);
+  const practiceSchema = createQuestionSchema(topicsById, termsById, v.optional(v.never()));
+  const paperSchema = createQuestionSchema(topicsById, termsById, v.picklist(PAPER_IDS));
+  const questions = parseEntries(content.questions, practiceSchema, onError);
+  const practiceIds = questions.map((question) => question.id);
+  const paperQuestions = parseEntries(content.paperQuestions, paperSchema, onError, practiceIds);
   const lessons = parseEntries(content.lessons, createLessonSchema(topicsById), onError);
-  return createBank({ chapters, questions, lessons, terms });
+  return createBank({ chapters, questions, paperQuestions, lessons, terms });
 }
 
 function createLessonSchema(
@@ -79,10 +86,12 @@ function createLessonSchema(
 function createQuestionSchema(
   topicsById: ReadonlyMap<string, Topic>,
   termsById: ReadonlyMap<string, Term>,
+  paperIdSchema: v.GenericSchema<unknown, PaperId | undefined>,
 ): v.GenericSchema<unknown, Question> {
   return v.pipe(
     v.object({
       id: textSchema,
+      paperId: paperIdSchema,
       chapter: v.number(),
       topic: createReferenceSchema(topicsById),
       sectionId: textSchema,
@@ -119,19 +128,22 @@ function parseEntries<Entry extends { id: string }>(
   entries: unknown[],
   schema: v.GenericSchema<unknown, Entry>,
   onError: ErrorListener,
+  reservedIds: readonly string[] = [],
 ): Entry[] {
-  const entriesById = new Map<string, Entry>();
+  const usedIds = new Set(reservedIds);
+  const validEntries: Entry[] = [];
   entries.forEach((entry, entryIndex) => {
     const result = v.safeParse(schema, entry);
     if (!result.success) {
       const [issue] = result.issues;
       const id = v.is(entryWithIdSchema, entry) ? entry.id : `at index ${entryIndex}`;
       onError({ id, cause: `${v.getDotPath(issue) ?? 'entry'}: ${issue.message}` });
-    } else if (entriesById.has(result.output.id)) {
+    } else if (usedIds.has(result.output.id)) {
       onError({ id: result.output.id, cause: 'id: must be unique' });
     } else {
-      entriesById.set(result.output.id, result.output);
+      usedIds.add(result.output.id);
+      validEntries.push(result.output);
     }
   });
-  return [...entriesById.values()];
+  return validEntries;
 }

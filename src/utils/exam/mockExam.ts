@@ -3,6 +3,7 @@ import {
   shuffleChoiceIndexes,
   type Bank,
   type Chapter,
+  type PaperId,
 } from '../content/bank';
 import { shuffleArray, type RandomSource } from '../random';
 import { isCorrectChoice } from '../study/answer';
@@ -31,9 +32,17 @@ export type ScoredItem = { questionId: string; chosenIndex: number | null; isCor
 
 export type ExamResult = {
   type: ExamType;
+  /** Null for an exam drawn from the practice questions. A paper's `type` is 'full'. */
+  paperId: PaperId | null;
   submittedAt: string;
   durationMs: number;
   items: ScoredItem[];
+  flaggedQuestionIds: string[];
+  /**
+   * How many of `items` were not new to the candidate; null in a version 1 result. A paper's first
+   * sitting has more than 0 if an abandoned attempt had displayed some of its questions.
+   */
+  practicedCount: number | null;
 };
 
 export type ExamScore = {

@@ -1,4 +1,4 @@
-import { getTopicQuestions, type Topic } from '../content/bank';
+import { getReviewableQuestions, getTopicQuestions, type Topic } from '../content/bank';
 import { addLocalDays, listLocalDays, parseLocalDay, type LocalDay } from '../localDay';
 import { calculateRatio, sumNumbers } from '../math';
 import { findReviewStates, getDueCount } from '../study/reviewState';
@@ -19,7 +19,7 @@ export function calculateReviewForecast({
   reviewStates,
   today,
 }: StudySnapshot): DailyCount[] {
-  const states = findReviewStates(bank.questions, reviewStates);
+  const states = findReviewStates(getReviewableQuestions(bank), reviewStates);
   return listLocalDays(today, DAYS_PER_WEEK).map((localDay) => ({
     localDay,
     count:

@@ -61,16 +61,17 @@ export function getDueCount(states: readonly ReviewState[], localDay: LocalDay):
   return states.filter((state) => isDue(state, localDay)).length;
 }
 
+/** A paper question counts toward `dueCount` only. */
 export function countQuestions(
   questions: readonly Question[],
   reviewStates: ReviewStates,
   localDay: LocalDay,
 ): QuestionCounts {
-  const states = findReviewStates(questions, reviewStates);
+  const practiceQuestions = questions.filter((question) => !question.paperId);
   return {
-    totalCount: questions.length,
-    seenCount: states.length,
-    dueCount: getDueCount(states, localDay),
+    totalCount: practiceQuestions.length,
+    seenCount: findReviewStates(practiceQuestions, reviewStates).length,
+    dueCount: getDueCount(findReviewStates(questions, reviewStates), localDay),
   };
 }
 

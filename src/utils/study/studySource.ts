@@ -1,6 +1,12 @@
 import type { AnswerMode } from './answer';
 import { findReviewStates, isDue, type ReviewState, type ReviewStates } from './reviewState';
-import { getChapterQuestions, getTopicQuestions, type Bank, type Question } from '../content/bank';
+import {
+  getChapterQuestions,
+  getReviewableQuestions,
+  getTopicQuestions,
+  type Bank,
+  type Question,
+} from '../content/bank';
 import { getLocalDay, type LocalDay } from '../localDay';
 import { shuffleArray, type RandomSource } from '../random';
 
@@ -89,7 +95,7 @@ export function findNextChapterId(snapshot: StudySnapshot): number | undefined {
 
 /** Orders the weak questions: those not yet answered today first, then the most missed. */
 export function getWeakIds({ bank, reviewStates, today }: StudySnapshot): string[] {
-  const weakStates = findReviewStates(bank.questions, reviewStates)
+  const weakStates = findReviewStates(getReviewableQuestions(bank), reviewStates)
     .filter((state) => state.timesWrong > 0 && state.repetitions < 2)
     .sort((first, second) => second.timesWrong - first.timesWrong);
   const isUnansweredToday = (state: ReviewState): boolean =>
@@ -99,7 +105,7 @@ export function getWeakIds({ bank, reviewStates, today }: StudySnapshot): string
 
 /** Orders the due questions: those ever missed first, then by oldest due date. */
 function getDueIds({ bank, reviewStates, today }: StudySnapshot, chapterId?: number): string[] {
-  const questions = chapterId ? getChapterQuestions(bank, chapterId) : bank.questions;
+  const questions = getReviewableQuestions(bank, chapterId);
   const dueStates = findReviewStates(questions, reviewStates)
     .filter((state) => isDue(state, today))
     .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate));

@@ -31,4 +31,9 @@ export const VERSION_2_SQL = `
     WHEN 'Nutrient changes' THEN 'nutrient-changes'
   END)
   WHERE source ->> 'type' = 'topic';
+
+  ALTER TABLE ExamResult ADD COLUMN paperId INTEGER CHECK (paperId >= 1);
+  ALTER TABLE ExamResult ADD COLUMN flaggedQuestionIds TEXT NOT NULL DEFAULT '[]'
+    CHECK (json_valid(flaggedQuestionIds));
+  ALTER TABLE ExamResult ADD COLUMN practicedCount INTEGER CHECK (practicedCount >= 0);
 `;
