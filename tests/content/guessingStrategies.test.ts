@@ -27,10 +27,12 @@ function scoreGuess({ stem, choices }: QuestionText, correctIndex: number, rateC
 }
 
 describe.each([
-  ['en', splitWords],
-  ['ja', splitBigrams],
-] as const)('guessing in %s', (language, splitTokens) => {
-  const { questions } = bundledBank;
+  ['questions', 'en', splitWords],
+  ['questions', 'ja', splitBigrams],
+  ['paperQuestions', 'en', splitWords],
+  ['paperQuestions', 'ja', splitBigrams],
+] as const)('guessing %s in %s', (listName, language, splitTokens) => {
+  const questions = bundledBank[listName];
 
   function countSharedTokens(choice: string, stem: string) {
     const stemTokens = new Set(splitTokens(stem));

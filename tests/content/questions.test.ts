@@ -8,10 +8,11 @@ import {
 
 const JAPANESE_CHARACTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
 
-const { chapters, questions } = bundledBank;
+const { chapters, questions: practiceQuestions, paperQuestions } = bundledBank;
+const allQuestions = [...practiceQuestions, ...paperQuestions];
 
 /** Tests expect an empty result, so that a failure lists the ids to correct. */
-function findInvalidIds(isValid: (question: Question) => boolean) {
+function findInvalidIds(isValid: (question: Question) => boolean, questions = allQuestions) {
   return questions.filter((question) => !isValid(question)).map(({ id }) => id);
 }
 
@@ -57,9 +58,9 @@ describe.each([
   ['en', /\b(not|except|incorrect|false)\b/i],
   ['ja', /ない(もの|の)は|誤って|誤り|不適切/],
 ] as const)('the questions in %s', (language, negativeStemPattern) => {
-  const stems = questions.map((question) => question[language].stem);
-
   it('have unique stems', () => {
+    const stems = allQuestions.map((question) => question[language].stem);
+
     expect(stems.filter((stem, index) => stems.indexOf(stem) !== index)).toEqual([]);
   });
 
@@ -83,14 +84,16 @@ describe.each([
     expect(invalidIds).toEqual([]);
   });
 
-  it('have at most 10% negative stems', () => {
-    const negativeStems = stems.filter((stem) => negativeStemPattern.test(stem));
+  it('have at most 10% negative stems in practice', () => {
+    const negativeStems = practiceQuestions
+      .map((question) => question[language].stem)
+      .filter((stem) => negativeStemPattern.test(stem));
 
-    expect(negativeStems.length).toBeLessThanOrEqual(questions.length / 10);
+    expect(negativeStems.length).toBeLessThanOrEqual(practiceQuestions.length / 10);
   });
 });
 
-describe('each question', () => {
+describe('each practice question', () => {
   it.each<[string, (question: Question) => boolean]>([
     [
       'has an id of the form c<chapter>-<three digits>',
@@ -103,6 +106,13 @@ describe('each question', () => {
         return wordCount >= 35 && wordCount <= 90;
       },
     ],
+  ])('%s', (_name, isValid) => {
+    expect(findInvalidIds(isValid, practiceQuestions)).toEqual([]);
+  });
+});
+
+describe('each question', () => {
+  it.each<[string, (question: Question) => boolean]>([
     [
       'has no untranslated Japanese stem, explanation or note',
       ({ ja }) =>
@@ -130,7 +140,7 @@ describe('each question', () => {
 
 describe('the sources', () => {
   it('cover at least 285 questions', () => {
-    const sourcedQuestions = questions.filter(({ sourceUrls }) => sourceUrls.length > 0);
+    const sourcedQuestions = practiceQuestions.filter(({ sourceUrls }) => sourceUrls.length > 0);
 
     expect(sourcedQuestions.length).toBeGreaterThanOrEqual(285);
   });
