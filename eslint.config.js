@@ -9,6 +9,8 @@ const barrelImports = [
   '@expo/vector-icons',
   '@expo-google-fonts/fraunces',
   '@expo-google-fonts/inter',
+  '@expo-google-fonts/zen-kaku-gothic-new',
+  '@expo-google-fonts/zen-maru-gothic',
 ].map((name) => ({ name, message: 'Import by subpath: the barrel is bundled whole.' }));
 
 const forbiddenImportDirections = [

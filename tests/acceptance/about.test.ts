@@ -41,6 +41,8 @@ describe('About', () => {
   it.each([
     ['Fraunces', /The Fraunces Project Authors.*SIL OPEN FONT LICENSE/],
     ['Inter', /The Inter Project Authors.*SIL OPEN FONT LICENSE/],
+    ['Zen Maru Gothic', /The Zen Maru Gothic Project Authors.*SIL OPEN FONT LICENSE/],
+    ['Zen Kaku Gothic New', /The Zen Kaku Gothic Project Authors.*SIL OPEN FONT LICENSE/],
     ['Ionicons', /MIT License.*Ionic/],
   ])('shows the license of the font %s', async (fontName, expectedText) => {
     await pressButton(fontName);

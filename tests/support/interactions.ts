@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { waitForIdle } from './renderApp';
 import { getTestBank } from './testContent';
+import { getTextContent } from './textContent';
 import { CHOICE_INDEXES, type Question } from '../../src/utils/content/bank';
 
 export function getButton(name: string | RegExp) {
@@ -34,7 +35,7 @@ export async function pressRadio(name: string | RegExp) {
 
 /** The question on the Quiz, Exam or Question screen. */
 export function getDisplayedQuestion() {
-  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+  const headings = screen.getAllByRole('heading').map(getTextContent);
   const question = getTestBank().questions.find(
     ({ en, ja }) => headings.includes(en.stem) || headings.includes(ja.stem),
   );

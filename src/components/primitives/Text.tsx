@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { applySecondaryFont } from '../theme/fontRuns';
 import { useTheme } from '../theme/theme';
 import type { ColorName } from '../theme/tokens';
 import type { TextVariant } from '../theme/typography';
@@ -22,6 +23,7 @@ export function Text({
   isCentered = false,
   maxFontSizeMultiplier,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors, typography, fontScale } = useTheme();
@@ -46,7 +48,9 @@ export function Text({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {applySecondaryFont(children, typeStyle.fontFamily)}
+    </NativeText>
   );
 }
 

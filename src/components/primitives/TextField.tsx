@@ -3,7 +3,10 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE } from './Text';
 import { useTheme } from '../theme/theme';
-import { useTranslation } from '../translation';
+import type { FontFamily } from '../theme/typography';
+
+/** An input has a single font, and users type Japanese in either app language. */
+const INPUT_FONT_FAMILY: FontFamily = 'ZenKakuGothicNew_500Medium';
 
 type InputProps = Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'>;
 
@@ -19,13 +22,12 @@ export function TextField({
   onChangeText,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { isDark, fontScale } = useTheme();
-  const { language } = useTranslation();
+  const { isDark, fontScale, typography } = useTheme();
   const textRef = useRef(initialText);
   return (
     <UncontrolledInput
       // A native input reverts to its defaultValue when its text style changes, so it is remounted.
-      key={`${isDark} ${fontScale} ${language}`}
+      key={`${isDark} ${fontScale} ${typography.body.lineHeight}`}
       getLatestText={() => textRef.current}
       onChangeText={(text) => {
         textRef.current = text;
@@ -46,14 +48,14 @@ function UncontrolledInput({
   style,
   ...inputProps
 }: UncontrolledInputProps): ReactElement {
-  const { colors, typography } = useTheme();
+  const { colors } = useTheme();
   const [initialText] = useState(getLatestText);
   return (
     <TextInput
       defaultValue={initialText}
       placeholderTextColor={colors.textMuted}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.input, { color: colors.text, fontFamily: typography.body.fontFamily }, style]}
+      style={[styles.input, { color: colors.text }, style, { fontFamily: INPUT_FONT_FAMILY }]}
       {...inputProps}
     />
   );

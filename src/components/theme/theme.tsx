@@ -12,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { darkColors, lightColors, type Colors } from './tokens';
 import { typographyByLanguage, type Typography } from './typography';
+import type { Language } from '../../utils/language';
 import { useTranslation } from '../translation';
 
 /** Below this width, in points at 100% text, four labelled items do not fit in one row. */
@@ -48,6 +49,18 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
       isReducedMotion,
     }),
     [isDark, language, width, fontScale, isReducedMotion],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+type TypographyProviderProps = { language: Language; children: ReactNode };
+
+/** Sets `children` in the typography of `language`, whatever the interface language. */
+export function TypographyProvider({ language, children }: TypographyProviderProps): ReactElement {
+  const parentTheme = useTheme();
+  const theme = useMemo(
+    () => ({ ...parentTheme, typography: typographyByLanguage[language] }),
+    [parentTheme, language],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
