@@ -1,8 +1,8 @@
 import type { LocalDay } from '../../utils/localDay';
 import type { Answer } from '../../utils/study/answer';
 import { indexByQuestionId } from '../../utils/study/questionMap';
-import { calculateReviewState } from '../../utils/study/reviewState';
-import { calculateStreak } from '../../utils/study/streak';
+import { calculateReviewState, type ReviewState } from '../../utils/study/reviewState';
+import { calculateStreak, reconcileStreak } from '../../utils/study/streak';
 import { insertAnswers, selectAnsweredIds } from '../database/answerLog';
 import type { SqlConnection } from '../database/connection';
 import { upsertReviewStates } from '../database/reviewStates';
@@ -13,7 +13,7 @@ type Progress = StudyState['progress'];
 
 /**
  * The one answer path, for a study set and a mock exam. Runs inside the caller's transaction and
- * returns the progress to publish. `answers` are to distinct questions, all on `today`.
+ * returns the progress to publish. `answers` are to distinct questions, on any days.
  */
 export async function writeAnswers(
   connection: SqlConnection,
@@ -23,22 +23,31 @@ export async function writeAnswers(
 ): Promise<Progress> {
   if (answers.length === 0) return progress;
 
-  const questionIds = answers.map((answer) => answer.questionId);
-  const answeredTodayIds = await selectAnsweredIds(connection, questionIds, today);
-  const changedStates = answers.map((answer) => {
-    const previousState = progress.reviewStates.get(answer.questionId);
-    return calculateReviewState(previousState, answer, !answeredTodayIds.has(answer.questionId));
-  });
-  const streak = calculateStreak(progress.streak, today);
+  const changedStates: ReviewState[] = [];
+  const answerCountsByDay = new Map(progress.answerCountsByDay);
+  let { streak } = progress;
+  for (const localDay of new Set(answers.map((answer) => answer.localDay).sort())) {
+    const dayAnswers = answers.filter((answer) => answer.localDay === localDay);
+    const questionIds = dayAnswers.map((answer) => answer.questionId);
+    const answeredIds = await selectAnsweredIds(connection, questionIds, localDay);
+    for (const answer of dayAnswers) {
+      const previousState = progress.reviewStates.get(answer.questionId);
+      const isFirstAnswerOfDay = !answeredIds.has(answer.questionId);
+      changedStates.push(calculateReviewState(previousState, answer, isFirstAnswerOfDay));
+    }
+    answerCountsByDay.set(localDay, (answerCountsByDay.get(localDay) ?? 0) + dayAnswers.length);
+    streak = calculateStreak(streak, localDay);
+  }
+  const isBackdated = answers.some((answer) => answer.localDay < today);
+  if (isBackdated) streak = reconcileStreak({ streak, answerCountsByDay }, today);
 
   await insertAnswers(connection, answers);
   await upsertReviewStates(connection, changedStates);
   if (streak !== progress.streak) await replaceStreak(connection, streak);
 
-  const todayAnswerCount = (progress.answerCountsByDay.get(today) ?? 0) + answers.length;
   return {
     reviewStates: new Map([...progress.reviewStates, ...indexByQuestionId(changedStates)]),
     streak,
-    answerCountsByDay: new Map(progress.answerCountsByDay).set(today, todayAnswerCount),
+    answerCountsByDay,
   };
 }
