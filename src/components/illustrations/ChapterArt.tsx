@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Amphora } from './Amphora';
+import { ArtTile, DRAWING_SCALE } from './ArtTile';
 import { KojiMold } from './KojiMold';
 import { MisoBarrel } from './MisoBarrel';
 import { MountainAndCrock } from './MountainAndCrock';
 import { WineAndCheese } from './WineAndCheese';
 import { YogurtBowl } from './YogurtBowl';
-import { useTheme } from '../theme/theme';
-import { getChapterColorName } from '../theme/tokens';
 
 const DRAWINGS = [KojiMold, MisoBarrel, MountainAndCrock, WineAndCheese, Amphora, YogurtBowl];
 
@@ -17,21 +15,12 @@ type ChapterArtProps = { chapterId: number; size: number };
 
 /** The chapter's drawing on a tile of the chapter's color. */
 export function ChapterArt({ chapterId, size }: ChapterArtProps): ReactElement {
-  const backgroundColor = useTheme().colors[getChapterColorName(chapterId)];
   const Drawing = DRAWINGS[chapterId - 1];
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.tile,
-        { width: size, height: size, borderRadius: size * 0.28, backgroundColor },
-      ]}
-    >
-      <Svg width={size * 0.8} height={size * 0.8} viewBox="0 0 96 96">
+    <ArtTile chapterId={chapterId} size={size}>
+      <Svg width={size * DRAWING_SCALE} height={size * DRAWING_SCALE} viewBox="0 0 96 96">
         {Drawing && <Drawing />}
       </Svg>
-    </View>
+    </ArtTile>
   );
 }
-
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

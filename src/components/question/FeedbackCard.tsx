@@ -5,8 +5,8 @@ import { AccessibilityInfo } from 'react-native';
 import { ChoiceNote } from './ChoiceNote';
 import { TermList } from './TermList';
 import { getChoiceText, type Question } from '../../utils/content/bank';
-import { stripMarkup } from '../../utils/content/markup';
 import type { SetAnswer } from '../../utils/study/studySet';
+import { MarkedText } from '../markedText/MarkedText';
 import { Card } from '../primitives/Card';
 import { FadeIn } from '../primitives/FadeIn';
 import { ScrollTarget } from '../primitives/ScrollArea';
@@ -62,7 +62,7 @@ export function FeedbackCard({
               {t('quiz.answer', { text: correctText })}
             </Text>
           )}
-          <Text>{stripMarkup(questionText.explanation)}</Text>
+          <MarkedText markup={questionText.explanation} />
           {choiceNote ? (
             <ChoiceNote
               title={t('quiz.whyNot', { text: getChoiceText(questionText, chosenIndex) })}

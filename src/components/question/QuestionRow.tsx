@@ -3,9 +3,8 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { QuestionTag } from './QuestionTag';
 import type { Question } from '../../utils/content/bank';
-import { stripMarkup } from '../../utils/content/markup';
+import { StemText } from '../markedText/StemText';
 import { ListRow } from '../primitives/ListRow';
-import { Text } from '../primitives/Text';
 import { spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
@@ -33,7 +32,7 @@ export function QuestionRow({
     <ListRow hasChevron onPress={() => onPress(question.id)} {...accessibilityProps}>
       <View style={styles.content}>
         {tag ?? <QuestionTag question={question} />}
-        {stem ?? <Text variant="bodyMedium">{stripMarkup(question[language].stem)}</Text>}
+        {stem ?? <StemText variant="bodyMedium" stem={question[language].stem} />}
         {children}
       </View>
     </ListRow>

@@ -2,18 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { stripMarkup } from '../../utils/content/markup';
-import { Text } from '../primitives/Text';
+import { StemText } from '../markedText/StemText';
 import { spacing } from '../theme/tokens';
 import { useAnnouncement } from '../useAnnouncement';
 
 export function QuestionStem({ stem }: { stem: string }): ReactElement {
   // The next question replaces this one on the same screen, which screen readers do not report.
   useAnnouncement(stripMarkup(stem));
-  return (
-    <Text role="heading" variant="title" style={styles.stem}>
-      {stripMarkup(stem)}
-    </Text>
-  );
+  return <StemText role="heading" variant="title" style={styles.stem} stem={stem} />;
 }
 
 const styles = StyleSheet.create({ stem: { marginBottom: spacing.xs } });

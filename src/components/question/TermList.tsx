@@ -3,16 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Term } from '../../utils/content/term';
 import type { Language } from '../../utils/language';
+import { useOpenTerm } from '../glossary/openTermContext';
 import { Chip } from '../primitives/Chip';
-import { spacing } from '../theme/tokens';
+import { Touchable } from '../primitives/Touchable';
+import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
 export function TermList({ terms }: { terms: Term[] }): ReactElement {
   const { language } = useTranslation();
+  const openTerm = useOpenTerm();
   return (
     <View style={styles.list}>
       {terms.map((term) => (
-        <Chip key={term.text} label={formatTerm(term, language)} />
+        <Touchable key={term.id} onPress={() => openTerm(term.id)} style={styles.target}>
+          <Chip label={formatTerm(term, language)} background="primaryMuted" foreground="primary" />
+        </Touchable>
       ))}
     </View>
   );
@@ -24,5 +29,12 @@ function formatTerm({ text, kana, romaji }: Term, language: Language): string {
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginBottom: -spacing.sm },
+  target: {
+    justifyContent: 'center',
+    minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: 2,
+  },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { MarkedText } from '../../components/markedText/MarkedText';
 import { Card } from '../../components/primitives/Card';
 import { Disclosure } from '../../components/primitives/Disclosure';
 import { Screen } from '../../components/primitives/Screen';
@@ -14,7 +15,6 @@ import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useStudySnapshot } from '../../state/hooks';
 import { getChoiceText } from '../../utils/content/bank';
-import { stripMarkup } from '../../utils/content/markup';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { QuestionMemo } from '../shared/QuestionMemo';
@@ -50,7 +50,7 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
         <Text role="heading" variant="heading">
           {t('question.explanation')}
         </Text>
-        <Text>{stripMarkup(questionText.explanation)}</Text>
+        <MarkedText markup={questionText.explanation} />
         <TermList terms={question.terms} />
       </Card>
       <Disclosure title={t('question.otherChoices')}>

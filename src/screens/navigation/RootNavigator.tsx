@@ -9,13 +9,16 @@ import { Platform } from 'react-native';
 
 import type { RouteParams } from './routes';
 import { ScreenLayout } from './ScreenLayout';
+import { SHEET_OPTIONS } from './sheetOptions';
 import { ToastTimer } from './ToastTimer';
+import { OpenTermContext } from '../../components/glossary/openTermContext';
 import { useTheme } from '../../components/theme/theme';
 import { useStores } from '../../state/storesContext';
 import { isRelock } from '../../utils/entitlements';
 import { ExamResultScreen } from '../exam/ExamResultScreen';
 import { ExamScreen } from '../exam/ExamScreen';
 import { ExamSetupScreen } from '../exam/ExamSetupScreen';
+import { TermScreen } from '../glossary/TermScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import { BookmarksScreen } from '../library/BookmarksScreen';
 import { QuestionScreen } from '../library/QuestionScreen';
@@ -49,6 +52,8 @@ export function RootNavigator(): ReactElement {
     [stores, navigationRef],
   );
 
+  const openTerm = (termId: string): void => navigationRef.navigate('Term', { termId });
+
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -59,6 +64,7 @@ export function RootNavigator(): ReactElement {
       }}
     >
       <Stack.Navigator
+        layout={({ children }) => <OpenTermContext value={openTerm}>{children}</OpenTermContext>}
         screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
         screenOptions={{
           headerShown: false,
@@ -71,6 +77,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Chapter" component={ChapterScreen} />
         <Stack.Screen name="Topic" component={TopicScreen} />
+        <Stack.Screen name="Term" component={TermScreen} options={SHEET_OPTIONS} />
         <Stack.Screen name="RandomSetup" component={RandomSetupScreen} />
         <Stack.Screen name="WeakSpots" component={WeakSpotsScreen} />
         <Stack.Screen name="Quiz" component={QuizScreen} />

@@ -8,6 +8,9 @@ export type RouteParams = {
   Home: undefined;
   Chapter: { chapterId: number };
   Topic: { chapterId: number; topicId: string };
+  /** Opens at the section `sectionId`, else at the top. */
+  Lesson: { lessonId: string; sectionId?: string };
+  Term: { termId: string };
   RandomSetup: undefined;
   WeakSpots: undefined;
   Quiz: undefined;

@@ -3,6 +3,7 @@ import chapter from '../../../assets/locales/en/chapter.json';
 import common from '../../../assets/locales/en/common.json';
 import exam from '../../../assets/locales/en/exam.json';
 import home from '../../../assets/locales/en/home.json';
+import lesson from '../../../assets/locales/en/lesson.json';
 import progress from '../../../assets/locales/en/progress.json';
 import purchase from '../../../assets/locales/en/purchase.json';
 import quiz from '../../../assets/locales/en/quiz.json';
@@ -15,6 +16,7 @@ export const englishMessages = {
   ...common,
   ...exam,
   ...home,
+  ...lesson,
   ...progress,
   ...purchase,
   ...quiz,

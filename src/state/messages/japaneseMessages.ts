@@ -3,6 +3,7 @@ import chapter from '../../../assets/locales/ja/chapter.json';
 import common from '../../../assets/locales/ja/common.json';
 import exam from '../../../assets/locales/ja/exam.json';
 import home from '../../../assets/locales/ja/home.json';
+import lesson from '../../../assets/locales/ja/lesson.json';
 import progress from '../../../assets/locales/ja/progress.json';
 import purchase from '../../../assets/locales/ja/purchase.json';
 import quiz from '../../../assets/locales/ja/quiz.json';
@@ -15,6 +16,7 @@ export const japaneseMessages = {
   ...common,
   ...exam,
   ...home,
+  ...lesson,
   ...progress,
   ...purchase,
   ...quiz,

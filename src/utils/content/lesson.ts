@@ -1,6 +1,10 @@
-import type { Topic } from './bank';
+import type { Bank, Topic } from './bank';
 import { listBlockTexts, type Block } from './block';
-import type { LocalizedText } from '../language';
+import { stripMarkup } from './markup';
+import type { Language, LocalizedText } from '../language';
+
+/** The English rate is about 200 words a minute. */
+const CHARACTERS_PER_MINUTE: Record<Language, number> = { en: 1150, ja: 500 };
 
 export type Section = { id: string; title: LocalizedText; sourceUrls: string[]; blocks: Block[] };
 
@@ -31,4 +35,15 @@ export function listLessonTexts({ introduction, sections }: Lesson): LocalizedTe
     introduction,
     ...sections.flatMap(({ title, blocks }) => [title, ...blocks.flatMap(listBlockTexts)]),
   ];
+}
+
+export function findLesson(bank: Bank, lessonId: string): Lesson | undefined {
+  return bank.lessons.find((lesson) => lesson.id === lessonId);
+}
+
+export function calculateReadingMinutes(lesson: Lesson, language: Language): number {
+  const markup = listLessonTexts(lesson)
+    .map((text) => text[language])
+    .join('');
+  return Math.ceil(stripMarkup(markup).length / CHARACTERS_PER_MINUTE[language]);
 }

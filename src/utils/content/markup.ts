@@ -15,6 +15,10 @@ export function parseMarkup(markup: string): Phrase[] {
     .filter(({ spans }) => spans.length > 0);
 }
 
+export function getPhraseText({ spans }: Phrase): string {
+  return spans.map(({ text }) => text).join('');
+}
+
 export function stripMarkup(markup: string): string {
   return markup.replace(TERM_LINK, '$1').replaceAll(KEY_PHRASE_DELIMITER, '');
 }

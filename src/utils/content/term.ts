@@ -18,3 +18,8 @@ export const termSchema = v.object({
   ingredients: v.optional(localizedTextSchema),
   microbes: v.optional(localizedTextSchema),
 });
+
+/** Capitalizes the name, unless its case is significant, as in pH. */
+export function formatEnglishName({ englishName }: Term): string {
+  return englishName.replace(/^.(?![A-Z])/, (letter) => letter.toUpperCase());
+}

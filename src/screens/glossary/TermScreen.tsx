@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { TermDetails, TermHeading } from '../../components/glossary/TermDetails';
+import { LessonRow } from '../../components/lesson/LessonRow';
+import { RowCard } from '../../components/primitives/Card';
+import { Sheet } from '../../components/primitives/Sheet';
+import { useTranslation } from '../../components/translation';
+import { useFullBank, useUnlockedBank } from '../../state/hooks';
+import type { ScreenProps } from '../navigation/routes';
+import { useCloseScreen } from '../shared/useCloseScreen';
+import { useLessonNavigation } from '../shared/useLessonNavigation';
+
+export function TermScreen({ route }: ScreenProps<'Term'>): ReactElement | null {
+  const { t, language } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const { replaceWithLesson } = useLessonNavigation();
+  const bank = useUnlockedBank();
+  const fullBank = useFullBank();
+  const term = bank.termsById.get(route.params.termId);
+  const lesson = term && fullBank.sectionsById.get(term.sectionId)?.lesson;
+  if (!term) return null;
+  const unlockedSection = bank.sectionsById.get(term.sectionId)?.section;
+
+  return (
+    <Sheet
+      label={term.text}
+      header={<TermHeading term={term} language={language} />}
+      onClose={closeScreen}
+    >
+      <TermDetails term={term} language={language} />
+      <RowCard>
+        {lesson && (
+          <LessonRow
+            lesson={lesson}
+            isLocked={!unlockedSection}
+            caption={
+              unlockedSection
+                ? t('lesson.titleCaption', { title: unlockedSection.title[language] })
+                : t('lesson.lockedCaption', { chapterId: lesson.topic.chapterId })
+            }
+            onPress={() => replaceWithLesson(lesson.id, term.sectionId)}
+          />
+        )}
+      </RowCard>
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import { getEntitlementFlags } from '../../state/selectors';
+import { useStores } from '../../state/storesContext';
+import { findLesson } from '../../utils/content/lesson';
+import { useStackNavigation } from '../navigation/routes';
+
+type OpenLesson = (lessonId: string, sectionId?: string) => void;
+
+type LessonNavigation = { openLesson: OpenLesson; replaceWithLesson: OpenLesson };
+
+/** The functions are stable. For a locked lesson, both open Unlock. */
+export function useLessonNavigation(): LessonNavigation {
+  const stores = useStores();
+  const navigation = useStackNavigation();
+
+  return useMemo(() => {
+    function showLesson(method: 'push' | 'replace', lessonId: string, sectionId?: string): void {
+      const lesson = findLesson(stores.bank, lessonId);
+      if (!lesson || !navigation.isFocused()) return;
+      if (getEntitlementFlags(stores).unlockAll || findLesson(stores.freeBank, lessonId)) {
+        navigation[method]('Lesson', { lessonId, sectionId });
+      } else {
+        navigation[method]('Unlock', { chapterId: lesson.topic.chapterId });
+      }
+    }
+
+    return {
+      openLesson: (lessonId, sectionId) => showLesson('push', lessonId, sectionId),
+      replaceWithLesson: (lessonId, sectionId) => showLesson('replace', lessonId, sectionId),
+    };
+  }, [stores, navigation]);
+}
