@@ -1,24 +1,31 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { createStylesHook } from '../theme/theme';
+import { useTheme } from '../theme/theme';
+import type { ColorName } from '../theme/tokens';
 
-export function IconTile({ icon }: { icon: IconName }): ReactElement {
+type IconTileProps = { icon: IconName; background?: ColorName; foreground?: ColorName };
+
+export function IconTile({
+  icon,
+  background = 'accentMuted',
+  foreground = 'accentText',
+}: IconTileProps): ReactElement {
+  const { colors } = useTheme();
   return (
-    <View style={useStyles().tile}>
-      <Icon name={icon} color="accentText" />
+    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} color={foreground} />
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
     width: 44,
     height: 44,
     borderRadius: 13,
-    backgroundColor: colors.accentMuted,
   },
-}));
+});
