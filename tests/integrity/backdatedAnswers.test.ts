@@ -23,7 +23,7 @@ async function writeBackdatedAnswers() {
     createLoggedAnswer('c1-001', { localDay: '2027-10-08' }),
     createLoggedAnswer('c1-002', { localDay: '2027-10-07' }),
   ];
-  return writeAnswers(connection, progress, answers, TODAY);
+  return writeAnswers(connection, progress, answers, getTestBank(), new Date());
 }
 
 describe('writeAnswers with answers of earlier days', () => {

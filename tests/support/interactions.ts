@@ -36,7 +36,7 @@ export async function pressRadio(name: string | RegExp) {
 /** The question on the Quiz, Exam or Question screen. */
 export function getDisplayedQuestion() {
   const headings = screen.getAllByRole('heading').map(getTextContent);
-  const question = getTestBank().questions.find(
+  const question = [...getTestBank().questionsById.values()].find(
     ({ en, ja }) => headings.includes(en.stem) || headings.includes(ja.stem),
   );
   if (!question) throw new Error(`No stem among the headings: ${headings.join(' | ')}`);

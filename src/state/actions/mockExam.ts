@@ -52,7 +52,7 @@ export async function submitExam(stores: Stores): Promise<ExamResult | null> {
     if (countLockedQuestions(stores, getEntitlementFlags(stores).unlockAll, questionIds) > 0)
       return null;
 
-    const { bank, reviewStates, today } = getStudySnapshot(stores, now);
+    const { bank, reviewStates } = getStudySnapshot(stores, now);
     const answers = exam.items.flatMap(({ questionId, chosenIndex }) => {
       const question = bank.questionsById.get(questionId);
       return question && chosenIndex !== null
@@ -68,7 +68,7 @@ export async function submitExam(stores: Stores): Promise<ExamResult | null> {
       flaggedQuestionIds: exam.items.flatMap((item) => (item.isFlagged ? item.questionId : [])),
       practicedCount: exam.items.filter((item) => reviewStates.has(item.questionId)).length,
     };
-    const progress = await writeAnswers(connection, stores.progress.getState(), answers, today);
+    const progress = await writeAnswers(connection, stores.progress.getState(), answers, bank, now);
     await insertExamResult(connection, result);
     await replaceMockExam(connection, null);
 

@@ -42,7 +42,7 @@ export async function recordAnswer(
   await commitChange(stores, async (connection) => {
     const { studySet } = stores.studySet.getState();
     if (studySet?.answers.length !== queueIndex) return null;
-    const { bank, reviewStates, today } = getStudySnapshot(stores, now);
+    const { bank, reviewStates } = getStudySnapshot(stores, now);
     const question = findQueuedQuestion(studySet, queueIndex, bank);
     if (!question) return null;
 
@@ -54,7 +54,13 @@ export async function recordAnswer(
       isCorrect: answer.correct,
       isFirstAttempt: !reviewStates.has(question.id),
     });
-    const progress = await writeAnswers(connection, stores.progress.getState(), [answer], today);
+    const progress = await writeAnswers(
+      connection,
+      stores.progress.getState(),
+      [answer],
+      bank,
+      now,
+    );
     await replaceStudySet(connection, nextSet);
 
     return () => {

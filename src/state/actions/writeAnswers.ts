@@ -1,7 +1,14 @@
-import type { LocalDay } from '../../utils/localDay';
+import type { Bank } from '../../utils/content/bank';
+import { getLocalDay } from '../../utils/localDay';
 import type { Answer } from '../../utils/study/answer';
 import { indexByQuestionId } from '../../utils/study/questionMap';
-import { calculateReviewState, type ReviewState } from '../../utils/study/reviewState';
+import {
+  calculateReviewState,
+  countSupersededAnswer,
+  isSuperseded,
+  shouldCreateReviewState,
+  type ReviewState,
+} from '../../utils/study/reviewState';
 import { calculateStreak, reconcileStreak } from '../../utils/study/streak';
 import { insertAnswers, selectAnsweredIds } from '../database/answerLog';
 import type { SqlConnection } from '../database/connection';
@@ -19,10 +26,12 @@ export async function writeAnswers(
   connection: SqlConnection,
   progress: Progress,
   answers: Answer[],
-  today: LocalDay,
+  bank: Bank,
+  now: Date,
 ): Promise<Progress> {
   if (answers.length === 0) return progress;
 
+  const today = getLocalDay(now);
   const changedStates: ReviewState[] = [];
   const answerCountsByDay = new Map(progress.answerCountsByDay);
   let { streak } = progress;
@@ -32,8 +41,12 @@ export async function writeAnswers(
     const answeredIds = await selectAnsweredIds(connection, questionIds, localDay);
     for (const answer of dayAnswers) {
       const previousState = progress.reviewStates.get(answer.questionId);
-      const isFirstAnswerOfDay = !answeredIds.has(answer.questionId);
-      changedStates.push(calculateReviewState(previousState, answer, isFirstAnswerOfDay));
+      if (!previousState && !shouldCreateReviewState(answer, bank)) continue;
+      changedStates.push(
+        previousState && isSuperseded(answer, previousState, now)
+          ? countSupersededAnswer(previousState, answer)
+          : calculateReviewState(previousState, answer, !answeredIds.has(answer.questionId)),
+      );
     }
     answerCountsByDay.set(localDay, (answerCountsByDay.get(localDay) ?? 0) + dayAnswers.length);
     streak = calculateStreak(streak, localDay);

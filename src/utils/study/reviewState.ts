@@ -1,5 +1,5 @@
 import type { Answer } from './answer';
-import type { Question } from '../content/bank';
+import type { Bank, Question } from '../content/bank';
 import { addLocalDays, type LocalDay } from '../localDay';
 import { calculateSchedule, INITIAL_SCHEDULE, type ReviewSchedule } from '../sm2';
 
@@ -41,6 +41,25 @@ export function calculateReviewState(
     isFirstAttemptCorrect: previousState?.isFirstAttemptCorrect ?? answer.correct,
     firstAnsweredDay: previousState?.firstAnsweredDay ?? answer.localDay,
   };
+}
+
+/** A paper question joins the reviews only by being missed. */
+export function shouldCreateReviewState(answer: Answer, bank: Bank): boolean {
+  return !answer.correct || !bank.questionsById.get(answer.questionId)?.paperId;
+}
+
+/**
+ * True if the question was answered again while `answer` waited in an unsubmitted exam. A
+ * `lastAnsweredAt` after `now` comes from a wrong clock, and supersedes nothing.
+ */
+export function isSuperseded(answer: Answer, state: ReviewState, now: Date): boolean {
+  const lastAnsweredMs = Date.parse(state.lastAnsweredAt);
+  return Date.parse(answer.answeredAt) < lastAnsweredMs && lastAnsweredMs <= now.getTime();
+}
+
+/** Keeps the schedule and `lastAnsweredAt`, which belong to the later answer. */
+export function countSupersededAnswer(state: ReviewState, answer: Answer): ReviewState {
+  return { ...calculateReviewState(state, answer, false), lastAnsweredAt: state.lastAnsweredAt };
 }
 
 /** Returns the states of the seen questions among `questions`, in the same order. */
