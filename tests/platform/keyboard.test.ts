@@ -48,18 +48,23 @@ describe('a 15-line memo on a 375×667 screen with a 260-point keyboard', () => 
     expect(scrollOffset + 250).toBeGreaterThanOrEqual(980);
   });
 
-  it('leaves "Next" pinned above the keyboard', async () => {
-    await renderLongMemo();
-    const screenView = findAncestor(getButton('Next'), KeyboardAvoidingView)!.find(
-      (element: TestElement) => typeof element.type === 'string',
-    );
-    await reportLayout(screenView, 0, 667);
+  it.each([
+    ['full screen', 667],
+    ['split screen', 330],
+  ])(
+    'leaves "Next" pinned above the keyboard after opening in %s',
+    async (_mode, initialHeight) => {
+      await renderLongMemo();
+      const screenView = findAncestor(getButton('Next'), KeyboardAvoidingView)!.find(
+        (element: TestElement) => typeof element.type === 'string',
+      );
+      await reportLayout(screenView, 0, initialHeight);
+      await reportLayout(screenView, 0, 667);
 
-    await showKeyboard();
+      await showKeyboard();
 
-    expect(screenView).toHaveStyle(
-      Platform.OS === 'ios' ? { paddingBottom: 260 } : { height: 407 },
-    );
-    expect(findAncestor(getButton('Next'), ScrollView)).toBeUndefined();
-  });
+      expect(screenView).toHaveStyle({ paddingBottom: 260 });
+      expect(findAncestor(getButton('Next'), ScrollView)).toBeUndefined();
+    },
+  );
 });

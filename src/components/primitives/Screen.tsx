@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomInsetContext, ScrollArea } from './ScrollArea';
@@ -34,7 +34,8 @@ export function Screen({
   const contentBottomInset = footer ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
-      behavior={Platform.OS === 'ios' ? 'padding' : 'height'}
+      // `height` keeps the first height that it measured, and never settles after split screen.
+      behavior="padding"
       // The keyboard covers the bottom inset. The header is inside this view and needs no offset.
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
