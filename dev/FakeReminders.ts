@@ -32,6 +32,8 @@ export class FakeReminders implements Reminders {
     this.schedule = null;
   }
 
+  async dismissReminders(): Promise<void> {}
+
   async getPermission(): Promise<NotificationPermission> {
     const permission = await this.storage.getItem(STORAGE_KEY);
     return permission === 'granted' || permission === 'denied' ? permission : 'undetermined';

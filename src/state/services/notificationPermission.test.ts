@@ -3,11 +3,12 @@ import * as Notifications from 'expo-notifications';
 import { createNotificationReminders } from './notificationReminders';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   IosAuthorizationStatus: { NOT_DETERMINED: 0, DENIED: 1, AUTHORIZED: 2, PROVISIONAL: 3 },
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
 }));
 

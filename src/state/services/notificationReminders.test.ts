@@ -88,7 +88,30 @@ describe('scheduleReminders', () => {
     await reminders.scheduleReminders('20:00', BODIES);
     notificationsMock.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Injected fault'));
 
+    await reminders.scheduleReminders('21:00', BODIES).catch(() => undefined);
+
+    expect(pendingRequests).toHaveLength(2);
+  });
+
+  it('sends only the notification whose text changed', async () => {
+    const reminders = createNotificationReminders();
+    await reminders.scheduleReminders('20:00', BODIES);
+    notificationsMock.scheduleNotificationAsync.mockClear();
+    const changedBody = { fireDay: '2027-10-13', text: '8 reviews due today' };
+
+    await reminders.scheduleReminders('20:00', [BODIES[0]!, changedBody]);
+
+    expect(notificationsMock.scheduleNotificationAsync.mock.calls).toMatchObject([
+      [{ content: { body: '8 reviews due today' } }],
+    ]);
+  });
+
+  it('sends a refused notification again on the next rebuild', async () => {
+    const reminders = createNotificationReminders();
+    notificationsMock.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Injected fault'));
     await reminders.scheduleReminders('20:00', BODIES).catch(() => undefined);
+
+    await reminders.scheduleReminders('20:00', BODIES);
 
     expect(pendingRequests).toHaveLength(2);
   });

@@ -16,44 +16,65 @@ export function createNotificationReminders(): Reminders {
       shouldSetBadge: false,
     }),
   });
-  return { scheduleReminders, cancelReminders, getPermission, requestPermission };
-}
 
-/** Overwrites each day's notification in turn, so an interrupted rebuild leaves the rest intact. */
-async function scheduleReminders(
-  reminderTime: string,
-  notificationBodies: NotificationBody[],
-): Promise<void> {
-  await createChannel();
-  const previousRequests = await Notifications.getAllScheduledNotificationsAsync();
-  const obsoleteIds = new Set(previousRequests.map((request) => request.identifier));
-  for (const { fireDay, text } of notificationBodies) {
-    const date = getFireDate(fireDay, reminderTime);
-    // iOS rejects a date that has passed since the bodies were built.
-    if (date.getTime() <= Date.now()) continue;
-    obsoleteIds.delete(fireDay);
-    await Notifications.scheduleNotificationAsync({
-      identifier: fireDay,
-      content: { body: text, sound: true },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date,
-        channelId: CHANNEL_ID,
-      },
+  // Each launch sends every request again: a force stop clears Android's alarms, not its list.
+  let signaturesById: Map<string, string | null> | undefined;
+
+  /** Overwrites by identifier, so an interrupted rebuild leaves the other days intact. */
+  async function scheduleReminders(
+    reminderTime: string,
+    notificationBodies: NotificationBody[],
+  ): Promise<void> {
+    const signatures = (signaturesById ??= await prepareSchedule());
+    const obsoleteIds = new Set(signatures.keys());
+    // The requests are sent together, since a backgrounded app can be suspended between two.
+    const updates = notificationBodies.map(async ({ fireDay, text }) => {
+      const date = getFireDate(fireDay, reminderTime);
+      // iOS rejects a date that has passed since the bodies were built.
+      if (date.getTime() <= Date.now()) return;
+      obsoleteIds.delete(fireDay);
+      const signature = `${date.getTime()} ${text}`;
+      if (signatures.get(fireDay) === signature) return;
+      await scheduleNotification(fireDay, date, text);
+      signatures.set(fireDay, signature);
     });
+    await Promise.all(updates);
+    for (const identifier of obsoleteIds) {
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+      signatures.delete(identifier);
+    }
   }
-  for (const identifier of obsoleteIds) {
-    await Notifications.cancelScheduledNotificationAsync(identifier);
+
+  function cancelReminders(): Promise<void> {
+    signaturesById = undefined;
+    return Notifications.cancelAllScheduledNotificationsAsync();
   }
+
+  return { scheduleReminders, cancelReminders, dismissReminders, getPermission, requestPermission };
 }
 
-function cancelReminders(): Promise<void> {
-  return Notifications.cancelAllScheduledNotificationsAsync();
+/** Returns the pending requests of earlier launches, each with an unknown signature. */
+async function prepareSchedule(): Promise<Map<string, string | null>> {
+  await createChannel();
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return new Map(requests.map(({ identifier }) => [identifier, null]));
+}
+
+async function scheduleNotification(identifier: string, date: Date, body: string): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { body, sound: true },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
+  });
+}
+
+function dismissReminders(): Promise<void> {
+  return Notifications.dismissAllNotificationsAsync();
 }
 
 async function getPermission(): Promise<NotificationPermission> {
   const status = await Notifications.getPermissionsAsync();
-  if (isGranted(status)) return 'granted';
+  if (isGranted(status)) return getChannelPermission();
   // Android 13 reports `denied` before the first prompt, so canAskAgain decides.
   return status.canAskAgain ? 'undetermined' : 'denied';
 }
@@ -64,11 +85,17 @@ async function requestPermission(): Promise<'granted' | 'denied'> {
   const status = await Notifications.requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true },
   });
-  return isGranted(status) ? 'granted' : 'denied';
+  return isGranted(status) ? getChannelPermission() : 'denied';
 }
 
 function isGranted(status: Notifications.NotificationPermissionsStatus): boolean {
   return status.granted || status.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+}
+
+/** Android lets the user block the channel while the app's permission stays granted. */
+async function getChannelPermission(): Promise<'granted' | 'denied'> {
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
 }
 
 /** Does nothing on iOS. The only channel has the app's name, which needs no translation. */
