@@ -1,4 +1,4 @@
-import type { BackupFiles } from '../../src/state/services/backupFiles';
+import type { BackupFiles, PickedFile } from '../../src/state/services/backupFiles';
 
 /** A download stands in for the share sheet, and a file input for the document picker. */
 export const browserBackupFiles: BackupFiles = {
@@ -17,9 +17,22 @@ export const browserBackupFiles: BackupFiles = {
       input.addEventListener('cancel', () => resolve(null));
       input.addEventListener('change', () => {
         const file = input.files?.[0];
-        resolve(file ? { byteCount: file.size, readText: () => file.text() } : null);
+        resolve(file ? createPickedFile(file) : null);
       });
       input.click();
     });
   },
 };
+
+/** Also offers Android's second destination, as another download. */
+export const browserBackupFilesWithDirectory: BackupFiles = {
+  ...browserBackupFiles,
+  async saveFile(fileName, fileText) {
+    await browserBackupFiles.shareFile(fileName, fileText);
+    return 'saved';
+  },
+};
+
+function createPickedFile(file: File): PickedFile {
+  return { byteCount: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer()) };
+}

@@ -64,7 +64,7 @@ describe('backup progress', () => {
 
   it('is a spinner while the picked file is being read', async () => {
     const { backupFiles } = await renderApp();
-    backupFiles.pickedFile = { byteCount: 2000, readText: () => new Promise(() => {}) };
+    backupFiles.pickedFile = { byteCount: 2000, readBytes: () => new Promise(() => {}) };
     await pressButton('Settings');
 
     await pressButton('Load a backup');

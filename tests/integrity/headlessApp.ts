@@ -24,13 +24,13 @@ export function getPersistentState(stores: Stores) {
 }
 
 export async function exportFileText({ device, stores }: HeadlessApp) {
-  await exportBackup(stores, () => {});
+  await exportBackup(stores, 'shareSheet', () => {});
   return device.backupFiles.sharedFiles.pop()!.fileText;
 }
 
 export async function importFileText({ device, stores }: HeadlessApp, fileText: string) {
   device.backupFiles.setPickedText(fileText);
-  const result = await pickBackup(stores);
+  const result = await pickBackup(device.backupFiles);
   if (result?.status !== 'valid') {
     throw new Error(`fileText must be a valid backup, received ${JSON.stringify(result)}`);
   }

@@ -14,6 +14,7 @@ export class FakeBackupFiles implements BackupFiles {
   }
 
   setPickedText(fileText: string) {
-    this.pickedFile = { byteCount: Buffer.byteLength(fileText), readText: async () => fileText };
+    const fileBytes = Buffer.from(fileText);
+    this.pickedFile = { byteCount: fileBytes.length, readBytes: async () => fileBytes };
   }
 }

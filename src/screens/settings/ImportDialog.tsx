@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { ImportChangesNotice } from './ImportChangesNotice';
 import { ComparisonTable } from '../../components/primitives/ComparisonTable';
 import { DestructiveDialog } from '../../components/primitives/DestructiveDialog';
 import { TaskProgress } from '../../components/primitives/TaskProgress';
@@ -52,6 +53,7 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactEleme
           <Text>
             {t('backup.savedAt', { date: formatDate(new Date(backup.createdAt), 'dateTime') })}
           </Text>
+          <ImportChangesNotice backupExamDate={backup.examDate} />
           <ComparisonTable
             columnTitles={[t('backup.currentColumn'), t('backup.backupColumn')]}
             rows={[

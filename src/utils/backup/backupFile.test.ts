@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { parseBackup, serializeBackup } from './backupFile';
+import { decodeBackup, parseBackup, serializeBackup } from './backupFile';
 import {
   BACKUP_TIMESTAMP,
   createBackupText,
@@ -40,6 +40,28 @@ describe('serializeBackup', () => {
     });
 
     fc.assert(property, { seed: 7 });
+  });
+});
+
+describe('decodeBackup', () => {
+  it('reads UTF-8 with a byte-order mark', () => {
+    const fileBytes = Buffer.from(`\uFEFF${COMPACT_TEXT}`);
+
+    expect(decodeBackup(fileBytes)).toEqual({ status: 'valid', backup: SAMPLE_BACKUP });
+  });
+
+  it('reports UTF-16 as another encoding', () => {
+    const fileBytes = Buffer.from(`\uFEFF${COMPACT_TEXT}`, 'utf16le');
+
+    expect(decodeBackup(fileBytes)).toEqual({ status: 'invalid', cause: 'notUtf8' });
+  });
+
+  it('reports a file cut inside a character as truncated', () => {
+    const fileBytes = Buffer.from(COMPACT_TEXT);
+
+    const result = decodeBackup(fileBytes.subarray(0, fileBytes.indexOf('麹') + 1));
+
+    expect(result).toEqual({ status: 'invalid', cause: 'truncated' });
   });
 });
 

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { BACKUP_SCHEMAS, type Backup } from './backupSchema';
 import type { LocalDay } from '../localDay';
+import { replaceLoneSurrogates } from '../surrogates';
 
 export const MAX_BACKUP_MEGABYTES = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
@@ -10,8 +11,11 @@ const FORMAT_NAME = 'kamosu-backup';
 const FORMAT_VERSION = BACKUP_SCHEMAS.length;
 const JSON_OBJECT_START = /^\{\s*("|$)/;
 
-type BackupError =
-  | { cause: 'empty' | 'truncated' | 'foreign' | 'newerFormat' | 'tooLarge' | 'unreadable' }
+export type BackupError =
+  | {
+      cause:
+        'empty' | 'notUtf8' | 'truncated' | 'foreign' | 'newerFormat' | 'tooLarge' | 'unreadable';
+    }
   | { cause: 'invalidValue'; path: string };
 
 export type ParseResult =
@@ -22,12 +26,31 @@ const headerSchema = v.object({
   formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
 });
 
+const memoRepairSchema: v.GenericSchema = v.looseObject({
+  memos: v.array(v.looseObject({ text: v.pipe(v.string(), v.transform(replaceLoneSurrogates)) })),
+});
+
 export function getBackupFileName(today: LocalDay): string {
   return `${FORMAT_NAME}-${today}.json`;
 }
 
 export function serializeBackup(backup: Backup): string {
   return JSON.stringify({ format: FORMAT_NAME, formatVersion: FORMAT_VERSION, ...backup });
+}
+
+export function exceedsSizeLimit(fileText: string): boolean {
+  return new TextEncoder().encode(fileText).length > MAX_BACKUP_BYTES;
+}
+
+export function decodeBackup(fileBytes: Uint8Array): ParseResult {
+  let fileText: string;
+  try {
+    // With `stream`, a file cut inside a character decodes, and is reported as truncated.
+    fileText = new TextDecoder('utf-8', { fatal: true }).decode(fileBytes, { stream: true });
+  } catch {
+    return { status: 'invalid', cause: 'notUtf8' };
+  }
+  return parseBackup(fileText);
 }
 
 export function parseBackup(fileText: string): ParseResult {
@@ -45,7 +68,7 @@ export function parseBackup(fileText: string): ParseResult {
   const schema = BACKUP_SCHEMAS[json.formatVersion - 1];
   if (!schema) return { status: 'invalid', cause: 'newerFormat' };
 
-  const result = v.safeParse(schema, json, { abortEarly: true });
+  const result = v.safeParse(v.pipe(memoRepairSchema, schema), json, { abortEarly: true });
   if (!result.success) {
     return { status: 'invalid', cause: 'invalidValue', path: v.getDotPath(result.issues[0]) ?? '' };
   }

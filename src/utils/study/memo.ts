@@ -1,5 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { replaceLoneSurrogates } from '../surrogates';
+
 /** In code points, which is also what SQLite's length() counts. */
 export const MAX_MEMO_LENGTH = 1000;
 
@@ -28,5 +30,5 @@ export function normalizeMemoText(typedText: string): string {
 
 function trimMemoText(typedText: string): string {
   // SQLite on iOS truncates a bound string at NUL.
-  return typedText.replaceAll('\0', '').trim();
+  return replaceLoneSurrogates(typedText).replaceAll('\0', '').trim();
 }
