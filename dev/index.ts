@@ -4,14 +4,14 @@ import { getLinkingURL, openSettings } from 'expo-linking';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-import { browserBackupFiles } from './browser/browserBackupFiles';
+import { browserBackupFiles, browserBackupFilesWithDirectory } from './browser/browserBackupFiles';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { emulateLargestText } from './browser/emulateLargestText';
 import { createFakeAdSlot } from './FakeAdSlot';
 import { FakeBilling } from './FakeBilling';
 import { FakeReminders } from './FakeReminders';
 import { parseScenario } from './scenario';
-import { openScenarioDatabase } from './scenarioDatabase';
+import { archiveScenarioDatabase, openScenarioDatabase } from './scenarioDatabase';
 import { App, type AppProps } from '../src/App';
 import { HouseAdSlot } from '../src/components/platform/HouseAdSlot';
 import { NativeDateTimePicker } from '../src/components/platform/NativeDateTimePicker';
@@ -21,6 +21,8 @@ import { systemBackupFiles } from '../src/state/services/systemBackupFiles';
 
 const scenario = parseScenario(getLinkingURL());
 const isBrowser = Platform.OS === 'web';
+const previewBackupFiles =
+  scenario.backupPlatform === 'android' ? browserBackupFilesWithDirectory : browserBackupFiles;
 
 if (isBrowser && scenario.textSize === 'largest') emulateLargestText();
 
@@ -29,6 +31,7 @@ const appProps: AppProps = {
     ...deviceServices,
     content: bundledContent,
     openDatabase: () => openScenarioDatabase(scenario),
+    archiveDatabase: () => archiveScenarioDatabase(scenario),
     billing: new FakeBilling({
       defaultOutcome: scenario.purchaseResult,
       ownedProductId: scenario.ownedProductId,
@@ -39,7 +42,7 @@ const appProps: AppProps = {
       promptReply: scenario.notificationPermission,
       storage: AsyncStorage,
     }),
-    backupFiles: isBrowser ? browserBackupFiles : systemBackupFiles,
+    backupFiles: isBrowser ? previewBackupFiles : systemBackupFiles,
     openSystemSettings: isBrowser
       ? async () => window.alert('A phone opens its system settings here.')
       : openSettings,

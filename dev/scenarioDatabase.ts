@@ -21,6 +21,8 @@ import { getLocalDay } from '../src/utils/localDay';
 export async function openScenarioDatabase(scenario: Scenario): Promise<SqlConnection> {
   if (scenario.databaseFault === 'open') throw new Error('Injected fault: databaseFault=open');
   if (scenario.databaseFault === 'newer') throw new NewerDatabaseError(999);
+  if (scenario.databaseFault === 'damaged')
+    throw new Error('Injected fault: file is not a database');
 
   const connection = await deviceServices.openDatabase();
   // In a browser, SQLite accepts the app's WAL journal mode only under an exclusive lock.
@@ -40,6 +42,11 @@ export async function openScenarioDatabase(scenario: Scenario): Promise<SqlConne
     return { ...connection, withTransactionAsync: () => new Promise(() => {}) };
   }
   return connection;
+}
+
+export async function archiveScenarioDatabase(scenario: Scenario): Promise<void> {
+  if (scenario.databaseFault === 'damaged') scenario.databaseFault = undefined;
+  else await deviceServices.archiveDatabase();
 }
 
 async function writeSampleDataIfEmpty(

@@ -17,6 +17,7 @@ import { TranslationProvider } from './components/translation';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { FailureScreen } from './screens/startup/FailureScreen';
 import { LaunchScreen } from './screens/startup/LaunchScreen';
+import { RecoveryScreen } from './screens/startup/RecoveryScreen';
 import { createI18n } from './state/i18n';
 import type { Services } from './state/services/services';
 import { StoresContext } from './state/storesContext';
@@ -27,7 +28,7 @@ export type AppProps = { services: Services; components: PlatformComponents };
 
 export function App({ services, components }: AppProps): ReactElement {
   const [i18n] = useState(() => createI18n(getSupportedLanguage(services.getDeviceLanguageCode())));
-  const { startup, retryStartup } = useStartup(services, i18n);
+  const { startup, retryStartup, recoverDatabase } = useStartup(services, i18n);
   const [areFontsLoaded, fontError] = useFonts(bundledFonts);
   // If a font fails to load, the app starts with the system font.
   const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
@@ -40,6 +41,15 @@ export function App({ services, components }: AppProps): ReactElement {
     if (isLoading) return <LaunchScreen />;
     if (startup.status === 'failed')
       return <FailureScreen cause={startup.cause} onRetry={retryStartup} />;
+    if (startup.status === 'corrupt') {
+      return (
+        <RecoveryScreen
+          backupFiles={services.backupFiles}
+          onRecover={recoverDatabase}
+          onRetry={retryStartup}
+        />
+      );
+    }
     return (
       <ErrorBoundary
         renderFallback={(resetBoundary) => (

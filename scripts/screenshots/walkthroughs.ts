@@ -1,6 +1,12 @@
+import { backupWalkthroughs } from './backupWalkthroughs';
 import { examWalkthroughs } from './examWalkthroughs';
 import { settingsWalkthroughs } from './settingsWalkthroughs';
 import { studyWalkthroughs } from './studyWalkthroughs';
 
 /** Every screen and lasting state. The screenshots and the accessibility test share it. */
-export const walkthroughs = { ...studyWalkthroughs, ...examWalkthroughs, ...settingsWalkthroughs };
+export const walkthroughs = {
+  ...studyWalkthroughs,
+  ...examWalkthroughs,
+  ...settingsWalkthroughs,
+  ...backupWalkthroughs,
+};

@@ -4,6 +4,7 @@ import { applyPurchaseEvent, verifyOwnership } from './actions/entitlements';
 import { retryFailedMemos } from './actions/memos';
 import { refreshReminderPermission } from './actions/reminderPermission';
 import { applyLanguage } from './actions/settings';
+import { applyTimeZone } from './actions/timeZone';
 import { createReminderScheduler } from './reminderScheduler';
 import type { Stores } from './stores';
 import { getLocalDay, getMsUntilMidnight } from '../utils/localDay';
@@ -13,7 +14,8 @@ const MAX_DAY_CHECK_INTERVAL_MS = 60_000;
 
 /** Keeps the stores in step with the clock, the app store and the system. Returns the cleanup. */
 export function startLifecycle(stores: Stores): () => void {
-  const { requestRebuild, stopScheduler } = createReminderScheduler(stores);
+  const { requestRebuild, deferRebuild, flushRebuild, stopScheduler } =
+    createReminderScheduler(stores);
   let dayTimer: ReturnType<typeof setTimeout> | undefined;
 
   function refreshToday(): void {
@@ -30,6 +32,8 @@ export function startLifecycle(stores: Stores): () => void {
     refreshToday();
     applyLanguage(stores);
     requestRebuild();
+    applyTimeZone(stores).catch(console.error);
+    stores.services.reminders.dismissReminders().catch(console.error);
     refreshReminderPermission(stores).catch(console.error);
     void verifyOwnership(stores);
   }
@@ -37,11 +41,13 @@ export function startLifecycle(stores: Stores): () => void {
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     retryFailedMemos(stores);
     if (appState === 'active') refreshExternalState();
+    else void flushRebuild();
   });
   const unsubscribeFunctions = [
     stores.services.billing.subscribeToPurchases((event) => void applyPurchaseEvent(stores, event)),
-    stores.progress.subscribe(requestRebuild),
+    stores.progress.subscribe(deferRebuild),
     stores.entitlements.subscribe(requestRebuild),
+    // A reset and an import also write the settings, so their rebuild is not deferred.
     stores.settings.subscribe(requestRebuild),
   ];
   refreshExternalState();

@@ -3,28 +3,60 @@ import { getStudySnapshot } from './selectors';
 import type { NotificationBody } from './services/reminders';
 import type { Stores } from './stores';
 import { getReviewableQuestions } from '../utils/content/bank';
-import { listFireDays } from '../utils/reminderTime';
+import { getMsUntilFire, listFireDays } from '../utils/reminderTime';
 import { findReviewStates, getDueCount } from '../utils/study/reviewState';
 
-/** Lets an answer's feedback render before the rebuild uses the JavaScript thread. */
+/** Lets the screen render before the rebuild uses the JavaScript thread. */
 const REBUILD_DELAY_MS = 100;
+/** Longer than the time between two answers of one set. */
+const ANSWER_DEBOUNCE_MS = 180_000;
+/** A deferred rebuild runs at least this long before the next reminder fires. */
+const FIRE_MARGIN_MS = 5000;
 
-type ReminderScheduler = { requestRebuild: () => void; stopScheduler: () => void };
+type ReminderScheduler = {
+  requestRebuild: () => void;
+  /** Requests one rebuild for a whole run of answers. */
+  deferRebuild: () => void;
+  /** Starts a requested rebuild without a timer, which would not fire in the background. */
+  flushRebuild: () => Promise<void>;
+  stopScheduler: () => void;
+};
 
 /** Runs one rebuild at a time. Requests made before a rebuild starts collapse into it. */
 export function createReminderScheduler(stores: Stores): ReminderScheduler {
   let runningRebuild = Promise.resolve();
-  let waitingTimer: ReturnType<typeof setTimeout> | undefined;
+  let requestTimer: ReturnType<typeof setTimeout> | undefined;
+  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
   function requestRebuild(): void {
-    waitingTimer ??= setTimeout(async () => {
-      await runningRebuild;
-      waitingTimer = undefined;
-      runningRebuild = rebuildSchedule(stores);
-    }, REBUILD_DELAY_MS);
+    requestTimer ??= setTimeout(flushRebuild, REBUILD_DELAY_MS);
   }
 
-  return { requestRebuild, stopScheduler: () => clearTimeout(waitingTimer) };
+  function deferRebuild(): void {
+    const { reminderEnabled, reminderTime } = stores.settings.getState();
+    if (!reminderEnabled) return;
+    const deadlineMs =
+      getMsUntilFire(stores.services.clock.getNow(), reminderTime) - FIRE_MARGIN_MS;
+    const delayMs = Math.max(REBUILD_DELAY_MS, Math.min(ANSWER_DEBOUNCE_MS, deadlineMs));
+    clearTimeout(debounceTimer);
+    debounceTimer = setTimeout(flushRebuild, delayMs);
+  }
+
+  async function flushRebuild(): Promise<void> {
+    await runningRebuild;
+    if (requestTimer === undefined && debounceTimer === undefined) return;
+    clearTimers();
+    runningRebuild = rebuildSchedule(stores);
+  }
+
+  function clearTimers(): void {
+    clearTimeout(requestTimer);
+    clearTimeout(debounceTimer);
+    requestTimer = undefined;
+    debounceTimer = undefined;
+  }
+
+  return { requestRebuild, deferRebuild, flushRebuild, stopScheduler: clearTimers };
 }
 
 async function rebuildSchedule(stores: Stores): Promise<void> {

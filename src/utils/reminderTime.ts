@@ -14,9 +14,16 @@ export function formatReminderTime(date: Date): string {
   return lightFormat(date, 'HH:mm');
 }
 
-/** Starts today if `reminderTime` is still ahead, else tomorrow. */
 export function listFireDays(now: Date, reminderTime: string): LocalDay[] {
+  return listLocalDays(getNextFireDay(now, reminderTime), SCHEDULED_DAY_COUNT);
+}
+
+export function getMsUntilFire(now: Date, reminderTime: string): number {
+  return getFireDate(getNextFireDay(now, reminderTime), reminderTime).getTime() - now.getTime();
+}
+
+/** Today if `reminderTime` is still ahead, else tomorrow. */
+function getNextFireDay(now: Date, reminderTime: string): LocalDay {
   const today = getLocalDay(now);
-  const firstDay = getFireDate(today, reminderTime) > now ? today : addLocalDays(today, 1);
-  return listLocalDays(firstDay, SCHEDULED_DAY_COUNT);
+  return getFireDate(today, reminderTime) > now ? today : addLocalDays(today, 1);
 }

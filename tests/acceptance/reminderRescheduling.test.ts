@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { allowConsoleOutput } from '../support/consoleGuard';
 import { answerQuestion, answerQuestions, getButton, pressButton } from '../support/interactions';
-import { advanceTime, renderApp, restartApp, resumeAppAt } from '../support/renderApp';
+import { advanceTime, renderApp, restartApp, resumeAppAt, setAppState } from '../support/renderApp';
 import {
   buyProduct,
   enableReminder,
@@ -27,16 +27,17 @@ async function renderAppWithReminder(options: DeviceOptions = {}) {
 }
 
 describe('the reminder is rescheduled', () => {
-  it('after every answer', async () => {
+  it('once for a run of answers, three minutes after the last', async () => {
     const device = await renderAppWithReminder();
     const scheduleSpy = jest.spyOn(device.reminders, 'scheduleReminders');
     await pressButton("Today's review");
 
     await answerQuestions(1, 'correct');
     await answerQuestions(1, 'wrong');
+    await advanceTime(180_000);
 
     const firstTexts = scheduleSpy.mock.calls.map(([, bodies]) => bodies[0]?.text);
-    expect(firstTexts).toEqual(['3 reviews due today', '2 reviews due today']);
+    expect(firstTexts).toEqual(['2 reviews due today']);
   });
 
   it('at launch', async () => {
@@ -107,7 +108,10 @@ describe('a slow rebuild', () => {
     const device = await renderAppWithReminder();
     const scheduleSpy = delayRebuilds(device);
     await pressButton("Today's review");
-    await answerQuestions(3, 'correct');
+    for (let answerIndex = 0; answerIndex < 3; answerIndex += 1) {
+      await answerQuestions(1, 'correct');
+      await returnToForeground();
+    }
     return { device, scheduleSpy };
   }
 
@@ -155,6 +159,7 @@ describe('a failed rebuild', () => {
       .spyOn(device.reminders, 'scheduleReminders')
       .mockRejectedValueOnce(new Error('Injected fault'));
     await answerQuestion('correct');
+    await setAppState('inactive');
     return device;
   }
 

@@ -42,7 +42,7 @@ describe('a database that cannot be opened', () => {
 
     await pressButton('Try again');
 
-    expect(getHeading("Can't open your study data")).toBeOnTheScreen();
+    expect(getHeading('Your study data is damaged')).toBeOnTheScreen();
     expect(database.statements).toEqual(['PRAGMA user_version', 'PRAGMA user_version']);
   });
 

@@ -53,8 +53,13 @@ export async function restartApp(device: TestDevice, overrides: Overrides = {}) 
   await launchApp(device, overrides);
 }
 
-export async function setAppState(appState: AppStateStatus) {
+/** Runs no timer. */
+export async function emitAppState(appState: AppStateStatus) {
   await act(async () => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+export async function setAppState(appState: AppStateStatus) {
+  await emitAppState(appState);
   await waitForIdle();
 }
 

@@ -34,6 +34,7 @@ export async function createTestDevice(options: DeviceOptions = {}) {
   }
   return {
     database,
+    archivedDatabaseCount: 0,
     billing: new FakeBilling({ ownedProductId: options.ownedProductId }),
     reminders: new FakeReminders(),
     backupFiles: new FakeBackupFiles(),
@@ -47,6 +48,11 @@ export function createServices(device: TestDevice): Services {
   return {
     content: getTestContent(),
     openDatabase: async () => device.database.openConnection(),
+    archiveDatabase: async () => {
+      device.archivedDatabaseCount += 1;
+      device.database = await createTestDatabase();
+    },
+    runtime: { isTimeZoneStale: () => false, reloadApp: async () => {} },
     clock: { getNow: () => new Date(), getMonotonicMs: () => performance.now() },
     random: device.random,
     getDeviceLanguageCode: () => device.languageCode,

@@ -13,6 +13,7 @@ import { SHEET_OPTIONS } from './sheetOptions';
 import { ToastTimer } from './ToastTimer';
 import { OpenTermContext } from '../../components/glossary/openTermContext';
 import { useTheme } from '../../components/theme/theme';
+import { applyTimeZone } from '../../state/actions/timeZone';
 import { useStores } from '../../state/storesContext';
 import { isRelock } from '../../utils/entitlements';
 import { ExamResultScreen } from '../exam/ExamResultScreen';
@@ -74,7 +75,12 @@ export function RootNavigator(): ReactElement {
           gestureEnabled: Platform.OS === 'ios',
         }}
       >
-        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen
+          name="Home"
+          component={HomeScreen}
+          // Catches a zone change while the app is open, where a reload interrupts nothing.
+          listeners={{ focus: () => applyTimeZone(stores).catch(console.error) }}
+        />
         <Stack.Screen name="Chapter" component={ChapterScreen} />
         <Stack.Screen name="Topic" component={TopicScreen} />
         <Stack.Screen name="Term" component={TermScreen} options={SHEET_OPTIONS} />

@@ -1,4 +1,5 @@
 import type { SqlConnection } from './connection';
+import { isCorruptionError } from './corruption';
 import { migrateDatabase } from './migrations/migrateDatabase';
 
 /** Writes a change, and returns the function that publishes it, or null if there is none. */
@@ -8,6 +9,8 @@ export interface Database {
   runReads<Result>(read: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
   /** Publishes after the commit and before the next task, so every task sees current stores. */
   runTransaction(transaction: Transaction): Promise<'changed' | 'unchanged'>;
+  /** Resolves once a task has found the file corrupt and the connection is closed. */
+  waitForCorruption(): Promise<void>;
 }
 
 export async function prepareDatabase(connection: SqlConnection): Promise<Database> {
@@ -15,11 +18,18 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
   // A page cache of up to 16 MB shortens a large import.
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000');
 
+  let reportCorruption: () => void;
+  const corruption = new Promise<void>((resolve) => (reportCorruption = resolve))
+    .then(() => connection.closeAsync())
+    .catch(console.error);
+
   // withTransactionAsync shares the connection: an overlapping query would join the transaction.
   let queueTail: Promise<unknown> = Promise.resolve();
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
+    queueTail = result.catch((error: unknown) => {
+      if (isCorruptionError(error)) reportCorruption();
+    });
     return result;
   }
 
@@ -42,5 +52,6 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
         publishChange?.();
         return publishChange ? 'changed' : 'unchanged';
       }),
+    waitForCorruption: () => corruption,
   };
 }

@@ -1,4 +1,6 @@
-import { openSqliteConnection } from './sqliteConnection';
+import { Directory, File } from 'expo-file-system';
+
+import { archiveSqliteFiles, openSqliteConnection } from './sqliteConnection';
 
 const SQL = 'DELETE FROM Memo WHERE questionId = ?';
 
@@ -9,6 +11,7 @@ const mockPrepare = jest.fn(async () => ({
 }));
 
 jest.mock('expo-sqlite', () => ({
+  defaultDatabaseDirectory: '/mock/document/SQLite',
   openDatabaseAsync: async () => ({ prepareAsync: mockPrepare }),
 }));
 
@@ -38,5 +41,25 @@ describe('openSqliteConnection', () => {
     await connection.runAsync(SQL, ['c1-001']);
 
     expect(mockPrepare).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('archiveSqliteFiles', () => {
+  it('renames the database and its WAL as a pair, beside an earlier archive', async () => {
+    jest.useFakeTimers({ now: 2000 });
+    const directory = new Directory('file:///mock/document/SQLite');
+    directory.create({ intermediates: true });
+    new File(directory, 'damaged-1000-kamosu.db').write('earlier pages');
+    new File(directory, 'kamosu.db').write('pages');
+    new File(directory, 'kamosu.db-wal').write('frames');
+
+    await archiveSqliteFiles();
+
+    const files = directory.list() as File[];
+    expect(Object.fromEntries(files.map((file) => [file.name, file.textSync()]))).toEqual({
+      'damaged-1000-kamosu.db': 'earlier pages',
+      'damaged-2000-kamosu.db': 'pages',
+      'damaged-2000-kamosu.db-wal': 'frames',
+    });
   });
 });

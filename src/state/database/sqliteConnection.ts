@@ -1,8 +1,20 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from './connection';
 
 const DATABASE_NAME = 'kamosu.db';
+
+/** The main file is renamed last: SQLite deletes a WAL that it finds without its database. */
+const FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
+
+export async function archiveSqliteFiles(): Promise<void> {
+  const archiveName = `damaged-${Date.now()}-${DATABASE_NAME}`;
+  for (const suffix of FILE_SUFFIXES) {
+    const file = new File(`file://${defaultDatabaseDirectory}`, DATABASE_NAME + suffix);
+    if (file.exists) file.rename(archiveName + suffix);
+  }
+}
 
 /** Prepares each statement once. expo-sqlite's own runAsync makes three native calls per run. */
 export async function openSqliteConnection(): Promise<SqlConnection> {

@@ -11,11 +11,20 @@ export interface Clock {
   getMonotonicMs(): number;
 }
 
+/** The JavaScript runtime, whose `Date` keeps the time zone that it started in. */
+export interface Runtime {
+  isTimeZoneStale(): boolean;
+  reloadApp(): Promise<void>;
+}
+
 /** Everything outside the app's own logic. An entry point builds these and passes them to App. */
 export type Services = {
   content: Content;
   openDatabase: () => Promise<SqlConnection>;
+  /** Renames the closed database's files, so that `openDatabase` creates an empty one. */
+  archiveDatabase: () => Promise<void>;
   clock: Clock;
+  runtime: Runtime;
   random: RandomSource;
   getDeviceLanguageCode: () => string | null;
   billing: Billing;
