@@ -66,6 +66,11 @@ module.exports = defineConfig([
               name: 'react-i18next',
               message: 'Import useTranslation from components/translation.',
             },
+            {
+              name: 'react-native',
+              importNames: ['Pressable', 'TouchableOpacity', 'TouchableWithoutFeedback'],
+              message: 'Use Touchable or GuardedPressable, which ignore a double tap.',
+            },
           ],
         },
       ],

@@ -11,6 +11,7 @@ import {
   type PlatformComponents,
 } from './components/platform/platformComponents';
 import { ErrorBoundary } from './components/primitives/ErrorBoundary';
+import { PressGuardContext } from './components/primitives/pressGuardContext';
 import { ThemeProvider } from './components/theme/theme';
 import { bundledFonts } from './components/theme/typography';
 import { TranslationProvider } from './components/translation';
@@ -23,12 +24,14 @@ import type { Services } from './state/services/services';
 import { StoresContext } from './state/storesContext';
 import { useStartup } from './state/useStartup';
 import { getSupportedLanguage } from './utils/language';
+import { createPressGuard } from './utils/pressGuard';
 
 export type AppProps = { services: Services; components: PlatformComponents };
 
 export function App({ services, components }: AppProps): ReactElement {
   const [i18n] = useState(() => createI18n(getSupportedLanguage(services.getDeviceLanguageCode())));
   const { startup, retryStartup, recoverDatabase } = useStartup(services, i18n);
+  const [pressGuard] = useState(() => createPressGuard(() => services.clock.getMonotonicMs()));
   const [areFontsLoaded, fontError] = useFonts(bundledFonts);
   // If a font fails to load, the app starts with the system font.
   const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
@@ -70,7 +73,9 @@ export function App({ services, components }: AppProps): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <TranslationProvider>
-            <ThemeProvider>{renderContent()}</ThemeProvider>
+            <ThemeProvider>
+              <PressGuardContext value={pressGuard}>{renderContent()}</PressGuardContext>
+            </ThemeProvider>
           </TranslationProvider>
         </I18nextProvider>
         <StatusBar style="auto" />

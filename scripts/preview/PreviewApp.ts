@@ -13,6 +13,11 @@ import {
 } from '../../src/utils/content/bank';
 import { stripMarkup } from '../../src/utils/content/markup';
 import type { Language } from '../../src/utils/language';
+import {
+  DOUBLE_TAP_TIMEOUT_MS,
+  isWithinDoubleTapRadius,
+  type Point,
+} from '../../src/utils/pressGuard';
 
 /** Operates the browser preview by role and label, for the tests, screenshots and benchmark. */
 export class PreviewApp {
@@ -21,6 +26,7 @@ export class PreviewApp {
   readonly language: Language;
   readonly baseScenario: Partial<Scenario>;
   readonly bank: Bank = loadBank(bundledContent);
+  private lastPressPoint: Point | undefined;
 
   /** `language` must match the browser's locale. `baseScenario` applies to every launch. */
   constructor(page: Page, language: Language = 'en', baseScenario: Partial<Scenario> = {}) {
@@ -57,18 +63,46 @@ export class PreviewApp {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  /** Use instead of `click`: near the previous press, it first waits out the double-tap timeout. */
+  async pressControl(control: Locator): Promise<void> {
+    const point = await this.getCenterPoint(control);
+    if (this.lastPressPoint && isWithinDoubleTapRadius(point, this.lastPressPoint)) {
+      await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+    }
+    await control.click();
+    this.lastPressPoint = point;
+  }
+
+  /** Waits until `control` is enabled, stable and scrolled into view. */
+  async getCenterPoint(control: Locator): Promise<Point> {
+    await control.click({ trial: true });
+    return control.evaluate((element) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return { x: x + width / 2, y: y + height / 2 };
+    });
+  }
+
   async pressButton(name: string): Promise<void> {
-    await this.getButton(name).click();
+    await this.pressControl(this.getButton(name));
   }
 
   async pressRow(text: string): Promise<void> {
-    await this.getRow(text).click();
+    await this.pressControl(this.getRow(text));
+  }
+
+  /** A switch reports no coordinates, so the double-tap timeout applies at every point. */
+  async toggleSwitch(): Promise<void> {
+    const control = this.page.getByRole('switch');
+    await control.waitFor();
+    await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+    await control.click();
+    await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
   }
 
   async goBack(): Promise<void> {
-    await this.getButton(this.t('common.goBack'))
-      .or(this.getButton(this.t('common.close')))
-      .click();
+    await this.pressControl(
+      this.getButton(this.t('common.goBack')).or(this.getButton(this.t('common.close'))),
+    );
   }
 
   async openChapter(chapterId: number): Promise<void> {
@@ -104,7 +138,7 @@ export class PreviewApp {
   }
 
   async pressChoice(isCorrect: boolean): Promise<void> {
-    await (await this.getChoice(isCorrect)).click();
+    await this.pressControl(await this.getChoice(isCorrect));
   }
 
   /** Presses "Next" and waits until the question counter has changed or gone. */
@@ -112,7 +146,7 @@ export class PreviewApp {
     const nextButton = this.getButton(this.t('common.next'));
     await nextButton.waitFor();
     const name = (await this.page.getByRole('progressbar').getAttribute('aria-label')) ?? '';
-    await nextButton.click();
+    await this.pressControl(nextButton);
     await this.page.getByRole('progressbar', { name, exact: true }).waitFor({ state: 'hidden' });
   }
 
@@ -124,7 +158,7 @@ export class PreviewApp {
   }
 
   async pickDate(rowTitle: string, localDay: string): Promise<void> {
-    await this.page.getByRole('button', { name: rowTitle }).first().click();
+    await this.pressControl(this.page.getByRole('button', { name: rowTitle }).first());
     await this.page.locator('input[type=date]').fill(localDay);
     await this.pressButton(this.t('common.done'));
   }

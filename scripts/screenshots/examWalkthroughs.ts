@@ -35,9 +35,9 @@ export const examWalkthroughs: Record<string, Walkthrough> = {
     const { t, page } = app;
     await app.launchApp({ adStatus: 'house' });
     await app.pressButton(t('exam.title'));
-    await page.getByRole('radio', { name: t('exam.types.full') }).click();
+    await app.pressControl(page.getByRole('radio', { name: t('exam.types.full') }));
     await captureState('exam-setup-locked');
-    await page.getByRole('radio', { name: t('exam.types.short') }).click();
+    await app.pressControl(page.getByRole('radio', { name: t('exam.types.short') }));
     await app.pressButton(t('exam.start'));
     await app.answerQuestions(3, false);
     await app.answerQuestions(16, true);

@@ -7,7 +7,9 @@ export const settingsWalkthroughs: Record<string, Walkthrough> = {
     await app.openChapter(4);
     await app.getText('¥600').waitFor();
     await captureState('unlock');
-    await page.getByRole('radio', { name: t('unlock.products.unlock_all.title') }).click();
+    await app.pressControl(
+      page.getByRole('radio', { name: t('unlock.products.unlock_all.title') }),
+    );
     await app.pressButton(t('unlock.buyFor', { price: '¥600' }));
     await app.getText(t('unlock.successTitle')).waitFor();
     await captureState('unlock-success');
@@ -49,11 +51,11 @@ export const settingsWalkthroughs: Record<string, Walkthrough> = {
     const { t, page } = app;
     await app.launchApp({ notificationPermission: 'denied' });
     await app.pressButton(t('settings.title'));
-    await page.getByRole('switch').click();
+    await app.toggleSwitch();
     await captureState('settings-reminder-denied');
     await app.launchApp();
     await app.pressButton(t('settings.title'));
-    await page.getByRole('switch').click();
+    await app.toggleSwitch();
     await app.pickDate(t('examDate.title'), '2027-11-14');
     await captureState('settings');
     await app.pressRow(t('reminder.time'));

@@ -48,7 +48,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await captureState('chapter-new');
     await app.goBack();
     await app.pressButton(t('random.title'));
-    await app.page.getByRole('checkbox').click();
+    await app.pressControl(app.page.getByRole('checkbox'));
     await captureState('random-no-chapter');
   },
 
@@ -103,7 +103,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await page.getByRole('searchbox').fill('xyzzy');
     await captureState('search-no-results');
     await app.pressButton(t('search.clear'));
-    await page.getByRole('radio', { name: t('search.filters.missed') }).click();
+    await app.pressControl(page.getByRole('radio', { name: t('search.filters.missed') }));
     await captureState('search-empty-filter');
   },
 

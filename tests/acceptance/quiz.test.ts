@@ -6,10 +6,12 @@ import {
   answerQuestion,
   answerQuestions,
   getButton,
+  getChoice,
   getWrongIndex,
   pressButton,
   queryButton,
 } from '../support/interactions';
+import { advanceTime, renderApp, restartApp, waitForIdle } from '../support/renderApp';
 import {
   createReviewStates,
   getHeading,
@@ -17,6 +19,7 @@ import {
   renderNewSet,
   renderReviewSet,
 } from '../support/studyLoop';
+import { createWriteLatency, DISTANT_POINT, tapControl } from '../support/taps';
 import { getQuestion, setTestContent } from '../support/testContent';
 
 setTestContent(createFixedContent({ 'c1-001': { termIds: ['hakko', 'koji'] } }));
@@ -189,5 +192,24 @@ describe('a wrong answer', () => {
 
     expect(getQuestionCounter()).toHaveTextContent('2/2');
     expect(screen.getByText('Next review: Tomorrow')).toBeOnTheScreen();
+  });
+});
+
+describe('two choices tapped 80 ms apart', () => {
+  it.each([10, 120])('log only the first when a write takes %d ms', async (latencyMs) => {
+    const device = await renderApp();
+    await restartApp(device, createWriteLatency(device, latencyMs));
+    await pressButton('Start new');
+    const [firstChoice, secondChoice] = [getChoice('wrong'), getChoice('correct')];
+
+    tapControl(firstChoice);
+    await advanceTime(80);
+    tapControl(secondChoice, DISTANT_POINT);
+    await waitForIdle();
+
+    expect(device.database.getRows('AnswerLog')).toMatchObject([
+      { questionId: 'c1-001', correct: 0 },
+    ]);
+    expect(getHeading('Not quite')).toBeOnTheScreen();
   });
 });

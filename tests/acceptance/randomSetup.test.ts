@@ -22,8 +22,10 @@ function getChapterCheckbox(chapterId: number) {
 }
 
 async function toggleChapters(chapterIds: number[]) {
-  chapterIds.forEach((chapterId) => fireEvent.press(getChapterCheckbox(chapterId)));
-  await waitForIdle();
+  for (const chapterId of chapterIds) {
+    fireEvent.press(getChapterCheckbox(chapterId));
+    await waitForIdle();
+  }
 }
 
 describe('Random setup', () => {

@@ -7,7 +7,7 @@ test('a change of language reaches the screen under Settings', async ({ app, pag
   await app.pressButton('Settings');
   await app.pressRow('Language');
 
-  await page.getByRole('radio', { name: '日本語' }).click();
+  await app.pressControl(page.getByRole('radio', { name: '日本語' }));
   await app.pressButton('戻る');
 
   await expect(app.getRow('発酵の基礎')).toBeVisible();

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
-import { confirmPickerValue } from '../support/dateTimePicker';
-import { getButton, pressButton } from '../support/interactions';
-import { renderApp, restartApp } from '../support/renderApp';
+import { confirmPickerValue, getPickerProps } from '../support/dateTimePicker';
+import { getButton, pressButton, queryButton } from '../support/interactions';
+import { advanceTime, renderApp, restartApp, waitForIdle } from '../support/renderApp';
+import { tapControl } from '../support/taps';
 
 const EXAM_DATE = '2027-10-23';
 
@@ -44,5 +46,23 @@ describe('setting the exam date', () => {
     await pressButton('Go back');
 
     expect(screen.queryByText(/your exam|on pace/i)).toBeNull();
+  });
+});
+
+describe("a double tap on the picker's confirmation", () => {
+  it.each([120, 250])('%d ms apart does not open the Reset dialog', async (intervalMs) => {
+    await renderApp();
+    await pressButton('Settings');
+    await pressButton(/^Exam date/);
+
+    await act(async () => {
+      if (Platform.OS === 'ios') tapControl(getButton('Done'));
+      else getPickerProps().onValueChange({ nativeEvent: { timestamp: Date.now() } }, new Date());
+    });
+    await advanceTime(intervalMs);
+    tapControl(getButton('Reset progress'));
+    await waitForIdle();
+
+    expect(queryButton('Reset')).toBeNull();
   });
 });

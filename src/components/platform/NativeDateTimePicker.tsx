@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { DialogPicker } from './DialogPicker';
 import type { DateTimePickerProps } from './platformComponents';
+import { usePressGuard } from '../primitives/pressGuardContext';
 import { useTheme } from '../theme/theme';
 import { useTranslation } from '../translation';
 
@@ -12,6 +13,7 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactNode {
   const { mode, value, minimumDate, onConfirm, children } = props;
   const { isDark } = useTheme();
   const { language } = useTranslation();
+  const { blockPresses } = usePressGuard();
 
   if (Platform.OS === 'android') {
     return children(() =>
@@ -19,7 +21,12 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactNode {
         mode,
         value,
         minimumDate,
-        onValueChange: (_event, date) => onConfirm(date),
+        // The tap that closes the system dialog does not pass through the press guard.
+        onDismiss: blockPresses,
+        onValueChange: (_event, date) => {
+          blockPresses();
+          onConfirm(date);
+        },
       }),
     );
   }

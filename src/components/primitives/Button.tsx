@@ -44,7 +44,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         { backgroundColor: colors[background] },

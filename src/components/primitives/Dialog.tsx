@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { GuardedPressable } from './GuardedPressable';
 import { Text } from './Text';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
@@ -33,7 +33,12 @@ export function Dialog({ title, children, actions, onDismiss }: DialogProps): Re
       onRequestClose={() => onDismiss?.()}
     >
       <View style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
+        <GuardedPressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onDismiss}
+        />
         <View
           onAccessibilityEscape={onDismiss}
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}
@@ -45,7 +50,6 @@ export function Dialog({ title, children, actions, onDismiss }: DialogProps): Re
             {children}
           </ScrollView>
           <View style={styles.actions}>{actions}</View>
-          <DoubleTapGuard key={title} />
         </View>
       </View>
     </Modal>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
+import { GuardedPressable } from './GuardedPressable';
 import { Icon, type IconName } from './Icon';
 import { createStylesHook } from '../theme/theme';
 import { MIN_TARGET_SIZE, radius, type ColorName } from '../theme/tokens';
@@ -22,14 +22,14 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Icon name={icon} color={color} size={size} />
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 
+import { GuardedPressable } from './GuardedPressable';
 import { Icon } from './Icon';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
@@ -40,14 +41,14 @@ export function ListRow({
     );
   }
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...accessibilityProps}
     >
       {content}
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GuardedPressable } from './GuardedPressable';
 import { IconButton } from './IconButton';
 import { createStylesHook } from '../theme/theme';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
@@ -16,7 +17,12 @@ export function Sheet({ label, header, children, onClose }: SheetProps): ReactEl
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}>
-      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <GuardedPressable
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={onClose}
+      />
       <View role="dialog" aria-label={label} style={styles.sheet}>
         <View style={styles.header}>
           <View style={styles.heading}>{header}</View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useGuardedPress, type PressHandler } from './pressGuardContext';
 import { applySecondaryFont } from '../theme/fontRuns';
 import { useTheme } from '../theme/theme';
 import type { ColorName } from '../theme/tokens';
@@ -11,10 +12,11 @@ export const MAX_FONT_SCALE = 2;
 const MAX_LARGE_TYPE_FONT_SCALE = 1.5;
 const LARGE_TYPE_VARIANTS: TextVariant[] = ['score', 'display', 'headline', 'title'];
 
-type TextProps = NativeTextProps & {
+type TextProps = Omit<NativeTextProps, 'onPress'> & {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  onPress?: PressHandler;
 };
 
 export function Text({
@@ -24,9 +26,11 @@ export function Text({
   maxFontSizeMultiplier,
   style,
   children,
+  onPress,
   ...textProps
 }: TextProps): ReactElement {
   const { colors, typography, fontScale } = useTheme();
+  const handlePress = useGuardedPress(onPress);
   const typeStyle = typography[variant];
   const maxScale =
     maxFontSizeMultiplier ??
@@ -47,6 +51,7 @@ export function Text({
         },
         style,
       ]}
+      onPress={handlePress}
       {...textProps}
     >
       {applySecondaryFont(children, typeStyle.fontFamily)}

@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { GuardedPressable, type GuardedPressableProps } from './GuardedPressable';
 import { useTheme } from '../theme/theme';
 
-type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<GuardedPressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** A control that translates down and dims while it is pressed. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
   const { isReducedMotion } = useTheme();
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       style={({ pressed }) => [
         style,

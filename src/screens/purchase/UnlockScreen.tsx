@@ -24,8 +24,6 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>): Reac
   }
 
   function leaveUnlock(): void {
-    // After a double tap, the first call has already left this screen.
-    if (!navigation.isFocused()) return;
     if (route.params) {
       navigation.replace('Chapter', route.params);
     } else {

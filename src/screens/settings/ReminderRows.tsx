@@ -4,6 +4,7 @@ import { Switch } from 'react-native';
 import { usePlatformComponents } from '../../components/platform/platformComponents';
 import { IconRow } from '../../components/primitives/IconRow';
 import { Notice } from '../../components/primitives/Notice';
+import { usePressGuard } from '../../components/primitives/pressGuardContext';
 import { useTheme } from '../../components/theme/theme';
 import { useTranslation } from '../../components/translation';
 import { openSystemSettings, setReminderEnabled } from '../../state/actions/reminderPermission';
@@ -17,6 +18,7 @@ export function ReminderToggleRow(): ReactElement {
   const { colors } = useTheme();
   const stores = useStores();
   const { reminderEnabled } = useSettings();
+  const { runPress } = usePressGuard();
   // Holds the switch in its new position while the system's prompt is open.
   const [requestedValue, setRequestedValue] = useState<boolean | null>(null);
 
@@ -34,7 +36,7 @@ export function ReminderToggleRow(): ReactElement {
         <Switch
           accessibilityLabel={t('reminder.toggle')}
           value={requestedValue ?? reminderEnabled}
-          onValueChange={changeReminder}
+          onValueChange={(isEnabled) => runPress(() => changeReminder(isEnabled))}
           trackColor={{ false: colors.switchTrack, true: colors.success }}
           thumbColor={colors.onHero}
           hitSlop={12}

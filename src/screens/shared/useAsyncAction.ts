@@ -1,21 +1,15 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 /** Returns a version of `action` that ignores calls while it is running, and whether it is. */
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => Promise<unknown>,
-): [runAction: (...actionArguments: Arguments) => void, isRunning: boolean] {
+): [runAction: (...actionArguments: Arguments) => Promise<void>, isRunning: boolean] {
   const [isRunning, setIsRunning] = useState(false);
-  // Two taps can arrive before the state above has rendered.
-  const isRunningRef = useRef(false);
 
-  function runAction(...actionArguments: Arguments): void {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
+  async function runAction(...actionArguments: Arguments): Promise<void> {
+    if (isRunning) return;
     setIsRunning(true);
-    void action(...actionArguments).finally(() => {
-      isRunningRef.current = false;
-      setIsRunning(false);
-    });
+    await action(...actionArguments).finally(() => setIsRunning(false));
   }
 
   return [runAction, isRunning];

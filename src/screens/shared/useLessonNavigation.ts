@@ -17,7 +17,7 @@ export function useLessonNavigation(): LessonNavigation {
   return useMemo(() => {
     function showLesson(method: 'push' | 'replace', lessonId: string, sectionId?: string): void {
       const lesson = findLesson(stores.bank, lessonId);
-      if (!lesson || !navigation.isFocused()) return;
+      if (!lesson) return;
       if (getEntitlementFlags(stores).unlockAll || findLesson(stores.freeBank, lessonId)) {
         navigation[method]('Lesson', { lessonId, sectionId });
       } else {

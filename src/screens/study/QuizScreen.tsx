@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 
 import { QuizQuestion } from './QuizQuestion';
 import { Button } from '../../components/primitives/Button';
-import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
 import { Screen } from '../../components/primitives/Screen';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { useTranslation } from '../../components/translation';
@@ -34,7 +33,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
     Keyboard.dismiss();
     if (!isSetFinished(studySet)) {
       setQueueIndex(studySet.answers.length);
-    } else if (navigation.isFocused()) {
+    } else {
       navigation.replace('Result', { studySet });
     }
   };
@@ -55,7 +54,6 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
       pageIndex={queueIndex}
       header={header}
       footer={answer && <Button label={t('common.next')} onPress={showNext} />}
-      overlay={!answer && <DoubleTapGuard />}
     >
       <QuizQuestion
         key={queueIndex}
