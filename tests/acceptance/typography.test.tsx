@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import { PressGuardContext } from '../../src/components/primitives/pressGuardContext';
 import { Text } from '../../src/components/primitives/Text';
 import { TextField } from '../../src/components/primitives/TextField';
 import { ThemeProvider, TypographyProvider } from '../../src/components/theme/theme';
@@ -9,12 +10,15 @@ import { typographyByLanguage } from '../../src/components/theme/typography';
 import { TranslationProvider } from '../../src/components/translation';
 import { createI18n } from '../../src/state/i18n';
 import type { Language } from '../../src/utils/language';
+import { createPressGuard } from '../../src/utils/pressGuard';
 
 function renderInLanguage(language: Language, element: ReactElement) {
   render(
     <I18nextProvider i18n={createI18n(language)}>
       <TranslationProvider>
-        <ThemeProvider>{element}</ThemeProvider>
+        <ThemeProvider>
+          <PressGuardContext value={createPressGuard(Date.now)}>{element}</PressGuardContext>
+        </ThemeProvider>
       </TranslationProvider>
     </I18nextProvider>,
   );
