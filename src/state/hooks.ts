@@ -34,8 +34,8 @@ export function useUnlockedBank(): Bank {
 }
 
 export function useStudySnapshot(): StudySnapshot {
-  const reviewStates = useScreenStore(useStores().progress, (state) => state.reviewStates);
-  return { bank: useUnlockedBank(), reviewStates, today: useToday() };
+  const { reviewStates, histories } = useScreenStore(useStores().progress, (state) => state);
+  return { bank: useUnlockedBank(), reviewStates, histories, today: useToday() };
 }
 
 export function useCurrentStreak(): number {

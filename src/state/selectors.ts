@@ -39,9 +39,11 @@ export function countLockedQuestions(
 
 /** For actions. Screens use useStudySnapshot. */
 export function getStudySnapshot(stores: Stores, now: Date): StudySnapshot {
+  const { reviewStates, histories } = stores.progress.getState();
   return {
     bank: getUnlockedBank(stores, getEntitlementFlags(stores).unlockAll),
-    reviewStates: stores.progress.getState().reviewStates,
+    reviewStates,
+    histories,
     today: getLocalDay(now),
   };
 }

@@ -4,6 +4,7 @@ import type { SqlConnection } from './database/connection';
 import { selectExamResults } from './database/examResults';
 import { selectMemos } from './database/memos';
 import { selectMockExam } from './database/mockExam';
+import { selectQuestionHistories } from './database/questionHistories';
 import { selectReviewStates } from './database/reviewStates';
 import { selectStreak } from './database/streak';
 import { selectStudySet } from './database/studySet';
@@ -12,6 +13,7 @@ import { restrictExamToBank, type ExamResult, type MockExam } from '../utils/exa
 import type { LocalDay } from '../utils/localDay';
 import type { Bookmark } from '../utils/study/bookmark';
 import type { Memo, MemoDraft } from '../utils/study/memo';
+import type { QuestionHistories } from '../utils/study/questionHistory';
 import { indexByQuestionId } from '../utils/study/questionMap';
 import type { ReviewStates } from '../utils/study/reviewState';
 import type { Streak } from '../utils/study/streak';
@@ -21,6 +23,7 @@ import { restrictSetToBank, type StudySet } from '../utils/study/studySet';
 export type StudyState = {
   progress: {
     reviewStates: ReviewStates;
+    histories: QuestionHistories;
     streak: Streak | null;
     answerCountsByDay: ReadonlyMap<LocalDay, number>;
   };
@@ -36,9 +39,11 @@ export type StudyState = {
 export async function readStudyState(connection: SqlConnection, bank: Bank): Promise<StudyState> {
   const studySet = await selectStudySet(connection);
   const { exam, elapsedMs } = await selectMockExam(connection);
+  const histories = await selectQuestionHistories(connection, [...bank.questionsById.keys()]);
   return {
     progress: {
       reviewStates: indexByQuestionId(await selectReviewStates(connection)),
+      histories: indexByQuestionId(histories),
       streak: await selectStreak(connection),
       answerCountsByDay: await selectAnswerCountsByDay(connection),
     },

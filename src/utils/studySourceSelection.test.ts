@@ -1,8 +1,9 @@
+import { indexByQuestionId } from './study/questionMap';
 import { selectQuestionIds, type StudySource } from './study/studySource';
 import { createSeededRandom } from '../../dev/seededRandom';
 import { createStudySnapshot, freeBank } from '../../tests/support/fixedBank';
 import { listIdRange } from '../../tests/support/fixedContent';
-import { createReviewState, TOMORROW } from '../../tests/support/testData';
+import { createHistory, createReviewState, TOMORROW } from '../../tests/support/testData';
 
 function selectIds(
   source: StudySource,
@@ -12,9 +13,9 @@ function selectIds(
   return selectQuestionIds(source, snapshot, bookmarkedIds, createSeededRandom(7));
 }
 
-/** Each of `questionIds` is seen, due and weak. */
+/** Each of `questionIds` was missed yesterday, and is due. */
 function createMissedStates(questionIds: string[]) {
-  return questionIds.map((questionId) => createReviewState(questionId, { timesWrong: 1 }));
+  return questionIds.map((questionId) => createReviewState(questionId, { repetitions: 0 }));
 }
 
 describe('selectQuestionIds for new questions', () => {
@@ -47,17 +48,18 @@ describe('selectQuestionIds for reviews', () => {
     expect(selectIds({ type: 'review', chapterId }, snapshot)).toEqual(expectedIds);
   });
 
-  it('orders the questions ever missed first, then by oldest due date', () => {
+  it('orders the last graded misses first, newest first, then by oldest due date', () => {
     const snapshot = createStudySnapshot([
-      createReviewState('c1-001', { dueDate: '2027-10-05' }),
-      createReviewState('c1-002', { dueDate: '2027-10-10', timesWrong: 3 }),
-      createReviewState('c1-003', { dueDate: '2027-09-30' }),
-      createReviewState('c1-004', { dueDate: '2027-10-08', timesWrong: 1 }),
+      createReviewState('c1-001', { dueDate: '2027-10-05', timesWrong: 3 }),
+      createReviewState('c1-002', { dueDate: '2027-09-30' }),
+      createReviewState('c1-003', { dueDate: '2027-10-08', repetitions: 0 }),
+      createReviewState('c1-004', { repetitions: 0, lastAnsweredAt: '2027-10-09T01:00:00.000Z' }),
+      createReviewState('c1-005', { repetitions: 0, lastAnsweredAt: '2027-10-09T02:00:00.000Z' }),
     ]);
 
     const questionIds = selectIds({ type: 'review' }, snapshot);
 
-    expect(questionIds).toEqual(['c1-004', 'c1-002', 'c1-003', 'c1-001']);
+    expect(questionIds).toEqual(['c1-005', 'c1-004', 'c1-003', 'c1-002', 'c1-001']);
   });
 
   it('limits the set to 20 after ordering', () => {
@@ -107,7 +109,11 @@ describe('selectQuestionIds for bookmarks', () => {
 
 describe('selectQuestionIds for weak questions', () => {
   it('limits the set to 10', () => {
-    const snapshot = createStudySnapshot(createMissedStates(listIdRange(1, 1, 11)));
+    const weakIds = listIdRange(1, 1, 11);
+    const histories = indexByQuestionId(
+      weakIds.map((id) => createHistory(id, { remainingCorrectDayCount: 2 })),
+    );
+    const snapshot = createStudySnapshot(createMissedStates(weakIds), { histories });
 
     expect(selectIds({ type: 'weak' }, snapshot)).toEqual(listIdRange(1, 1, 10));
   });

@@ -37,7 +37,7 @@ describe("Home's record", () => {
     await renderApp({ studyData: { reviewStates } });
 
     expect(getStat('2 due today')).toBeOnTheScreen();
-    expect(getButton('Fermentation basics, 3 of 50 answered, 2 due')).toBeOnTheScreen();
+    expect(getButton(/^Fermentation basics, 3 of 50 answered, .*, 2 due$/)).toBeOnTheScreen();
   });
 });
 

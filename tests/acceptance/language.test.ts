@@ -78,7 +78,7 @@ describe('switching the language', () => {
 
     expect(screen.getByRole('heading', { name: '復習が1問' })).toBeOnTheScreen();
     expect(screen.getByText('10月10日 日曜日')).toBeOnTheScreen();
-    expect(getButton('発酵の基礎、50問中1問解答済み、復習1問')).toBeOnTheScreen();
+    expect(getButton(/^発酵の基礎、50問中1問解答済み、.*復習1問$/)).toBeOnTheScreen();
   });
 
   it('translates later toasts', async () => {

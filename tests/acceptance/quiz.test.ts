@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { createAnswers, replayAnswers } from '../support/answerHistory';
 import { createFixedContent } from '../support/fixedContent';
 import {
   answerQuestion,
@@ -141,7 +142,8 @@ describe('a correct answer', () => {
   });
 
   it('names the day of the next review', async () => {
-    await renderReviewSet(createReviewStates(1, 1));
+    await renderApp({ studyData: replayAnswers(createAnswers(['c1-001'], 'correct', [-1])) });
+    await pressButton("Today's review");
 
     await answerQuestion('correct');
 
@@ -191,7 +193,7 @@ describe('a wrong answer', () => {
     await answerQuestion('wrong');
 
     expect(getQuestionCounter()).toHaveTextContent('2/2');
-    expect(screen.getByText('Next review: Tomorrow')).toBeOnTheScreen();
+    expect(screen.getByText('Weak until you get it right on two later days')).toBeOnTheScreen();
   });
 });
 

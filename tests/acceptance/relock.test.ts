@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { StudyData } from '../../src/utils/study/studyData';
+import { createAnswers } from '../support/answerHistory';
 import { getDisplayedQuestion, pressButton, queryButton } from '../support/interactions';
 import { renderApp, restartApp, waitForIdle } from '../support/renderApp';
 import { typeQuery } from '../support/search';
@@ -20,6 +21,7 @@ const STUDY_DATA: Partial<StudyData> = {
     createReviewState(FREE_ID),
     createReviewState(PAID_ID, { repetitions: 0, timesWrong: 1 }),
   ],
+  answerLog: createAnswers([PAID_ID], 'wrong', [-1]),
   memos: [createMemo(PAID_ID, MEMO_TEXT)],
   bookmarks: createBookmarks([FREE_ID, PAID_ID]),
   examResults: [

@@ -9,17 +9,17 @@ describe('the set of "Today\'s review"', () => {
     expect(getQuestionCounter()).toHaveTextContent('1/20');
   });
 
-  it('asks the questions ever missed first, then by oldest due date', async () => {
+  it('asks the last graded misses first, newest first, then by oldest due date', async () => {
     await renderReviewSet([
       createReviewState('c1-001', { dueDate: '2027-10-09' }),
       createReviewState('c1-002', { dueDate: '2027-09-30' }),
-      createReviewState('c1-003', { dueDate: '2027-10-10', timesWrong: 3 }),
-      createReviewState('c1-004', { dueDate: '2027-10-05', timesWrong: 1 }),
+      createReviewState('c1-003', { dueDate: '2027-10-10', repetitions: 0 }),
+      createReviewState('c1-004', { dueDate: '2027-10-05', repetitions: 0 }),
     ]);
 
     const askedIds = await answerQuestions(4, 'correct');
 
-    expect(askedIds).toEqual(['c1-004', 'c1-003', 'c1-002', 'c1-001']);
+    expect(askedIds).toEqual(['c1-003', 'c1-004', 'c1-002', 'c1-001']);
   });
 
   it.each([

@@ -1,72 +1,106 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ReviewState } from '../../src/utils/study/reviewState';
-import { answerQuestion, answerQuestions, pressButton, queryButton } from '../support/interactions';
+import { createAnswers, replayAnswers } from '../support/answerHistory';
+import { createPaperResult } from '../support/examResults';
+import {
+  answerQuestion,
+  answerQuestions,
+  getButton,
+  pressButton,
+  queryButton,
+} from '../support/interactions';
+import { renderExam, submitExam } from '../support/mockExam';
 import { renderApp } from '../support/renderApp';
+import { getListedQuestionIds, getQuestionRow } from '../support/studyLoop';
 import { getQuestion, listQuestionIds } from '../support/testContent';
-import { createReviewState, TODAY } from '../support/testData';
 
 const EMPTY_MESSAGE = 'No weak spots right now. Questions you miss will gather here.';
 
-function createWeakState(questionId: string, overrides: Partial<ReviewState> = {}) {
-  return createReviewState(questionId, { timesWrong: 1, repetitions: 0, ...overrides });
-}
-
-async function renderWeakSpots(reviewStates: ReviewState[]) {
-  const device = await renderApp({ studyData: { reviewStates } });
+async function renderWeakSpots(...answerGroups: Parameters<typeof replayAnswers>) {
+  const device = await renderApp({ studyData: replayAnswers(...answerGroups) });
   await pressButton('Weak spots');
   return device;
 }
 
 describe('the list of weak spots', () => {
   it('offers no practice when it is empty', async () => {
-    await renderWeakSpots([]);
+    await renderWeakSpots();
 
     expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
     expect(queryButton(/^Practice/)).toBeNull();
   });
 
-  it('holds the questions with timesWrong > 0 and repetitions < 2', async () => {
-    await renderWeakSpots([
-      createReviewState('c1-001', { timesWrong: 1, repetitions: 0 }),
-      createReviewState('c1-002', { timesWrong: 1, repetitions: 1 }),
-      createReviewState('c1-003', { timesWrong: 1, repetitions: 2 }),
-      createReviewState('c1-004', { timesWrong: 0, repetitions: 1 }),
-    ]);
+  it('holds the missed questions with under two correct days since', async () => {
+    await renderWeakSpots(
+      createAnswers(['c1-001', 'c1-002', 'c1-003'], 'wrong', [-3]),
+      createAnswers(['c1-002', 'c1-003', 'c1-004'], 'correct', [-2]),
+      createAnswers(['c1-003'], 'correct', [-1]),
+    );
 
     expect(screen.getByText(/^2 questions/)).toBeOnTheScreen();
-    expect(screen.getByText(getQuestion('c1-001').en.stem)).toBeOnTheScreen();
-    expect(screen.getByText(getQuestion('c1-002').en.stem)).toBeOnTheScreen();
+    expect(getListedQuestionIds()).toEqual(['c1-001', 'c1-002']);
   });
 
-  it('marks a question that one more correct day clears', async () => {
-    await renderWeakSpots([
-      createWeakState('c1-001', { repetitions: 1 }),
-      createWeakState('c1-002'),
-    ]);
+  it('counts the questions that locked chapters hide', async () => {
+    await renderWeakSpots(createAnswers(['c1-001', 'c2-001', 'c3-001'], 'wrong', [-1]));
 
-    expect(screen.getAllByText('One more correct day clears it')).toHaveLength(1);
+    expect(getListedQuestionIds()).toEqual(['c1-001']);
+    expect(getButton(/2 .*locked/)).toBeOnTheScreen();
   });
 
-  it('hides a question of a locked chapter', async () => {
-    await renderWeakSpots([createWeakState('c2-001')]);
+  it('does not claim to be empty when all of it is locked', async () => {
+    await renderWeakSpots(createAnswers(['c2-001'], 'wrong', [-1]));
 
-    expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY_MESSAGE)).toBeNull();
+    expect(getButton(/1 .*locked/)).toBeOnTheScreen();
   });
 
-  it('gains a question as soon as it is missed', async () => {
-    await renderWeakSpots([]);
+  it('gains a question as soon as it is missed, and says what clears it', async () => {
+    await renderWeakSpots();
     await pressButton('Start a set');
 
     await answerQuestion('wrong');
     await pressButton('Close');
 
-    expect(screen.getByText(getQuestion('c1-001').en.stem)).toBeOnTheScreen();
-    expect(screen.getByText('Missed once')).toBeOnTheScreen();
+    expect(getQuestionRow('c1-001')).toHaveTextContent(
+      /Missed onceWeak until you get it right on two later days/,
+    );
   });
 
-  it('loses a question at its second correct repetition', async () => {
-    await renderWeakSpots([createWeakState('c1-001', { repetitions: 1 })]);
+  it("gains the ungraded misses of an exam taken after the day's reviews", async () => {
+    const studyData = replayAnswers(createAnswers(listQuestionIds(1, 20), 'correct', [-1, 0]));
+    await renderExam({ correctCount: 10, wrongCount: 10, studyData });
+
+    await submitExam();
+    await pressButton('Home');
+    await pressButton('Weak spots');
+
+    expect(screen.getByText(/^10 questions/)).toBeOnTheScreen();
+  });
+
+  it("holds a submitted paper's miss", async () => {
+    const studyData = {
+      ...replayAnswers(createAnswers(['p1-c6-16'], 'wrong', [-1])),
+      examResults: [createPaperResult(1, 99)],
+    };
+    await renderApp({ ownedProductId: 'unlock_all', studyData });
+
+    await pressButton('Weak spots');
+
+    expect(getQuestionRow('p1-c6-16')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [
+      'on its second correct day',
+      [createAnswers(['c1-001'], 'wrong', [-2]), createAnswers(['c1-001'], 'correct', [-1])],
+    ],
+    [
+      'that is stale at one correct answer',
+      [createAnswers(['c1-001'], 'correct', [-23, -22, -21, -20])],
+    ],
+  ])('loses a question %s', async (_description, answerGroups) => {
+    await renderWeakSpots(...answerGroups);
     await pressButton('Practice 1 question');
 
     await answerQuestion('correct');
@@ -78,14 +112,11 @@ describe('the list of weak spots', () => {
 
 describe('a set of weak spots', () => {
   it('asks those not yet answered today first, then the most missed', async () => {
-    // 00:30 in Tokyo is still the previous day in UTC.
-    const lastAnsweredAt = new Date(`${TODAY}T00:30`).toISOString();
-    await renderWeakSpots([
-      createWeakState('c1-001', { timesWrong: 4, lastAnsweredAt }),
-      createWeakState('c1-002', { timesWrong: 9, lastAnsweredAt }),
-      createWeakState('c1-003', { timesWrong: 1 }),
-      createWeakState('c1-004', { timesWrong: 3 }),
-    ]);
+    await renderWeakSpots(
+      createAnswers(['c1-002', 'c1-004'], 'wrong', [-2]),
+      createAnswers(['c1-003', 'c1-004'], 'wrong', [-1]),
+      createAnswers(['c1-001', 'c1-002'], 'wrong', [0]),
+    );
 
     await pressButton('Practice 4 questions');
     const askedIds = await answerQuestions(4, 'correct');
@@ -94,7 +125,7 @@ describe('a set of weak spots', () => {
   });
 
   it('holds at most 10 questions', async () => {
-    await renderWeakSpots(listQuestionIds(1, 11).map((questionId) => createWeakState(questionId)));
+    await renderWeakSpots(createAnswers(listQuestionIds(1, 11), 'wrong', [-1]));
 
     await pressButton('Practice 10 questions');
 
@@ -102,10 +133,7 @@ describe('a set of weak spots', () => {
   });
 
   it('never asks a question of a locked chapter', async () => {
-    await renderWeakSpots([
-      createWeakState('c1-001'),
-      createWeakState('c2-001', { timesWrong: 9 }),
-    ]);
+    await renderWeakSpots(createAnswers(['c1-001', 'c2-001'], 'wrong', [-1]));
 
     await pressButton(/^Practice/);
 
@@ -114,12 +142,12 @@ describe('a set of weak spots', () => {
   });
 
   it('logs its answers in mode weak_questions', async () => {
-    const { database } = await renderWeakSpots([createWeakState('c1-007')]);
+    const { database } = await renderWeakSpots(createAnswers(['c1-007'], 'wrong', [-1]));
     await pressButton('Practice 1 question');
 
     await answerQuestion('correct');
 
-    expect(database.getRows('AnswerLog')).toMatchObject([
+    expect(database.getRows('AnswerLog').slice(1)).toMatchObject([
       { questionId: 'c1-007', mode: 'weak_questions' },
     ]);
   });

@@ -1,12 +1,14 @@
 // The oracle of the model-based test. It imports nothing from src, so it shares no defect with it.
 
+import { replayMastery } from './modelMastery';
+
 export const INITIAL_TIME_ZONE = 'Asia/Tokyo';
 
 const DAY_MS = 86_400_000;
 
 export type ModelAnswer = { questionId: string; isCorrect: boolean };
 
-type LogEntry = ModelAnswer & { localDay: string };
+type LogEntry = ModelAnswer & { localDay: string; isExam: boolean };
 
 /** The data that a backup holds. It is replaced, never mutated, so a reference is a snapshot. */
 type ModelData = { answerLog: readonly LogEntry[]; bookmarkedIds: readonly string[] };
@@ -51,7 +53,8 @@ export class StudyModel {
   }
 
   appendAnswers(answers: ModelAnswer[]) {
-    const entries = answers.map((answer) => ({ ...answer, localDay: this.getToday() }));
+    const isExam = answers === this.examAnswers;
+    const entries = answers.map((answer) => ({ ...answer, localDay: this.getToday(), isExam }));
     this.data = { ...this.data, answerLog: [...this.data.answerLog, ...entries] };
   }
 
@@ -75,6 +78,18 @@ export class StudyModel {
     return Object.keys(this.countAnswersBy('questionId')).filter(
       (questionId) => !this.isLocked(questionId) && this.getDueEpochDay(questionId) <= today,
     ).length;
+  }
+
+  /** Returns the result of replayMastery for each answered question. */
+  listMasteryCases() {
+    const today = getEpochDay(this.getToday());
+    return Object.keys(this.countAnswersBy('questionId')).map((questionId) => {
+      const answers = this.data.answerLog
+        .filter((entry) => entry.questionId === questionId)
+        .map((entry) => ({ ...entry, epochDay: getEpochDay(entry.localDay) }));
+      const isDue = this.getDueEpochDay(questionId) <= today;
+      return { questionId, ...replayMastery(answers, today, isDue) };
+    });
   }
 
   getStreak() {

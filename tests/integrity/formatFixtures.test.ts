@@ -7,8 +7,11 @@ import { importFileText, openStores } from './headlessApp';
 import { recordAnswer } from '../../src/state/actions/studySet';
 import { selectMockExam } from '../../src/state/database/mockExam';
 import { readStudyData } from '../../src/state/database/studyData';
+import { getStudySnapshot } from '../../src/state/selectors';
 import { bundledContent } from '../../src/state/services/bundledContent';
+import type { Stores } from '../../src/state/stores';
 import { parseBackup } from '../../src/utils/backup/backupFile';
+import { getMasteryStatus } from '../../src/utils/study/mastery';
 import { setTestContent } from '../support/testContent';
 import { createTestDatabase } from '../support/TestDatabase';
 import { createTestDevice } from '../support/testDevice';
@@ -21,6 +24,11 @@ function readFixture(fileName: string) {
 
 async function openDatabaseFixture() {
   return openStores(await createTestDevice({ databaseBytes: readFixture('database-v1.db') }));
+}
+
+function listMasteryStatuses(stores: Stores) {
+  const snapshot = getStudySnapshot(stores, new Date());
+  return ['c1-001', 'c1-002', 'c1-003'].map((id) => getMasteryStatus(id, snapshot));
 }
 
 describe('database-v1.db', () => {
@@ -38,6 +46,10 @@ describe('database-v1.db', () => {
     const stores = await openDatabaseFixture();
 
     expect(await stores.database.runReads(readStudyData)).toEqual(EXPECTED_STUDY_DATA);
+  });
+
+  it('opens with the mastery that its answers give', async () => {
+    expect(listMasteryStatuses(await openDatabaseFixture())).toEqual(['known', 'weak', 'unseen']);
   });
 
   it('opens with its settings', async () => {
@@ -103,6 +115,15 @@ describe('backup-v1.json', () => {
     const result = parseBackup(readFixture('backup-v1.json').toString());
 
     expect(result).toHaveProperty('backup.createdAt', '2027-10-09T23:30:00.000Z');
+  });
+
+  it('imports with the mastery that its answers give', async () => {
+    const device = await createTestDevice();
+    const stores = await openStores(device);
+
+    await importFileText({ device, stores }, readFixture('backup-v1.json').toString());
+
+    expect(listMasteryStatuses(stores)).toEqual(['known', 'weak', 'unseen']);
   });
 
   it('imports with all study data', async () => {

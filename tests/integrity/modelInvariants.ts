@@ -4,13 +4,16 @@ import { getEntitlementFlags, getStudySnapshot } from '../../src/state/selectors
 import type { Stores } from '../../src/state/stores';
 import { readStudyState } from '../../src/state/studyState';
 import { getReviewableQuestions } from '../../src/utils/content/bank';
+import { getMasteryStatus } from '../../src/utils/study/mastery';
 import { countQuestions } from '../../src/utils/study/reviewState';
 import { getCurrentStreak } from '../../src/utils/study/streak';
 import { getQueue } from '../../src/utils/study/studySet';
+import { getWeakIds } from '../../src/utils/study/studySource';
 
 export async function assertInvariants(model: StudyModel, app: HeadlessApp) {
   assertRowsMatchModel(model, app);
   assertCountsMatchLog(model, app);
+  assertMasteryMatchesLog(model, app);
   expect(getEntitlementFlags(app.stores).unlockAll).toBe(model.ownedProductIds.size > 0);
   assertSetAndExamMatchModel(model, app);
   await assertStoresMatchDatabase(app);
@@ -26,11 +29,14 @@ export function getExamQuestionIds(stores: Stores) {
 }
 
 function assertRowsMatchModel(model: StudyModel, { device: { database } }: HeadlessApp) {
-  const answerLog = database.getRows('AnswerLog').map(({ questionId, correct, localDay }) => ({
-    questionId,
-    isCorrect: correct === 1,
-    localDay,
-  }));
+  const answerLog = database
+    .getRows('AnswerLog')
+    .map(({ questionId, correct, localDay, mode }) => ({
+      questionId,
+      isCorrect: correct === 1,
+      localDay,
+      isExam: mode === 'exam',
+    }));
   const bookmarkedIds = database.getRows('Bookmark').map((row) => row.questionId);
   const productIds = database.getRows('Entitlement').map((row) => row.productId);
 
@@ -61,6 +67,22 @@ function assertCountsMatchLog(model: StudyModel, { stores }: HeadlessApp) {
     dueCount: model.getDueCount(),
     streak: model.getStreak(),
   });
+}
+
+function assertMasteryMatchesLog(model: StudyModel, { stores }: HeadlessApp) {
+  const snapshot = getStudySnapshot(stores, new Date());
+  const masteryCases = model.listMasteryCases();
+  const statusEntries = [...stores.bank.questionsById.keys()]
+    .map((questionId) => [questionId, getMasteryStatus(questionId, snapshot)])
+    .filter(([, status]) => status !== 'unseen');
+  const expectedWeakIds = masteryCases
+    .filter(({ questionId, status }) => status === 'weak' && !model.isLocked(questionId))
+    .map(({ questionId }) => questionId);
+
+  expect(Object.fromEntries(statusEntries)).toEqual(
+    Object.fromEntries(masteryCases.map(({ questionId, status }) => [questionId, status])),
+  );
+  expect(getWeakIds(snapshot).sort()).toEqual(expectedWeakIds.sort());
 }
 
 export function assertUnlocked(model: StudyModel, questionIds: string[]) {

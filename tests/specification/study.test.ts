@@ -46,7 +46,9 @@ describe('acceptance check 1: fresh install', () => {
   it('shows chapter 1 as open and chapters 2 to 6 as locked', async () => {
     await renderApp();
 
-    expect(getButton('Fermentation basics, 0 of 50 answered, 0 due')).toBeOnTheScreen();
+    expect(
+      getButton('Fermentation basics, 0 of 50 answered, 0 known, 0 weak, 0 due'),
+    ).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: /, locked$/ })).toHaveLength(5);
   });
 });

@@ -1,5 +1,5 @@
 import { createFixedContent } from './fixedContent';
-import { TODAY } from './testData';
+import { createHistory, TODAY } from './testData';
 import { loadBank } from '../../src/state/bank';
 import { createFreeBank, restrictBankToPapers } from '../../src/utils/content/bank';
 import { indexByQuestionId } from '../../src/utils/study/questionMap';
@@ -13,7 +13,7 @@ export const fullBank = restrictBankToPapers(bankWithPapers, []);
 
 export const freeBank = createFreeBank(fullBank);
 
-/** By default every chapter is unlocked and the day is TODAY. */
+/** By default every chapter is unlocked, each seen question is known, and the day is TODAY. */
 export function createStudySnapshot(
   reviewStates: ReviewState[] = [],
   overrides: Partial<StudySnapshot> = {},
@@ -21,6 +21,7 @@ export function createStudySnapshot(
   return {
     bank: fullBank,
     reviewStates: indexByQuestionId(reviewStates),
+    histories: indexByQuestionId(reviewStates.map(({ questionId }) => createHistory(questionId))),
     today: TODAY,
     ...overrides,
   };

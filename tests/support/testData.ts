@@ -1,5 +1,6 @@
 import type { Bookmark } from '../../src/utils/study/bookmark';
 import type { Memo } from '../../src/utils/study/memo';
+import type { QuestionHistory } from '../../src/utils/study/questionHistory';
 import type { ReviewState } from '../../src/utils/study/reviewState';
 
 export const YESTERDAY = '2027-10-09';
@@ -23,6 +24,21 @@ export function createReviewState(
     timesWrong: 0,
     isFirstAttemptCorrect: true,
     firstAnsweredDay: YESTERDAY,
+    ...overrides,
+  };
+}
+
+/** By default the history of createReviewState's question. */
+export function createHistory(
+  questionId: string,
+  overrides: Partial<QuestionHistory> = {},
+): QuestionHistory {
+  return {
+    questionId,
+    lastAnsweredDay: YESTERDAY,
+    isLastAnswerCorrect: true,
+    studiedDayCount: 1,
+    remainingCorrectDayCount: 0,
     ...overrides,
   };
 }

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Chapter } from '../../utils/content/bank';
-import { calculateRatio } from '../../utils/math';
-import type { QuestionCounts } from '../../utils/study/reviewState';
+import type { MasteryCounts } from '../../utils/study/mastery';
 import { ChapterArt } from '../illustrations/ChapterArt';
-import { Chip } from '../primitives/Chip';
+import { MasteryLine } from '../mastery/MasteryLine';
 import { Icon } from '../primitives/Icon';
-import { LabeledProgressBar } from '../primitives/LabeledProgressBar';
 import { ListRow } from '../primitives/ListRow';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
@@ -15,7 +12,7 @@ import { useTranslation } from '../translation';
 
 type ChapterRowProps = {
   chapter: Chapter;
-  counts: QuestionCounts;
+  counts: MasteryCounts;
   isLocked?: boolean;
   onPress: () => void;
 };
@@ -28,7 +25,6 @@ export function ChapterRow({
 }: ChapterRowProps): ReactElement {
   const { t, language } = useTranslation();
   const { isCompact } = useTheme();
-  const { totalCount, seenCount, dueCount } = counts;
   const art = <ChapterArt chapterId={chapter.id} size={isCompact ? 44 : 56} />;
   const title = <Text variant="bodyStrong">{chapter.title[language]}</Text>;
 
@@ -42,35 +38,21 @@ export function ChapterRow({
       >
         {title}
         <Text variant="caption" color="textMuted">
-          {t('chapter.summary', { chapterId: chapter.id, totalCount })}
+          {t('chapter.summary', { chapterId: chapter.id, totalCount: counts.totalCount })}
         </Text>
       </ListRow>
     );
   }
 
-  const dueChip = dueCount > 0 && (
-    <View>
-      <Chip
-        label={t('chapter.dueChip', { dueCount })}
-        background="accentMuted"
-        foreground="accentText"
-      />
-    </View>
-  );
   return (
     <ListRow
+      hasChevron
       aria-label={t('chapter.progressLabel', { title: chapter.title[language], ...counts })}
       leading={art}
-      trailing={!isCompact && dueChip}
-      hasChevron={isCompact || dueCount === 0}
       onPress={onPress}
     >
       {title}
-      <LabeledProgressBar
-        ratio={calculateRatio(seenCount, totalCount)}
-        label={`${seenCount}/${totalCount}`}
-      />
-      {isCompact && dueChip}
+      <MasteryLine counts={counts} />
     </ListRow>
   );
 }

@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { ChartLabel } from './ChartLabel';
 import { calculateRatio } from '../../utils/math';
-import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
 import { spacing, type ColorName } from '../theme/tokens';
 
 const MIN_BAR_HEIGHT = 3;
-/** Seven columns of labels must fit 320 points. */
-const MAX_LABEL_FONT_SCALE = 1.2;
 
 export type Bar = {
   value: number;
@@ -77,14 +75,6 @@ export function BarChart({
         ))}
       </View>
     </View>
-  );
-}
-
-function ChartLabel({ text }: { text: string }): ReactElement {
-  return (
-    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-      {text}
-    </Text>
   );
 }
 

@@ -23,6 +23,7 @@ import {
 } from '../../state/hooks';
 import { findChapter, getReviewableQuestions } from '../../utils/content/bank';
 import { calculateExamPlan } from '../../utils/progress/examPlan';
+import { countMastery } from '../../utils/study/mastery';
 import { countQuestions } from '../../utils/study/reviewState';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
@@ -106,11 +107,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             <ChapterRow
               key={chapter.id}
               chapter={chapter}
-              counts={countQuestions(
-                getReviewableQuestions(fullBank, chapter.id),
-                reviewStates,
-                today,
-              )}
+              counts={countMastery(getReviewableQuestions(fullBank, chapter.id), snapshot)}
               isLocked={isLocked}
               onPress={() =>
                 navigation.navigate(isLocked ? 'Unlock' : 'Chapter', { chapterId: chapter.id })

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MarkedText } from '../../components/markedText/MarkedText';
+import { QuestionMastery } from '../../components/mastery/QuestionMastery';
 import { Card } from '../../components/primitives/Card';
 import { Disclosure } from '../../components/primitives/Disclosure';
 import { Screen } from '../../components/primitives/Screen';
@@ -24,7 +25,8 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
   const { questionId } = route.params;
   const { t, language } = useTranslation();
   const { formatDueDay } = useDateFormatter();
-  const { bank, reviewStates, today } = useStudySnapshot();
+  const snapshot = useStudySnapshot();
+  const { bank, reviewStates, histories, today } = snapshot;
   const question = bank.questionsById.get(questionId);
   const state = reviewStates.get(questionId);
   if (!question) return null;
@@ -62,7 +64,16 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
         )}
       </Disclosure>
       <QuestionMemo questionId={questionId} />
-      {state ? (
+      {histories.has(questionId) ? (
+        <Card>
+          <QuestionMastery questionId={questionId} snapshot={snapshot} />
+        </Card>
+      ) : (
+        <Text variant="caption" color="textMuted" isCentered>
+          {t('question.unseen')}
+        </Text>
+      )}
+      {state && (
         <StatRow
           stats={[
             { label: t('stats.nextReview'), value: formatDueDay(state.dueDate, today) },
@@ -70,10 +81,6 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
             { label: t('stats.missed'), value: `${state.timesWrong}` },
           ]}
         />
-      ) : (
-        <Text variant="caption" color="textMuted" isCentered>
-          {t('question.unseen')}
-        </Text>
       )}
     </Screen>
   );

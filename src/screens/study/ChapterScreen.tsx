@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ChapterBanner } from '../../components/chapter/ChapterBanner';
 import { ChapterFinishedNotice } from '../../components/chapter/ChapterFinishedNotice';
 import { TopicRow } from '../../components/chapter/TopicRow';
+import { MasteryCard } from '../../components/mastery/MasteryCard';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { RowCard } from '../../components/primitives/Card';
@@ -12,7 +13,7 @@ import { StatRow } from '../../components/primitives/StatRow';
 import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
 import { findChapter, getReviewableQuestions, getTopicQuestions } from '../../utils/content/bank';
-import { countQuestions } from '../../utils/study/reviewState';
+import { countMastery } from '../../utils/study/mastery';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
@@ -21,12 +22,13 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   const { chapterId } = route.params;
   const { t, language } = useTranslation();
   const { startQuiz } = useStudyNavigation();
-  const { bank, reviewStates, today } = useStudySnapshot();
+  const snapshot = useStudySnapshot();
+  const { bank } = snapshot;
   const chapter = findChapter(bank, chapterId);
   if (!chapter) return null;
 
-  const questions = getReviewableQuestions(bank, chapterId);
-  const { totalCount, seenCount, dueCount } = countQuestions(questions, reviewStates, today);
+  const counts = countMastery(getReviewableQuestions(bank, chapterId), snapshot);
+  const { totalCount, seenCount, dueCount } = counts;
   const isFinished = seenCount === totalCount;
 
   const footer = (
@@ -56,6 +58,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   return (
     <Screen header={<ScreenHeader />} footer={footer}>
       <ChapterBanner chapter={chapter} />
+      <MasteryCard counts={counts} />
       <StatRow
         stats={[
           { label: t('stats.seenInChapter'), value: `${seenCount}`, suffix: `/${totalCount}` },
@@ -69,7 +72,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
           <TopicRow
             key={topic.id}
             title={topic.title[language]}
-            counts={countQuestions(getTopicQuestions(bank, topic.id), reviewStates, today)}
+            counts={countMastery(getTopicQuestions(bank, topic.id), snapshot)}
             onPress={() => navigation.navigate('Topic', { chapterId, topicId: topic.id })}
           />
         ))}

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
+import { useNextStepText } from '../../components/mastery/useNextStepText';
 import type { ChoiceStatus } from '../../components/question/ChoiceButton';
 import { ChoiceList } from '../../components/question/ChoiceList';
 import { FeedbackCard } from '../../components/question/FeedbackCard';
 import { QuestionStem } from '../../components/question/QuestionStem';
 import { QuestionTag } from '../../components/question/QuestionTag';
 import { useTranslation } from '../../components/translation';
-import { useDateFormatter } from '../../components/useDateFormatter';
-import { useToday } from '../../state/hooks';
-import { useScreenStore, useStores } from '../../state/storesContext';
+import { useStudySnapshot } from '../../state/hooks';
+import { useStores } from '../../state/storesContext';
 import { shuffleChoiceIndexes, type Question } from '../../utils/content/bank';
 import { isCorrectChoice } from '../../utils/study/answer';
 import type { SetAnswer } from '../../utils/study/studySet';
@@ -30,24 +30,14 @@ export function QuizQuestion({
   onChoose,
 }: QuizQuestionProps): ReactElement {
   const { t, language } = useTranslation();
-  const { formatDueDay } = useDateFormatter();
   const stores = useStores();
-  const today = useToday();
-  const dueDate = useScreenStore(
-    stores.progress,
-    (state) => state.reviewStates.get(question.id)?.dueDate,
-  );
+  const nextStepText = useNextStepText(question.id, useStudySnapshot());
   const [choiceOrder] = useState(() => shuffleChoiceIndexes(stores.services.random));
 
   function getChoiceStatus(choiceIndex: number): ChoiceStatus {
     if (!answer) return 'idle';
     if (isCorrectChoice(question, choiceIndex)) return 'correct';
     return choiceIndex === answer.chosenIndex ? 'wrong' : 'dimmed';
-  }
-
-  function getScheduleText({ isCorrect }: SetAnswer): string {
-    if (isFirstPass && !isCorrect) return t('quiz.requeued');
-    return t('question.nextReview', { day: formatDueDay(dueDate ?? today, today) });
   }
 
   return (
@@ -66,7 +56,7 @@ export function QuizQuestion({
           <FeedbackCard
             question={question}
             answer={answer}
-            scheduleText={getScheduleText(answer)}
+            scheduleText={isFirstPass && !answer.isCorrect ? t('quiz.requeued') : nextStepText}
           />
           <QuestionMemo questionId={question.id} />
         </>

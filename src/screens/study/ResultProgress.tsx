@@ -7,13 +7,9 @@ import { RowCard } from '../../components/primitives/Card';
 import { StatRow } from '../../components/primitives/StatRow';
 import { useTranslation } from '../../components/translation';
 import { useCurrentStreak } from '../../state/hooks';
-import {
-  findChapter,
-  getChapterQuestions,
-  getReviewableQuestions,
-  type Chapter,
-} from '../../utils/content/bank';
+import { findChapter, getReviewableQuestions, type Chapter } from '../../utils/content/bank';
 import { addLocalDays } from '../../utils/localDay';
+import { countMastery } from '../../utils/study/mastery';
 import { countQuestions } from '../../utils/study/reviewState';
 import type { StudySet } from '../../utils/study/studySet';
 import type { StudySnapshot } from '../../utils/study/studySource';
@@ -59,8 +55,8 @@ type ChapterProgressProps = { chapter: Chapter; snapshot: StudySnapshot };
 
 function ChapterProgress({ chapter, snapshot }: ChapterProgressProps): ReactElement {
   const navigation = useStackNavigation();
-  const questions = getChapterQuestions(snapshot.bank, chapter.id);
-  const counts = countQuestions(questions, snapshot.reviewStates, snapshot.today);
+  const questions = getReviewableQuestions(snapshot.bank, chapter.id);
+  const counts = countMastery(questions, snapshot);
   return (
     <>
       {counts.seenCount === counts.totalCount && <ChapterFinishedNotice />}

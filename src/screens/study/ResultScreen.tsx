@@ -12,8 +12,7 @@ import { ScoreSummary } from '../../components/result/ScoreSummary';
 import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
 import { findQuestions } from '../../utils/content/bank';
-import { addLocalDays } from '../../utils/localDay';
-import { countQuestions } from '../../utils/study/reviewState';
+import { areInTomorrowsReviewSet } from '../../utils/study/nextStep';
 import { getMissedIds } from '../../utils/study/studySet';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
@@ -26,10 +25,8 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   const { t } = useTranslation();
   const { openQuestion } = useStudyNavigation();
   const snapshot = useStudySnapshot();
-  const { bank, reviewStates, today } = snapshot;
 
-  const tomorrow = addLocalDays(today, 1);
-  const missedQuestions = findQuestions(bank, getMissedIds(studySet));
+  const missedQuestions = findQuestions(snapshot.bank, getMissedIds(studySet));
   const missedCount = missedQuestions.length;
   const totalCount = studySet.questionIds.length;
   const correctCount = totalCount - missedCount;
@@ -37,12 +34,13 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
 
   function getSummaryText(): { headline: string; caption: string } {
     if (isPerfect) return { headline: t('result.perfect'), caption: t('result.perfectCaption') };
-    // A miss on a question that was already graded today does not reschedule it.
-    const areAllDueTomorrow =
-      countQuestions(missedQuestions, reviewStates, tomorrow).dueCount === missedCount;
+    const areAllReviewedTomorrow = areInTomorrowsReviewSet(
+      missedQuestions.map(({ id }) => id),
+      snapshot,
+    );
     return {
       headline: correctCount / totalCount >= GOOD_SCORE_RATIO ? t('result.good') : t('result.low'),
-      caption: t(areAllDueTomorrow ? 'result.missedReturn' : 'result.missedAdvice', {
+      caption: t(areAllReviewedTomorrow ? 'result.missedReturn' : 'result.missedWeak', {
         count: missedCount,
       }),
     };

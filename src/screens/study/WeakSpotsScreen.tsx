@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { WeakSpotDetails } from '../../components/mastery/WeakSpotDetails';
 import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { QuestionRow } from '../../components/question/QuestionRow';
 import { useTranslation } from '../../components/translation';
-import { useStudySnapshot } from '../../state/hooks';
+import { useFullBank, useStudySnapshot } from '../../state/hooks';
+import { useLockedCount } from '../../state/locking';
 import { findQuestions } from '../../utils/content/bank';
 import { getWeakIds, WEAK_SET_SIZE } from '../../utils/study/studySource';
 import { EmptyListScreen } from '../shared/EmptyListScreen';
+import { LockedCountLink, type LockedItems } from '../shared/LockedCountLink';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
@@ -17,11 +20,20 @@ export function WeakSpotsScreen(): ReactElement {
   const { t } = useTranslation();
   const { startQuiz, openQuestion } = useStudyNavigation();
   const snapshot = useStudySnapshot();
-  const questions = findQuestions(snapshot.bank, getWeakIds(snapshot));
+  const weakIds = getWeakIds({ ...snapshot, bank: useFullBank() });
+  const questions = findQuestions(snapshot.bank, weakIds);
+  const lockedItems: LockedItems = { type: 'weakSpots', count: useLockedCount(weakIds) };
   const header = <ScreenHeader title={t('weakSpots.title')} />;
 
   if (questions.length === 0) {
-    return <EmptyListScreen header={header} icon="barbell" message={t('weakSpots.empty')} />;
+    return (
+      <EmptyListScreen
+        header={header}
+        icon="barbell"
+        message={t('weakSpots.empty')}
+        lockedItems={lockedItems}
+      />
+    );
   }
   return (
     <Screen
@@ -41,18 +53,10 @@ export function WeakSpotsScreen(): ReactElement {
             {t('weakSpots.summary', { count: questions.length })}
           </Text>
         }
+        footer={<LockedCountLink {...lockedItems} />}
         renderRow={(question) => (
           <QuestionRow question={question} onPress={openQuestion}>
-            <Text variant="caption" color="danger">
-              {t('weakSpots.missCount', {
-                count: snapshot.reviewStates.get(question.id)?.timesWrong ?? 0,
-              })}
-            </Text>
-            {snapshot.reviewStates.get(question.id)?.repetitions === 1 && (
-              <Text variant="caption" color="success">
-                {t('weakSpots.almostCleared')}
-              </Text>
-            )}
+            <WeakSpotDetails questionId={question.id} snapshot={snapshot} />
           </QuestionRow>
         )}
       />

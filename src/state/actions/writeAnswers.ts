@@ -12,6 +12,7 @@ import {
 import { calculateStreak, reconcileStreak } from '../../utils/study/streak';
 import { insertAnswers, selectAnsweredIds } from '../database/answerLog';
 import type { SqlConnection } from '../database/connection';
+import { selectQuestionHistories } from '../database/questionHistories';
 import { upsertReviewStates } from '../database/reviewStates';
 import { replaceStreak } from '../database/streak';
 import type { StudyState } from '../studyState';
@@ -57,9 +58,14 @@ export async function writeAnswers(
   await insertAnswers(connection, answers);
   await upsertReviewStates(connection, changedStates);
   if (streak !== progress.streak) await replaceStreak(connection, streak);
+  const changedHistories = await selectQuestionHistories(
+    connection,
+    answers.map((answer) => answer.questionId),
+  );
 
   return {
     reviewStates: new Map([...progress.reviewStates, ...indexByQuestionId(changedStates)]),
+    histories: new Map([...progress.histories, ...indexByQuestionId(changedHistories)]),
     streak,
     answerCountsByDay,
   };

@@ -1,4 +1,10 @@
-import { addLocalDays, countDaysBetween, type LocalDay } from '../localDay';
+import {
+  addLocalDays,
+  countDaysBetween,
+  DAY_MS,
+  MAX_TIME_ZONE_DIFFERENCE_DAYS,
+  type LocalDay,
+} from '../localDay';
 
 export type Streak = { current: number; longest: number; lastStudyDay: LocalDay };
 
@@ -10,10 +16,6 @@ export type StreakHistory = {
 
 /** `current` consecutive study days, ending on `lastStudyDay`. */
 type Run = Pick<Streak, 'current' | 'lastStudyDay'>;
-
-/** Time zones differ by at most two calendar days. A larger step back is a corrected clock. */
-const MAX_TIME_ZONE_DIFFERENCE_DAYS = 2;
-const DAY_MS = 86_400_000;
 
 /** Returns the streak after an answer on `answerDay`. */
 export function calculateStreak(streak: Streak | null, answerDay: LocalDay): Streak {

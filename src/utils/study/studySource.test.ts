@@ -1,4 +1,4 @@
-import type { ReviewState } from './reviewState';
+import { indexByQuestionId } from './questionMap';
 import {
   ANSWER_MODE_BY_SOURCE_TYPE,
   countRemainingQuestions,
@@ -8,7 +8,7 @@ import {
 } from './studySource';
 import { createStudySnapshot, freeBank } from '../../../tests/support/fixedBank';
 import { listIdRange } from '../../../tests/support/fixedContent';
-import { createReviewState } from '../../../tests/support/testData';
+import { createHistory, createReviewState, TODAY } from '../../../tests/support/testData';
 
 /** 00:30 today in Tokyo, which is still yesterday in UTC. */
 const ANSWERED_TODAY = { lastAnsweredAt: '2027-10-09T15:30:00.000Z' };
@@ -77,25 +77,20 @@ describe('findNextChapterId', () => {
 });
 
 describe('getWeakIds', () => {
-  it.each<[string[], Partial<ReviewState>]>([
-    [['c1-001'], { timesWrong: 1, repetitions: 0 }],
-    [['c1-001'], { timesWrong: 1, repetitions: 1 }],
-    [[], { timesWrong: 5, repetitions: 2 }],
-    [[], { timesWrong: 0, repetitions: 1 }],
-  ])('returns %j for a question with %j', (expectedIds, overrides) => {
-    const snapshot = createStudySnapshot([createReviewState('c1-001', overrides)]);
-
-    expect(getWeakIds(snapshot)).toEqual(expectedIds);
-  });
-
-  it('orders the questions not yet answered today first, then the most missed', () => {
-    const snapshot = createStudySnapshot([
-      createReviewState('c1-001', { timesWrong: 4, ...ANSWERED_TODAY }),
-      createReviewState('c1-002', { timesWrong: 1 }),
-      createReviewState('c1-003', { timesWrong: 9, ...ANSWERED_TODAY }),
-      createReviewState('c1-004', { timesWrong: 2 }),
+  it('orders the weak questions not yet answered today first, then the most missed', () => {
+    const states = [4, 1, 9, 2, 7].map((timesWrong, index) =>
+      createReviewState(`c1-00${index + 1}`, { timesWrong }),
+    );
+    const histories = indexByQuestionId([
+      createHistory('c1-001', { remainingCorrectDayCount: 2, lastAnsweredDay: TODAY }),
+      createHistory('c1-002', { remainingCorrectDayCount: 2 }),
+      createHistory('c1-003', { remainingCorrectDayCount: 1, lastAnsweredDay: TODAY }),
+      createHistory('c1-004', { remainingCorrectDayCount: 1 }),
+      createHistory('c1-005'),
     ]);
 
-    expect(getWeakIds(snapshot)).toEqual(['c1-004', 'c1-002', 'c1-003', 'c1-001']);
+    const weakIds = getWeakIds(createStudySnapshot(states, { histories }));
+
+    expect(weakIds).toEqual(['c1-004', 'c1-002', 'c1-003', 'c1-001']);
   });
 });

@@ -1,4 +1,6 @@
 import type { AnswerMode } from './answer';
+import { getMasteryStatus } from './mastery';
+import type { QuestionHistories } from './questionHistory';
 import { findReviewStates, isDue, type ReviewState, type ReviewStates } from './reviewState';
 import {
   getChapterQuestions,
@@ -7,7 +9,7 @@ import {
   type Bank,
   type Question,
 } from '../content/bank';
-import { getLocalDay, type LocalDay } from '../localDay';
+import type { LocalDay } from '../localDay';
 import { shuffleArray, type RandomSource } from '../random';
 
 export const NEW_SET_SIZE = 10;
@@ -26,7 +28,12 @@ export type StudySource =
   | { type: 'weak' };
 
 /** What the study rules read. `bank` holds the unlocked chapters only. */
-export type StudySnapshot = { bank: Bank; reviewStates: ReviewStates; today: LocalDay };
+export type StudySnapshot = {
+  bank: Bank;
+  reviewStates: ReviewStates;
+  histories: QuestionHistories;
+  today: LocalDay;
+};
 
 export const ANSWER_MODE_BY_SOURCE_TYPE: Record<StudySource['type'], AnswerMode> = {
   new: 'chapter',
@@ -50,7 +57,7 @@ export function selectQuestionIds(
     case 'new':
       return getUnseenIds(snapshot, source.chapterId).slice(0, NEW_SET_SIZE);
     case 'review':
-      return getDueIds(snapshot, source.chapterId).slice(0, REVIEW_SET_SIZE);
+      return getReviewSetIds(snapshot, source.chapterId);
     case 'chapter':
       return getIds(getChapterQuestions(bank, source.chapterId));
     case 'topic':
@@ -76,7 +83,7 @@ export function getRandomPoolIds(bank: Bank, chapterIds: readonly number[]): str
 /** Counts the new or due questions that `source` has left, for Result's "Continue". */
 export function countRemainingQuestions(source: StudySource, snapshot: StudySnapshot): number {
   if (source.type === 'new') return getUnseenIds(snapshot, source.chapterId).length;
-  if (source.type === 'review') return getDueIds(snapshot, source.chapterId).length;
+  if (source.type === 'review') return getDueStates(snapshot, source.chapterId).length;
   return 0;
 }
 
@@ -94,23 +101,40 @@ export function findNextChapterId(snapshot: StudySnapshot): number | undefined {
 }
 
 /** Orders the weak questions: those not yet answered today first, then the most missed. */
-export function getWeakIds({ bank, reviewStates, today }: StudySnapshot): string[] {
-  const weakStates = findReviewStates(getReviewableQuestions(bank), reviewStates)
-    .filter((state) => state.timesWrong > 0 && state.repetitions < 2)
-    .sort((first, second) => second.timesWrong - first.timesWrong);
-  const isUnansweredToday = (state: ReviewState): boolean =>
-    getLocalDay(new Date(state.lastAnsweredAt)) !== today;
-  return moveMatchesToFront(weakStates, isUnansweredToday).map((state) => state.questionId);
+export function getWeakIds(snapshot: StudySnapshot): string[] {
+  const { bank, reviewStates, histories, today } = snapshot;
+  const weakIds = findReviewStates(getReviewableQuestions(bank), reviewStates)
+    .filter(({ questionId }) => getMasteryStatus(questionId, snapshot) === 'weak')
+    .sort((first, second) => second.timesWrong - first.timesWrong)
+    .map((state) => state.questionId);
+  const isAnsweredToday = (id: string): boolean => histories.get(id)?.lastAnsweredDay === today;
+  return [...weakIds.filter((id) => !isAnsweredToday(id)), ...weakIds.filter(isAnsweredToday)];
 }
 
-/** Orders the due questions: those ever missed first, then by oldest due date. */
-function getDueIds({ bank, reviewStates, today }: StudySnapshot, chapterId?: number): string[] {
+/** Those whose last graded answer was wrong come first, newest first; then by oldest due date. */
+export function getReviewSetIds(snapshot: StudySnapshot, chapterId?: number): string[] {
+  const dueStates = getDueStates(snapshot, chapterId);
+  const missedStates = dueStates
+    .filter((state) => state.repetitions === 0)
+    .sort(
+      (first, second) =>
+        compareIsoDates(second.dueDate, first.dueDate) ||
+        compareIsoDates(second.lastAnsweredAt, first.lastAnsweredAt),
+    );
+  const otherStates = dueStates
+    .filter((state) => state.repetitions > 0)
+    .sort((first, second) => compareIsoDates(first.dueDate, second.dueDate));
+  return [...missedStates, ...otherStates]
+    .slice(0, REVIEW_SET_SIZE)
+    .map((state) => state.questionId);
+}
+
+function getDueStates(
+  { bank, reviewStates, today }: StudySnapshot,
+  chapterId?: number,
+): ReviewState[] {
   const questions = getReviewableQuestions(bank, chapterId);
-  const dueStates = findReviewStates(questions, reviewStates)
-    .filter((state) => isDue(state, today))
-    .sort((first, second) => Date.parse(first.dueDate) - Date.parse(second.dueDate));
-  const wasMissed = (state: ReviewState): boolean => state.timesWrong > 0;
-  return moveMatchesToFront(dueStates, wasMissed).map((state) => state.questionId);
+  return findReviewStates(questions, reviewStates).filter((state) => isDue(state, today));
 }
 
 function getUnseenIds({ bank, reviewStates }: StudySnapshot, chapterId: number): string[] {
@@ -121,6 +145,6 @@ function getIds(questions: readonly Question[]): string[] {
   return questions.map((question) => question.id);
 }
 
-function moveMatchesToFront<Item>(items: Item[], isMatch: (item: Item) => boolean): Item[] {
-  return [...items.filter(isMatch), ...items.filter((item) => !isMatch(item))];
+function compareIsoDates(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
 }

@@ -36,4 +36,7 @@ export const VERSION_2_SQL = `
   ALTER TABLE ExamResult ADD COLUMN flaggedQuestionIds TEXT NOT NULL DEFAULT '[]'
     CHECK (json_valid(flaggedQuestionIds));
   ALTER TABLE ExamResult ADD COLUMN practicedCount INTEGER CHECK (practicedCount >= 0);
+
+  -- Finds a question's last miss, and the correct answers after it.
+  CREATE INDEX AnswerLogByOutcome ON AnswerLog (questionId, correct);
 `;
