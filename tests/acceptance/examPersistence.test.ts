@@ -26,10 +26,10 @@ describe('a mock exam after a restart', () => {
 
     await restartApp(device);
     await resumeExam();
-    await pressButton('All questions');
 
     expect(getDisplayedQuestion().id).toBe('c1-003');
     expect(getChoice('wrong')).toBeChecked();
+    await pressButton('All questions');
     expect(screen.getByText('3 answered · 17 blank · 1 flagged')).toBeOnTheScreen();
   });
 

@@ -13,7 +13,7 @@ import { revokePurchase } from '../support/serviceInteractions';
 import { getQuestion } from '../support/testContent';
 
 function listMissRows() {
-  return screen.queryAllByRole('button', { name: /^Ch\. \d/ });
+  return screen.queryAllByRole('button', { name: /^Question \d+ · Missed/ });
 }
 
 describe('the result of a mock exam', () => {
@@ -77,7 +77,7 @@ describe('the result of a mock exam', () => {
         '0/1',
         'History',
         '1/2',
-        'Missed questions',
+        'Your answers',
       ].join(''),
       { exact: false },
     );

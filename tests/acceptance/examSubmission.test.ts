@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { allowConsoleOutput } from '../support/consoleGuard';
 import {
@@ -9,7 +9,8 @@ import {
   pressButtonTwice,
 } from '../support/interactions';
 import { renderExam, resumeExam, submitExam } from '../support/mockExam';
-import { resumeAppAt } from '../support/renderApp';
+import { resumeAppAt, waitForIdle } from '../support/renderApp';
+import { DISTANT_POINT, tapControl } from '../support/taps';
 import { getQuestion } from '../support/testContent';
 import { createReviewState, TODAY, TOMORROW, YESTERDAY } from '../support/testData';
 
@@ -167,8 +168,9 @@ describe('the submission transaction', () => {
   it('does not replace Home when the exam is closed before the commit', async () => {
     await renderExam({ correctCount: 20, currentIndex: 19 });
 
-    fireEvent.press(getButton('Submit'));
-    await pressButton('Close');
+    tapControl(getButton('Submit'));
+    tapControl(getButton('Close'), DISTANT_POINT);
+    await waitForIdle();
 
     expect(screen.getByLabelText('20 answers')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import type { MockExam } from '../../utils/exam/mockExam';
 import { Icon } from '../primitives/Icon';
@@ -9,13 +9,29 @@ import { createStylesHook } from '../theme/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
-type ExamGridProps = { exam: MockExam; onSelect: (itemIndex: number) => void };
+type ExamGridProps = {
+  exam: MockExam;
+  /** The item whose row is centered when the grid opens. */
+  initialIndex: number;
+  onSelect: (itemIndex: number) => void;
+};
 
-export function ExamGrid({ exam, onSelect }: ExamGridProps): ReactElement {
+const COLUMN_COUNT = 5;
+const ROW_HEIGHT = MIN_TARGET_SIZE + spacing.sm;
+
+export function ExamGrid({ exam, initialIndex, onSelect }: ExamGridProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function centerInitialRow({ nativeEvent }: LayoutChangeEvent): void {
+    const rowCenter = (Math.floor(initialIndex / COLUMN_COUNT) + 0.5) * ROW_HEIGHT;
+    const y = Math.max(0, rowCenter - nativeEvent.layout.height / 2);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }
+
   return (
-    <View style={styles.grid}>
+    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.grid} onLayout={centerInitialRow}>
       {exam.items.map(({ questionId, chosenIndex, isFlagged }, itemIndex) => {
         const isAnswered = chosenIndex !== null;
         const questionNumber = itemIndex + 1;
@@ -46,7 +62,7 @@ export function ExamGrid({ exam, onSelect }: ExamGridProps): ReactElement {
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -56,15 +72,18 @@ const useStyles = createStylesHook((colors) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     rowGap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
   },
   cell: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: '18%',
+    width: `${100 / COLUMN_COUNT - 2}%`,
     height: MIN_TARGET_SIZE,
     borderRadius: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   answered: { borderColor: colors.primary, backgroundColor: colors.primary },
   current: { borderWidth: 3, borderColor: colors.accent },

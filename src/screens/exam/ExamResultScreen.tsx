@@ -1,89 +1,86 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { ExamSummary } from './ExamSummary';
+import { RecommendedLessons } from './RecommendedLessons';
 import { ChapterScoreRow } from '../../components/exam/ChapterScoreRow';
+import { ResultItemRow } from '../../components/exam/ResultItemRow';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { RowCard } from '../../components/primitives/Card';
 import { CardList } from '../../components/primitives/CardList';
-import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
+import { ChipButton } from '../../components/primitives/Chip';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
-import { StatRow } from '../../components/primitives/StatRow';
-import { Text } from '../../components/primitives/Text';
-import { QuestionRow } from '../../components/question/QuestionRow';
 import { Confetti } from '../../components/result/Confetti';
-import { ScoreSummary } from '../../components/result/ScoreSummary';
+import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import { startRetrySet } from '../../state/actions/studySet';
 import { useFullBank, useUnlockedBank } from '../../state/hooks';
+import { useLockedCount } from '../../state/locking';
 import { useStores } from '../../state/storesContext';
-import { getChoiceText } from '../../utils/content/bank';
-import {
-  calculateChapterScores,
-  calculateScore,
-  countAnswersToPass,
-  formatDuration,
-  PASS_PERCENT,
-} from '../../utils/exam/mockExam';
+import { findQuestions } from '../../utils/content/bank';
+import { listMissedThenFlagged, listResultItems } from '../../utils/exam/examResult';
+import { calculateChapterScores } from '../../utils/exam/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
+import { LockedCountLink } from '../shared/LockedCountLink';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'>): ReactElement {
-  const { type, items, durationMs } = route.params.result;
-  const { t, language } = useTranslation();
+  const { result } = route.params;
+  const { t } = useTranslation();
   const { openQuestion } = useStudyNavigation();
   const stores = useStores();
   const bank = useUnlockedBank();
-  const chapterScores = calculateChapterScores(items, useFullBank());
-  const examScore = calculateScore(items);
-  const { correctCount, totalCount, percent, isPassed } = examScore;
-  const misses = items.flatMap(({ questionId, chosenIndex, isCorrect }) => {
-    const question = bank.questionsById.get(questionId);
-    return question && !isCorrect ? { question, chosenIndex } : [];
-  });
+  const [shouldShowAll, setShouldShowAll] = useState(false);
+  const chapterScores = calculateChapterScores(result.items, useFullBank());
+  const missedIds = result.items.flatMap((item) => (item.isCorrect ? [] : item.questionId));
+  const lockedMissCount = useLockedCount(missedIds);
+  const misses = findQuestions(bank, missedIds);
+  const allItems = listResultItems(result, bank);
+  const missedOrFlaggedItems = listMissedThenFlagged(allItems);
+  const hasFilter = missedOrFlaggedItems.length > 0;
 
   async function retryMisses(): Promise<void> {
-    const missedIds = misses.map(({ question }) => question.id);
     const commitResult = await startRetrySet(stores, { type: 'weak' }, missedIds);
     if (commitResult === 'changed') navigation.navigate('Quiz');
   }
 
   const listHeader = (
     <>
-      <ScoreSummary
-        correctCount={correctCount}
-        totalCount={totalCount}
-        isSuccess={isPassed}
-        headline={isPassed ? t('exam.passed') : t('exam.notPassed')}
-        caption={
-          isPassed
-            ? t('exam.passedCaption')
-            : t('exam.shortfall', { count: countAnswersToPass(examScore) })
-        }
-      />
-      <StatRow
-        stats={[
-          { label: t('stats.score'), value: `${percent}%` },
-          { label: t('stats.passMark'), value: `${PASS_PERCENT}%` },
-          { label: t('stats.timeTaken'), value: formatDuration(durationMs) },
-        ]}
-      />
+      <ExamSummary result={result} />
+      <RecommendedLessons misses={misses} />
       <SectionHeader title={t('exam.byChapter')} />
       <RowCard>
         {chapterScores.map(({ chapter, score }) => (
           <ChapterScoreRow key={chapter.id} chapter={chapter} score={score} />
         ))}
       </RowCard>
-      {misses.length > 0 && <SectionHeader title={t('result.missed')} />}
+      <LockedCountLink type="misses" count={lockedMissCount} />
+      {allItems.length > 0 && <SectionHeader title={t('exam.answers')} />}
+      {hasFilter && (
+        <View role="radiogroup" aria-label={t('exam.answers')} style={styles.filters}>
+          <ChipButton
+            label={t('exam.missedOrFlagged', { itemCount: missedOrFlaggedItems.length })}
+            isSelected={!shouldShowAll}
+            onPress={() => setShouldShowAll(false)}
+          />
+          <ChipButton
+            label={t('exam.allItems', { itemCount: allItems.length })}
+            isSelected={shouldShowAll}
+            onPress={() => setShouldShowAll(true)}
+          />
+        </View>
+      )}
     </>
   );
 
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t(`exam.types.${type}`)} />}
+      header={<ScreenHeader title={t(`exam.types.${result.type}`)} />}
       footer={
         <ButtonRow>
           <Button
@@ -94,30 +91,23 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
           {misses.length > 0 && <Button label={t('result.retryMissed')} onPress={retryMisses} />}
         </ButtonRow>
       }
-      overlay={
-        <>
-          {correctCount === totalCount && <Confetti />}
-          <DoubleTapGuard />
-        </>
-      }
+      overlay={missedIds.length === 0 && <Confetti />}
     >
       <CardList
-        items={misses}
+        items={hasFilter && !shouldShowAll ? missedOrFlaggedItems : allItems}
         header={listHeader}
         footer={<AdBanner />}
-        renderRow={({ question, chosenIndex }) => (
-          <QuestionRow question={question} onPress={openQuestion}>
-            <Text variant="caption" color="danger">
-              {chosenIndex === null
-                ? t('exam.leftBlank')
-                : t('exam.yourAnswer', { text: getChoiceText(question[language], chosenIndex) })}
-            </Text>
-            <Text variant="caption" color="success">
-              {t('quiz.answer', { text: getChoiceText(question[language], question.correctIndex) })}
-            </Text>
-          </QuestionRow>
-        )}
+        renderRow={(item) => <ResultItemRow item={item} onPress={openQuestion} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.sm,
+  },
+});

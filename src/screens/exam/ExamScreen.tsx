@@ -1,34 +1,34 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { ExamDialog, getNextDialogStep, type ExamDialogStep } from './ExamDialog';
+import { ExamQuestion } from './ExamQuestion';
 import { ExamTimer } from './ExamTimer';
+import { ExamOverview } from '../../components/exam/ExamOverview';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
-import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
+import { ConfirmActions } from '../../components/primitives/Dialog';
 import { IconButton } from '../../components/primitives/IconButton';
+import { usePressGuard } from '../../components/primitives/pressGuardContext';
 import { Screen } from '../../components/primitives/Screen';
-import { ChoiceList } from '../../components/question/ChoiceList';
-import { QuestionCounter } from '../../components/question/QuestionCounter';
-import { QuestionStem } from '../../components/question/QuestionStem';
 import { useTranslation } from '../../components/translation';
-import { moveToExamItem, submitExam, updateExamItem } from '../../state/actions/mockExam';
-import { useUnlockedBank } from '../../state/hooks';
+import { moveToExamItem, submitExam } from '../../state/actions/mockExam';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { getTimeLimitMs } from '../../utils/exam/mockExam';
+import { getNextOverviewStep, type OverviewStep } from '../../utils/exam/examOverview';
+import { getTimeLimitMs, listBlankIndexes } from '../../utils/exam/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | null {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const stores = useStores();
-  const bank = useUnlockedBank();
+  const { blockPresses } = usePressGuard();
   const exam = useScreenStore(stores.exam, (state) => state.exam);
   const isExpired = useScreenStore(
     stores.exam,
     (state) => state.exam !== null && state.elapsedMs >= getTimeLimitMs(state.exam.type),
   );
-  const [dialogStep, setDialogStep] = useState<ExamDialogStep | null>(null);
+  const [overviewStep, setOverviewStep] = useState<OverviewStep | null>(null);
+  // Set by "Answer them": Back and Next then visit only these items.
+  const [blankIndexes, setBlankIndexes] = useState<number[] | null>(null);
 
   const submitAndShowResult = useCallback(async () => {
     const result = await submitExam(stores);
@@ -36,104 +36,110 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
   }, [stores, navigation]);
 
   useEffect(() => {
-    if (isExpired) void submitAndShowResult();
-  }, [isExpired, submitAndShowResult]);
+    if (isExpired) void submitAndShowResult().then(blockPresses);
+  }, [isExpired, submitAndShowResult, blockPresses]);
+
+  useEffect(() => {
+    if (!overviewStep) return;
+    // Going back closes the grid, not the exam. A submission or a relock still removes the screen.
+    return navigation.addListener('beforeRemove', (event) => {
+      if (event.data.action.type !== 'GO_BACK') return;
+      event.preventDefault();
+      setOverviewStep(null);
+    });
+  }, [navigation, overviewStep]);
 
   if (!exam) return null;
-  const { currentIndex } = exam;
-  const item = exam.items[currentIndex];
-  const question = item && bank.questionsById.get(item.questionId);
-  if (!question) return null;
-
+  const itemIndexes = blankIndexes ?? [...exam.items.keys()];
+  const previousIndex = itemIndexes.filter((itemIndex) => itemIndex < exam.currentIndex).at(-1);
+  const nextIndex = itemIndexes.find((itemIndex) => itemIndex > exam.currentIndex);
   // An expired exam stays on screen only if its automatic submission failed.
-  const shouldOfferSubmit = currentIndex === exam.items.length - 1 || isExpired;
+  const shouldOfferSubmit = nextIndex === undefined || isExpired;
 
-  const requestSubmit = (): void => {
-    const nextStep = isExpired ? null : getNextDialogStep(exam, dialogStep);
-    setDialogStep(nextStep);
-    if (nextStep === null) void submitAndShowResult();
+  const requestSubmit = async (): Promise<void> => {
+    const nextStep = isExpired ? null : getNextOverviewStep(exam, overviewStep);
+    if (nextStep) {
+      setOverviewStep(nextStep);
+    } else {
+      await submitAndShowResult();
+    }
   };
 
-  const jumpToItem = (itemIndex: number): void => {
-    setDialogStep(null);
-    void moveToExamItem(stores, itemIndex);
+  // The grid closes after the move, so that the previous question does not flash.
+  const jumpToItem = async (itemIndex: number): Promise<void> => {
+    await moveToExamItem(stores, itemIndex);
+    setOverviewStep(null);
+  };
+
+  const selectGridItem = (itemIndex: number): Promise<void> => {
+    setBlankIndexes(null);
+    return jumpToItem(itemIndex);
+  };
+
+  const answerBlanks = (): Promise<void> => {
+    const indexes = listBlankIndexes(exam);
+    setBlankIndexes(indexes);
+    return jumpToItem(Math.min(...indexes));
   };
 
   const header = (
     <ScreenHeader
-      backStyle="close"
+      backStyle={overviewStep ? 'back' : 'close'}
       trailing={
-        <IconButton
-          icon="grid-outline"
-          color="primary"
-          size={23}
-          label={t('exam.overview')}
-          onPress={() => setDialogStep('overview')}
-        />
+        overviewStep ? undefined : (
+          <IconButton
+            icon="grid-outline"
+            color="primary"
+            size={23}
+            label={t('exam.overview')}
+            onPress={() => setOverviewStep('browse')}
+          />
+        )
       }
     >
       <ExamTimer />
     </ScreenHeader>
   );
 
+  if (overviewStep) {
+    const hasBlanksWarning = overviewStep === 'confirmBlanks';
+    const actions = (
+      <ConfirmActions
+        cancelLabel={hasBlanksWarning ? t('exam.answerBlanks') : t('exam.keepGoing')}
+        confirmLabel={hasBlanksWarning ? t('exam.submitAnyway') : t('exam.submitExam')}
+        onCancel={hasBlanksWarning ? answerBlanks : () => setOverviewStep(null)}
+        onConfirm={requestSubmit}
+      />
+    );
+    return (
+      <Screen isScrollable={false} header={header} footer={actions}>
+        <ExamOverview exam={exam} step={overviewStep} onSelect={selectGridItem} />
+      </Screen>
+    );
+  }
+
   const footer = (
     <ButtonRow>
       <Button
         variant="secondary"
         label={t('exam.back')}
-        isDisabled={currentIndex === 0}
-        onPress={() => jumpToItem(currentIndex - 1)}
+        isDisabled={previousIndex === undefined}
+        onPress={() => moveToExamItem(stores, previousIndex ?? exam.currentIndex)}
       />
       {shouldOfferSubmit ? (
         <Button label={t('exam.submit')} onPress={requestSubmit} />
       ) : (
-        <Button label={t('common.next')} onPress={() => jumpToItem(currentIndex + 1)} />
+        <Button
+          label={blankIndexes ? t('exam.nextBlank') : t('common.next')}
+          onPress={() => moveToExamItem(stores, nextIndex)}
+        />
       )}
     </ButtonRow>
   );
 
   return (
-    <Screen
-      pageIndex={currentIndex}
-      header={header}
-      footer={footer}
-      overlay={shouldOfferSubmit && <DoubleTapGuard />}
-    >
-      <QuestionCounter
-        index={currentIndex}
-        totalCount={exam.items.length}
-        color="primary"
-        height={8}
-      />
-      <QuestionStem stem={question[language].stem} />
-      <ChoiceList
-        question={question}
-        choiceOrder={item.choiceOrder}
-        choiceRole="radio"
-        getStatus={(choiceIndex) => (choiceIndex === item.chosenIndex ? 'selected' : 'idle')}
-        onChoose={
-          isExpired
-            ? undefined
-            : (chosenIndex) => updateExamItem(stores, currentIndex, { chosenIndex })
-        }
-      />
-      <View>
-        <Button
-          variant="plain"
-          icon={item.isFlagged ? 'flag' : 'flag-outline'}
-          label={item.isFlagged ? t('exam.unflag') : t('exam.flag')}
-          onPress={() => updateExamItem(stores, currentIndex, { isFlagged: !item.isFlagged })}
-        />
-      </View>
-      {dialogStep && (
-        <ExamDialog
-          exam={exam}
-          step={dialogStep}
-          onJump={jumpToItem}
-          onSubmit={requestSubmit}
-          onDismiss={() => setDialogStep(null)}
-        />
-      )}
+    <Screen pageIndex={exam.currentIndex} header={header} footer={footer}>
+      <ExamQuestion exam={exam} isExpired={isExpired} />
     </Screen>
   );
 }

@@ -81,7 +81,11 @@ export function getTimeLimitMs(type: ExamType): number {
 }
 
 export function countBlankItems(exam: MockExam): number {
-  return exam.items.filter((item) => item.chosenIndex === null).length;
+  return listBlankIndexes(exam).length;
+}
+
+export function listBlankIndexes(exam: MockExam): number[] {
+  return exam.items.flatMap((item, itemIndex) => (item.chosenIndex === null ? itemIndex : []));
 }
 
 export function scoreItems(exam: MockExam, bank: Bank): ScoredItem[] {

@@ -5,9 +5,7 @@ export type PaperResult = ExamResult & { paperId: PaperId };
 
 /** Returns the first result of each submitted paper, in the order of submission. */
 export function listFirstSittings(results: readonly ExamResult[]): PaperResult[] {
-  return results
-    .filter(isPaperResult)
-    .filter((result) => findFirstSitting(results, result.paperId) === result);
+  return results.filter(isPaperResult).filter((result) => !isRetake(result, results));
 }
 
 export function findFirstSitting(
@@ -24,6 +22,11 @@ export function listSubmittedPaperIds(results: readonly ExamResult[]): PaperId[]
 /** Includes a paper that was started but never submitted. */
 export function listUnsatPaperIds(results: readonly ExamResult[]): PaperId[] {
   return PAPER_IDS.filter((paperId) => !findFirstSitting(results, paperId));
+}
+
+/** `result` must be an element of `results`. */
+export function isRetake(result: ExamResult, results: readonly ExamResult[]): boolean {
+  return result.paperId !== null && findFirstSitting(results, result.paperId) !== result;
 }
 
 function isPaperResult(result: ExamResult): result is PaperResult {
