@@ -10,6 +10,7 @@ import { emulateLargestText } from './browser/emulateLargestText';
 import { createFakeAdSlot } from './FakeAdSlot';
 import { FakeBilling } from './FakeBilling';
 import { FakeReminders } from './FakeReminders';
+import { FaultyDateTimePicker } from './FaultyDateTimePicker';
 import { parseScenario } from './scenario';
 import { archiveScenarioDatabase, openScenarioDatabase } from './scenarioDatabase';
 import { App, type AppProps } from '../src/App';
@@ -21,6 +22,7 @@ import { systemBackupFiles } from '../src/state/services/systemBackupFiles';
 
 const scenario = parseScenario(getLinkingURL());
 const isBrowser = Platform.OS === 'web';
+const DateTimePicker = isBrowser ? BrowserDateTimePicker : NativeDateTimePicker;
 const previewBackupFiles =
   scenario.backupPlatform === 'android' ? browserBackupFilesWithDirectory : browserBackupFiles;
 
@@ -49,7 +51,7 @@ const appProps: AppProps = {
   },
   components: {
     AdSlot: scenario.adStatus === 'house' ? HouseAdSlot : createFakeAdSlot(scenario.adStatus),
-    DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
+    DateTimePicker: scenario.renderFault === 'picker' ? FaultyDateTimePicker : DateTimePicker,
   },
 };
 

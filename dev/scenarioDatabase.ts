@@ -30,11 +30,12 @@ export async function openScenarioDatabase(scenario: Scenario): Promise<SqlConne
   if (scenario.sampleAnswerCount > 0 || scenario.sampleMemoCount > 0) {
     await writeSampleDataIfEmpty(connection, scenario);
   }
-  if (scenario.databaseFault === 'write') {
+  if (scenario.databaseFault === 'write' || scenario.databaseFault === 'purchase') {
+    const tableName = scenario.databaseFault === 'write' ? 'AnswerLog' : 'Entitlement';
     await migrateDatabase(connection);
     await connection.execAsync(
-      `CREATE TEMP TRIGGER InjectedFault BEFORE INSERT ON AnswerLog
-       BEGIN SELECT RAISE(ABORT, 'Injected fault: databaseFault=write'); END`,
+      `CREATE TEMP TRIGGER InjectedFault BEFORE INSERT ON ${tableName}
+       BEGIN SELECT RAISE(ABORT, 'Injected fault: databaseFault=${scenario.databaseFault}'); END`,
     );
   }
   if (scenario.databaseFault === 'hang') {

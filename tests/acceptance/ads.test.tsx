@@ -5,6 +5,7 @@ import { ScrollView, Text } from 'react-native';
 import { createFakeAdSlot } from '../../dev/FakeAdSlot';
 import { HouseAdSlot } from '../../src/components/platform/HouseAdSlot';
 import type { AdSlotProps } from '../../src/components/platform/platformComponents';
+import { allowConsoleOutput } from '../support/consoleGuard';
 import { answerQuestion, answerQuestions, getButton, pressButton } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { queryAd } from '../support/serviceInteractions';
@@ -125,6 +126,28 @@ describe('ad loading', () => {
 
     expect(screen.queryByText('Ad placeholder', { includeHiddenElements: true })).toBeNull();
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('an ad that throws', () => {
+  function EffectFaultAdSlot({ onLoad }: AdSlotProps) {
+    useEffect(() => {
+      onLoad();
+      throw new Error('Injected fault in an effect');
+    }, [onLoad]);
+    return <Text>Ad placeholder</Text>;
+  }
+
+  it.each([
+    ['while rendering', createFakeAdSlot('throws')],
+    ['in an effect', EffectFaultAdSlot],
+  ])('%s collapses its slot and leaves Home usable', async (_description, AdSlot) => {
+    allowConsoleOutput(/Injected fault/);
+
+    await renderApp({ components: { AdSlot } });
+
+    expect(getButton('Settings')).toBeOnTheScreen();
+    expect(queryAd()).toBeNull();
   });
 });
 

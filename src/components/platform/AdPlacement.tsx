@@ -2,10 +2,11 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePlatformComponents } from './platformComponents';
+import { ErrorBoundary } from '../primitives/ErrorBoundary';
 
 const LOAD_TIMEOUT_MS = 3000;
 
-/** Takes no space until the ad has loaded, and unmounts it on error or after LOAD_TIMEOUT_MS. */
+/** Takes no space until the ad has loaded, and unmounts it if it fails, throws or times out. */
 export function AdPlacement({ onOpenUnlock }: { onOpenUnlock: () => void }): ReactElement | null {
   const { AdSlot } = usePlatformComponents();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
@@ -20,8 +21,10 @@ export function AdPlacement({ onOpenUnlock }: { onOpenUnlock: () => void }): Rea
 
   if (status === 'failed') return null;
   return (
-    <View style={{ display: status === 'loaded' ? 'flex' : 'none' }}>
-      <AdSlot onLoad={markLoaded} onError={markFailed} onOpenUnlock={onOpenUnlock} />
-    </View>
+    <ErrorBoundary renderFallback={() => null}>
+      <View style={{ display: status === 'loaded' ? 'flex' : 'none' }}>
+        <AdSlot onLoad={markLoaded} onError={markFailed} onOpenUnlock={onOpenUnlock} />
+      </View>
+    </ErrorBoundary>
   );
 }
