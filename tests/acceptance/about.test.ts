@@ -24,7 +24,10 @@ describe('About', () => {
 
   it.each([
     ['An unofficial study aid', /not affiliated with or endorsed by/],
-    ['How the questions were made', /written and translated by an AI model.*no expert review/],
+    [
+      'How the content was made',
+      /lessons, glossary.*exam papers.*written and translated by an AI model.*no expert review/,
+    ],
     ['Not medical advice', /for exam study only/],
     ['Privacy', /no account, analytics or tracking/],
   ])('has the statement "%s"', (heading, expectedText) => {
