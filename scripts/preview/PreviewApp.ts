@@ -43,7 +43,7 @@ export class PreviewApp {
     ]);
     await this.page.goto(`/?${new URLSearchParams(entries)}`);
     await this.page.getByRole('heading').first().waitFor();
-    if (scenario.ownedProductId) {
+    if (scenario.ownedProductId && scenario.purchaseResult !== 'offline') {
       const lockedLabel = this.t('chapter.lockedLabel', { title: this.getChapterTitle(2) });
       await this.getButton(lockedLabel).waitFor({ state: 'hidden' });
     }

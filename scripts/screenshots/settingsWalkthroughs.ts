@@ -1,54 +1,8 @@
 import type { Walkthrough } from './walkthrough';
 
 export const settingsWalkthroughs: Record<string, Walkthrough> = {
-  async captureUnlock(app, captureState) {
-    const { t, page } = app;
-    await app.launchApp();
-    await app.openChapter(4);
-    await app.getText('¥600').waitFor();
-    await captureState('unlock');
-    await app.pressControl(
-      page.getByRole('radio', { name: t('unlock.products.unlock_all.title') }),
-    );
-    await app.pressButton(t('unlock.buyFor', { price: '¥600' }));
-    await app.getText(t('unlock.successTitle')).waitFor();
-    await captureState('unlock-success');
-    await app.goBack();
-    await app.pressButton(t('settings.title'));
-    await app.pressRow(t('purchases.removeAds'));
-    await app.getText('¥900').waitFor();
-    await captureState('unlock-owns-questions');
-    await app.pressButton(t('unlock.buyFor', { price: '¥900' }));
-    await app.pressButton(t('common.done'));
-    await captureState('settings-owns-bundle');
-    await app.pressRow(t('purchases.owned'));
-    await captureState('unlock-owns-bundle');
-  },
-
-  async captureStoreFailures(app, captureState) {
-    const { t } = app;
-    await app.launchApp({ storeDelayMs: 600_000 });
-    await app.openChapter(2);
-    await captureState('unlock-loading');
-    await app.pressButton(t('unlock.buy'));
-    await captureState('unlock-buying');
-    await app.launchApp({ purchaseResult: 'offline', storeDelayMs: 0 });
-    await app.openChapter(2);
-    await captureState('unlock-offline');
-    await app.pressButton(t('unlock.buy'));
-    await captureState('unlock-offline-buy');
-    for (const purchaseResult of ['pending', 'error', 'cancelled'] as const) {
-      await app.launchApp({ purchaseResult, storeDelayMs: 0 });
-      await app.openChapter(2);
-      await app.pressButton(t('unlock.buyFor', { price: '¥900' }));
-      await captureState(`unlock-${purchaseResult}`);
-    }
-    await app.pressButton(t('purchases.restore'));
-    await captureState('unlock-nothing-to-restore');
-  },
-
   async captureSettings(app, captureState) {
-    const { t, page } = app;
+    const { t } = app;
     await app.launchApp({ notificationPermission: 'denied' });
     await app.pressButton(t('settings.title'));
     await app.toggleSwitch();
@@ -103,7 +57,9 @@ export const settingsWalkthroughs: Record<string, Walkthrough> = {
   },
 
   async captureFaults(app, captureState) {
-    await app.launchApp({ adStatus: 'throws' });
+    await app.launchApp({ renderFault: 'picker' });
+    await app.pressButton(app.t('settings.title'));
+    await app.pressRow(app.t('examDate.title'));
     await captureState('render-failed');
     await app.launchApp({ databaseFault: 'open' });
     await captureState('database-open-failed');

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { applyPurchaseEvent, verifyOwnership } from './actions/entitlements';
+import { verifyOwnership, watchPurchases } from './actions/entitlements';
 import { retryFailedMemos } from './actions/memos';
 import { refreshReminderPermission } from './actions/reminderPermission';
 import { applyLanguage } from './actions/settings';
@@ -44,7 +44,7 @@ export function startLifecycle(stores: Stores): () => void {
     else void flushRebuild();
   });
   const unsubscribeFunctions = [
-    stores.services.billing.subscribeToPurchases((event) => void applyPurchaseEvent(stores, event)),
+    watchPurchases(stores),
     stores.progress.subscribe(deferRebuild),
     stores.entitlements.subscribe(requestRebuild),
     // A reset and an import also write the settings, so their rebuild is not deferred.

@@ -4,16 +4,21 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { loadBank } from './bank';
 import { prepareDatabase, type Database } from './database/database';
 import { selectEntitlements } from './database/entitlements';
+import { selectPendingPurchases } from './database/pendingPurchases';
 import { selectSettings } from './database/settings';
 import type { Services } from './services/services';
 import { readStudyState, type StudyState } from './studyState';
 import { createFreeBank, type Bank } from '../utils/content/bank';
-import type { Entitlement } from '../utils/entitlements';
+import type { Purchase } from '../utils/entitlements';
 import { getLocalDay, type LocalDay } from '../utils/localDay';
+import type { Ownership } from '../utils/ownership';
 import type { Settings } from '../utils/settings';
 import type { ToastMessage } from '../utils/toast';
 
-type EntitlementState = { entitlements: Entitlement[]; isPurchasePending: boolean };
+type EntitlementState = Ownership & {
+  /** Paid for, but the write of the entitlement failed. */
+  unsavedPurchases: Purchase[];
+};
 
 /** The stores hold data only. The functions in actions/ take `Stores` and change them. */
 export type Stores = {
@@ -42,6 +47,7 @@ export async function createStores(services: Services, i18n: I18n): Promise<Stor
     const bank = loadBank(services.content);
     const studyState = await readStudyState(connection, bank);
     const entitlements = await selectEntitlements(connection);
+    const pendingPurchases = await selectPendingPurchases(connection);
     const settings = await selectSettings(connection);
     return {
       services,
@@ -56,7 +62,8 @@ export async function createStores(services: Services, i18n: I18n): Promise<Stor
       bookmarks: createStore(() => studyState.bookmarks),
       entitlements: createStore<EntitlementState>(() => ({
         entitlements,
-        isPurchasePending: false,
+        pendingPurchases,
+        unsavedPurchases: [],
       })),
       settings: createStore(() => settings),
       calendar: createStore(() => ({ today: getLocalDay(services.clock.getNow()) })),

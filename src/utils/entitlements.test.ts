@@ -23,6 +23,8 @@ describe('createEntitlement', () => {
       unlockAll: true,
       noAds: expectedNoAds,
       verifiedAt: '2027-10-10T03:00:00.000Z',
+      omissionCount: 0,
+      firstOmittedAt: null,
     });
   });
 });

@@ -6,7 +6,13 @@ export type Purchase = { productId: ProductId; transactionId: string };
 
 export type EntitlementFlags = { unlockAll: boolean; noAds: boolean };
 
-export type Entitlement = Purchase & EntitlementFlags & { verifiedAt: string };
+export type Entitlement = Purchase &
+  EntitlementFlags & {
+    verifiedAt: string;
+    /** How many successful store replies in a row have lacked the product. */
+    omissionCount: number;
+    firstOmittedAt: string | null;
+  };
 
 export function createEntitlement({ productId, transactionId }: Purchase, now: Date): Entitlement {
   return {
@@ -15,6 +21,8 @@ export function createEntitlement({ productId, transactionId }: Purchase, now: D
     unlockAll: true,
     noAds: productId === 'unlock_all_no_ads',
     verifiedAt: now.toISOString(),
+    omissionCount: 0,
+    firstOmittedAt: null,
   };
 }
 
@@ -30,36 +38,7 @@ export function isRelock(previous: readonly Entitlement[], next: readonly Entitl
   return combineFlags(previous).unlockAll && !combineFlags(next).unlockAll;
 }
 
-export function addPurchases(
-  entitlements: readonly Entitlement[],
-  purchases: readonly Purchase[],
-  now: Date,
-): Entitlement[] {
-  return PRODUCT_IDS.flatMap((productId) => {
-    const purchase = findProduct(purchases, productId);
-    return purchase
-      ? createEntitlement(purchase, now)
-      : (findProduct(entitlements, productId) ?? []);
-  });
-}
-
-/** Matches the store's list of `purchases`, except for a product that changed after the request. */
-export function applyOwnershipReply(
-  entitlements: readonly Entitlement[],
-  entitlementsAtRequest: readonly Entitlement[],
-  purchases: readonly Purchase[],
-  now: Date,
-): Entitlement[] {
-  return PRODUCT_IDS.flatMap((productId) => {
-    const entitlement = findProduct(entitlements, productId);
-    const isReplyStale = entitlement !== findProduct(entitlementsAtRequest, productId);
-    if (isReplyStale) return entitlement ?? [];
-    const purchase = findProduct(purchases, productId);
-    return purchase ? createEntitlement(purchase, now) : [];
-  });
-}
-
-function findProduct<Entry extends Purchase>(
+export function findProduct<Entry extends { productId: ProductId }>(
   entries: readonly Entry[],
   productId: ProductId,
 ): Entry | undefined {

@@ -195,7 +195,7 @@ describe('matches in locked chapters', () => {
     await typeQuery('injera');
 
     await pressButton('1 match in locked chapters');
-    await pressButton(/^Buy for/);
+    await pressButton(/^Buy/);
     await pressButton('Done');
 
     expect(listResultIds()).toEqual(['c4-042']);

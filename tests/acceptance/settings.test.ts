@@ -77,7 +77,7 @@ describe('the Unlock entry in Settings', () => {
 
   it('reads "Owned" on the return from buying the bundle', async () => {
     await pressButton('Unlock all questions');
-    await pressButton('Buy for ¥900');
+    await pressButton(/^Buy/);
 
     await pressButton('Done');
 

@@ -21,22 +21,45 @@ describe('Unlock for a free user', () => {
     expect(screen.getByRole('radio', { name: /no ads/ })).toHaveTextContent(/7,49 €/);
   });
 
-  it("puts the selected product's price on Buy", async () => {
+  it("puts the selected product's name and price on Buy", async () => {
     await renderApp();
     await openUnlock();
 
     await pressRadio(/^Unlock all questions/);
 
-    expect(getButton('Buy for ¥600')).toBeEnabled();
+    expect(getButton('Buy “Unlock all questions” for ¥600')).toBeEnabled();
   });
 
-  it('says what a purchase includes and that it is paid once', async () => {
+  it.each([
+    '25 more illustrated lessons',
+    '250 more explained questions',
+    'The whole 3-term glossary',
+    /^One payment, no subscription/,
+    /AI-written and model-checked.*no expert review/,
+  ])('says %s', async (expectedText) => {
     await renderApp();
 
     await openUnlock();
 
-    expect(screen.getByText('250 more explained questions')).toBeOnTheScreen();
-    expect(screen.getByText('One payment. No subscription.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('lists the three exam papers', async () => {
+    await renderApp();
+
+    await openUnlock();
+
+    expect(screen.getAllByText(/^Paper [123]$/)).toHaveLength(3);
+    expect(screen.getAllByText('100 questions you have never seen')).toHaveLength(3);
+  });
+
+  it('shows the lesson titles of the tapped chapter only, and none of their text', async () => {
+    await renderApp();
+
+    await openUnlock();
+
+    expect(screen.getAllByText(/^Lesson 4-/)).toHaveLength(5);
+    expect(screen.queryByText(/^Lesson [^4]-|^Introduction|^Paragraph/)).toBeNull();
   });
 
   it('shows a spinner for each price while the products load', async () => {
@@ -73,7 +96,7 @@ describe('Unlock for a free user', () => {
 
     await pressButton('Try again');
 
-    expect(getButton('Buy for ¥900')).toBeOnTheScreen();
+    expect(getButton('Buy “All questions, no ads” for ¥900')).toBeOnTheScreen();
     expect(screen.queryByText("Prices didn't load")).toBeNull();
   });
 });
@@ -97,13 +120,13 @@ describe('Unlock for an owner of unlock_all', () => {
     await openUnlockAsOwner();
 
     expect(screen.getByText(/adds only ad removal, at its full price/)).toBeOnTheScreen();
-    expect(getButton('Buy for ¥900')).toBeOnTheScreen();
+    expect(getButton('Buy “All questions, no ads” for ¥900')).toBeOnTheScreen();
   });
 
   it('adds the bundle as a second Entitlement row', async () => {
     const device = await openUnlockAsOwner();
 
-    await pressButton('Buy for ¥900');
+    await pressButton('Buy “All questions, no ads” for ¥900');
 
     expect(screen.getByRole('heading', { name: 'Thank you!' })).toBeOnTheScreen();
     expect(getStoredProductIds(device)).toEqual(['unlock_all', 'unlock_all_no_ads']);

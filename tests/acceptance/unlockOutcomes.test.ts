@@ -10,6 +10,7 @@ import {
   openUnlock,
 } from '../support/serviceInteractions';
 
+const BUY_LABEL = 'Buy “All questions, no ads” for ¥900';
 const STORE_DELAY_MS = 10_000;
 
 async function buyBundle(outcome: PurchaseOutcome, delayMs = 0) {
@@ -17,7 +18,7 @@ async function buyBundle(outcome: PurchaseOutcome, delayMs = 0) {
   await openUnlock();
   device.billing.scriptedOutcomes.push(outcome);
   device.billing.delayMs = delayMs;
-  await pressButton('Buy for ¥900');
+  await pressButton(BUY_LABEL);
   return device;
 }
 
@@ -34,7 +35,7 @@ describe('a purchase in progress', () => {
     const buyProductSpy = jest.spyOn(billing, 'buyProduct');
     await openUnlock();
 
-    await pressButtonTwice('Buy for ¥900');
+    await pressButtonTwice(BUY_LABEL);
 
     expect(buyProductSpy).toHaveBeenCalledTimes(1);
   });
@@ -51,8 +52,8 @@ describe('a purchase in progress', () => {
 
 describe('a successful purchase', () => {
   it.each([
-    ['Unlock all questions', 'All six chapters and the full mock exam are open.'],
-    ['All questions, no ads', 'All six chapters and the full mock exam are open, with no ads.'],
+    ['Unlock all questions', 'All six chapters and the exam papers are open.'],
+    ['All questions, no ads', 'All six chapters and the exam papers are open, with no ads.'],
   ])('confirms what "%s" includes', async (productName, expectedMessage) => {
     await renderApp();
     await openUnlock();
@@ -87,7 +88,7 @@ describe('an unsuccessful purchase', () => {
   it('returns to the offer without a message when cancelled', async () => {
     await buyBundle('cancelled');
 
-    expect(getButton('Buy for ¥900')).toBeEnabled();
+    expect(getButton(BUY_LABEL)).toBeEnabled();
     expect(screen.queryByRole('alert')).toBeNull();
     expect(screen.queryByText('Purchase pending')).toBeNull();
   });
@@ -103,7 +104,7 @@ describe('an unsuccessful purchase', () => {
   it('can be retried after an error', async () => {
     const device = await buyBundle('error');
 
-    await pressButton('Buy for ¥900');
+    await pressButton(BUY_LABEL);
 
     expect(getStoredProductIds(device)).toEqual(['unlock_all_no_ads']);
   });
@@ -111,7 +112,7 @@ describe('an unsuccessful purchase', () => {
   it('no longer shows the error once the retry has succeeded', async () => {
     await buyBundle('error');
 
-    await pressButton('Buy for ¥900');
+    await pressButton(BUY_LABEL);
 
     expect(screen.queryByText(/couldn't complete the purchase/)).toBeNull();
   });

@@ -5,7 +5,7 @@ import { test } from './fixtures';
 test.beforeEach(async ({ app }) => {
   await app.launchApp();
   await app.openChapter(4);
-  await app.pressButton('Buy for ¥900');
+  await app.pressButton('Buy “All questions, no ads” for ¥900');
   await app.getText('Thank you!').waitFor();
 });
 

@@ -74,6 +74,8 @@ describe('database-v1.db', () => {
         noAds: false,
         transactionId: 'unlock_all-1',
         verifiedAt: '2027-10-08T23:01:00.000Z',
+        omissionCount: 0,
+        firstOmittedAt: null,
       },
     ]);
   });

@@ -129,7 +129,7 @@ export async function purchaseProduct(context: CommandContext, productId: Produc
   model.ownedProductIds.add(productId);
 }
 
-/** If `shouldNotify` is false, the app detects the revocation at its next launch. */
+/** If `shouldNotify` is false, the app detects the revocation in three launches over 14 days. */
 export async function revokeProducts(
   context: CommandContext,
   productIds: ProductId[],
@@ -140,7 +140,13 @@ export async function revokeProducts(
     await app.device.billing.revokePurchase(productId, { shouldNotify });
     model.ownedProductIds.delete(productId);
   }
-  await (shouldNotify ? jest.advanceTimersByTimeAsync(0) : restartApp(context));
+  if (!shouldNotify) {
+    for (const dayCount of [0, 0, 14]) {
+      jest.setSystemTime(Date.now() + dayCount * 24 * HOUR_MS);
+      await restartApp(context);
+    }
+  }
+  await jest.advanceTimersByTimeAsync(0);
   if (model.queue.some((entry) => model.isLocked(entry.questionId))) {
     recordCoverage(
       shouldNotify ? 'revocation event in a paid set' : 'silent revocation in a paid set',

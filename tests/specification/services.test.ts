@@ -124,7 +124,7 @@ describe('acceptance check 12: offline', () => {
     await renderOfflineApp();
     await openUnlock();
 
-    await pressButton('Buy');
+    await pressButton(/^Buy/);
 
     expect(screen.getByRole('alert')).toHaveTextContent(OFFLINE_MESSAGE);
   });

@@ -1,45 +1,64 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { LockedChapters } from './LockedChapters';
+import { LockedExams } from './LockedExams';
+import { LockedLessons } from './LockedLessons';
+import { PendingPurchaseDialog } from './PendingPurchaseDialog';
+import { ProductOptions } from './ProductOptions';
 import { UnlockBenefits } from './UnlockBenefits';
-import { useProducts } from './useProducts';
+import { findPrice, useProducts } from './useProducts';
 import { Button } from '../../components/primitives/Button';
 import { Notice } from '../../components/primitives/Notice';
-import { OptionCard } from '../../components/primitives/OptionCard';
 import { Screen } from '../../components/primitives/Screen';
 import { ScrollTarget } from '../../components/primitives/ScrollArea';
-import { Spinner } from '../../components/primitives/Spinner';
 import { Text } from '../../components/primitives/Text';
-import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import { buyProduct, restorePurchases } from '../../state/actions/purchases';
+import { useEntitlementFlags } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { PRODUCT_IDS, type ProductId } from '../../utils/entitlements';
+import { ScreenHeader } from '../shared/ScreenHeader';
 import { useAsyncAction } from '../shared/useAsyncAction';
 
 const BUNDLE_ID: ProductId = 'unlock_all_no_ads';
 
-type UnlockOfferProps = { header: ReactNode; ownsAllQuestions: boolean };
+/** Below this height, the benefits would push the products out of view. */
+const SHORT_SCREEN_HEIGHT = 780;
 
-export function UnlockOffer({ header, ownsAllQuestions }: UnlockOfferProps): ReactElement {
+/** `chapterId` is the locked chapter that led here. */
+export function UnlockOffer({ chapterId }: { chapterId?: number }): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
+  const { unlockAll } = useEntitlementFlags();
+  const { height, fontScale } = useWindowDimensions();
   const { products, reloadProducts } = useProducts();
-  const isPending = useScreenStore(stores.entitlements, (state) => state.isPurchasePending);
+  const pendingPurchase = useScreenStore(stores.entitlements, (state) =>
+    state.pendingPurchases.at(-1),
+  );
   const [selectedId, setSelectedId] = useState(BUNDLE_ID);
-  const [buySelectedProduct, isBuying] = useAsyncAction(() => buyProduct(stores, selectedId));
+  const [isConfirming, setIsConfirming] = useState(false);
   const [runRestore, isRestoring] = useAsyncAction(() => restorePurchases(stores));
-
-  function getPrice(productId: ProductId): string | undefined {
-    if (products.status !== 'success') return undefined;
-    return products.products.find(({ id }) => id === productId)?.price;
-  }
+  const [buySelectedProduct, isBuying] = useAsyncAction(() => {
+    setIsConfirming(false);
+    return buyProduct(stores, selectedId);
+  });
+  const isShortScreen = height / fontScale < SHORT_SCREEN_HEIGHT;
+  const getProductTitle = (productId: ProductId): string => t(`unlock.products.${productId}.title`);
 
   function getBuyLabel(): string {
     if (isBuying) return t('unlock.buying');
-    const price = getPrice(selectedId);
-    return price ? t('unlock.buyFor', { price }) : t('unlock.buy');
+    const product = getProductTitle(selectedId);
+    const price = findPrice(products, selectedId);
+    return price ? t('unlock.buyFor', { product, price }) : t('unlock.buy', { product });
   }
+
+  const header = (
+    <ScreenHeader
+      backStyle="close"
+      title={unlockAll ? t('unlock.removeAdsTitle') : t('unlock.title')}
+    />
+  );
 
   const footer = (
     <>
@@ -47,7 +66,7 @@ export function UnlockOffer({ header, ownsAllQuestions }: UnlockOfferProps): Rea
         label={getBuyLabel()}
         isBusy={isBuying}
         isDisabled={isRestoring}
-        onPress={buySelectedProduct}
+        onPress={pendingPurchase ? () => setIsConfirming(true) : buySelectedProduct}
       />
       <Button
         variant="plain"
@@ -61,25 +80,15 @@ export function UnlockOffer({ header, ownsAllQuestions }: UnlockOfferProps): Rea
 
   return (
     <Screen header={header} footer={footer}>
-      <UnlockBenefits ownsAllQuestions={ownsAllQuestions} />
-      <View role="radiogroup" aria-label={t('settings.purchases')} style={styles.options}>
-        {(ownsAllQuestions ? [BUNDLE_ID] : PRODUCT_IDS).map((productId) => (
-          <OptionCard
-            key={productId}
-            title={t(`unlock.products.${productId}.title`)}
-            description={t(`unlock.products.${productId}.description`)}
-            isSelected={productId === selectedId}
-            trailing={
-              products.status === 'loading' ? (
-                <Spinner />
-              ) : (
-                <Text variant="heading">{getPrice(productId)}</Text>
-              )
-            }
-            onPress={() => setSelectedId(productId)}
-          />
-        ))}
-      </View>
+      {chapterId === undefined ? <LockedChapters /> : <LockedLessons chapterId={chapterId} />}
+      {unlockAll && <Text isCentered>{t('unlock.bundleAtFullPrice')}</Text>}
+      {!unlockAll && !isShortScreen && <UnlockBenefits />}
+      <ProductOptions
+        productIds={unlockAll ? [BUNDLE_ID] : PRODUCT_IDS}
+        products={products}
+        selectedId={selectedId}
+        onSelect={setSelectedId}
+      />
       {products.status === 'error' && (
         <ScrollTarget>
           <Notice
@@ -95,18 +104,35 @@ export function UnlockOffer({ header, ownsAllQuestions }: UnlockOfferProps): Rea
           />
         </ScrollTarget>
       )}
-      {isPending && (
+      {pendingPurchase && (
         <ScrollTarget>
           <Notice
             tone="warning"
             icon="hourglass-outline"
             title={t('unlock.pendingTitle')}
-            message={t('unlock.pendingMessage')}
+            message={t('unlock.pendingMessage', {
+              product: getProductTitle(pendingPurchase.productId),
+            })}
           />
         </ScrollTarget>
+      )}
+      <Text variant="captionStrong">{t('unlock.onePayment')}</Text>
+      {!unlockAll && (
+        <>
+          <Text variant="caption" color="textMuted">
+            {t('unlock.aiDisclosure')}
+          </Text>
+          {isShortScreen && <UnlockBenefits />}
+          <LockedExams />
+        </>
+      )}
+      {isConfirming && pendingPurchase && (
+        <PendingPurchaseDialog
+          pendingProductTitle={getProductTitle(pendingPurchase.productId)}
+          onBuy={buySelectedProduct}
+          onDismiss={() => setIsConfirming(false)}
+        />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ options: { gap: spacing.md } });

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { UnlockOffer } from './UnlockOffer';
+import { UnsavedPurchase } from './UnsavedPurchase';
 import { Button } from '../../components/primitives/Button';
 import { EmptyState } from '../../components/primitives/EmptyState';
 import { Screen } from '../../components/primitives/Screen';
 import { useTranslation } from '../../components/translation';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useEntitlementFlags } from '../../state/hooks';
+import { useScreenStore, useStores } from '../../state/storesContext';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
@@ -17,11 +19,13 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>): Reac
   const hasJustUnlocked =
     (flags.unlockAll && !initialFlags.unlockAll) || (flags.noAds && !initialFlags.noAds);
   useAnnouncement(hasJustUnlocked ? t('purchases.completed') : undefined);
-  const header = <ScreenHeader backStyle="close" />;
+  const hasUnsavedPurchase = useScreenStore(
+    useStores().entitlements,
+    (state) => state.unsavedPurchases.length > 0,
+  );
 
-  if (!hasJustUnlocked && !flags.noAds) {
-    return <UnlockOffer header={header} ownsAllQuestions={flags.unlockAll} />;
-  }
+  if (hasUnsavedPurchase) return <UnsavedPurchase />;
+  if (!hasJustUnlocked && !flags.noAds) return <UnlockOffer chapterId={route.params?.chapterId} />;
 
   function leaveUnlock(): void {
     if (route.params) {
@@ -33,7 +37,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>): Reac
 
   return (
     <Screen
-      header={header}
+      header={<ScreenHeader backStyle="close" />}
       footer={
         <Button
           label={route.params ? t('unlock.openChapter', route.params) : t('common.done')}

@@ -3,8 +3,9 @@ import { useEffect, useState } from 'react';
 import { loadProducts } from '../../state/actions/purchases';
 import type { ProductsResult } from '../../state/services/billing';
 import { useStores } from '../../state/storesContext';
+import type { ProductId } from '../../utils/entitlements';
 
-type ProductsState = ProductsResult | { status: 'loading' };
+export type ProductsState = ProductsResult | { status: 'loading' };
 
 export function useProducts(): { products: ProductsState; reloadProducts: () => void } {
   const stores = useStores();
@@ -15,4 +16,9 @@ export function useProducts(): { products: ProductsState; reloadProducts: () => 
   }, [stores, products.status]);
 
   return { products, reloadProducts: () => setProducts({ status: 'loading' }) };
+}
+
+export function findPrice(products: ProductsState, productId: ProductId): string | undefined {
+  if (products.status !== 'success') return undefined;
+  return products.products.find(({ id }) => id === productId)?.price;
 }

@@ -5,7 +5,7 @@ import { Spinner } from '../../components/primitives/Spinner';
 import { useTranslation } from '../../components/translation';
 import { restorePurchases } from '../../state/actions/purchases';
 import { useEntitlementFlags } from '../../state/hooks';
-import { useStores } from '../../state/storesContext';
+import { useScreenStore, useStores } from '../../state/storesContext';
 import { useStackNavigation } from '../navigation/routes';
 import { useAsyncAction } from '../shared/useAsyncAction';
 
@@ -14,12 +14,22 @@ export function UnlockRow(): ReactElement {
   const navigation = useStackNavigation();
   const { unlockAll, noAds } = useEntitlementFlags();
   const offerTitle = unlockAll ? t('purchases.removeAds') : t('unlock.products.unlock_all.title');
+  const { pendingPurchases, unsavedPurchases } = useScreenStore(
+    useStores().entitlements,
+    (state) => state,
+  );
+
+  function getStatusText(): string | undefined {
+    if (noAds || unsavedPurchases.length > 0) return t('purchases.owned');
+    return pendingPurchases.length > 0 ? t('purchases.pending') : undefined;
+  }
+
   return (
     <IconRow
       hasChevron
       icon="lock-open-outline"
       title={noAds ? t('unlock.products.unlock_all_no_ads.title') : offerTitle}
-      value={noAds ? t('purchases.owned') : undefined}
+      value={getStatusText()}
       onPress={() => navigation.navigate('Unlock')}
     />
   );

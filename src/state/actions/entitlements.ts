@@ -1,79 +1,51 @@
-import { commitChange, type CommitResult } from './commitChange';
-import { showToast } from './toast';
-import {
-  addPurchases,
-  applyOwnershipReply,
-  isRelock,
-  type Entitlement,
-  type Purchase,
-} from '../../utils/entitlements';
-import { replaceEntitlements } from '../database/entitlements';
+import { commitOwnership } from './commitOwnership';
+import type { Purchase } from '../../utils/entitlements';
+import { addPurchases, applyOwnershipReply, removePurchase } from '../../utils/ownership';
 import type { PurchaseEvent } from '../services/billing';
 import type { Stores } from '../stores';
 
-/** If the write fails, the store delivers the purchases again. */
-export function grantPurchases(stores: Stores, purchases: Purchase[]): Promise<CommitResult> {
-  return updateEntitlements(stores, purchases, (entitlements, now) =>
-    addPurchases(entitlements, purchases, now),
+const SAVE_RETRY_DELAY_MS = 15_000;
+
+export function grantPurchase(stores: Stores, purchase: Purchase): Promise<void> {
+  return commitOwnership(stores, [purchase], (ownership, now) =>
+    addPurchases(ownership, [purchase], now),
   );
 }
 
-/** Compares the stored entitlements with the store account. An error reply changes nothing. */
+export function saveUnsavedPurchases(stores: Stores): Promise<void> {
+  return commitOwnership(stores, [], (ownership) => ownership);
+}
+
+/** Compares the stored ownership with the store account. An error reply changes nothing. */
 export async function verifyOwnership(stores: Stores): Promise<void> {
-  const entitlementsAtRequest = stores.entitlements.getState().entitlements;
+  const ownershipAtRequest = stores.entitlements.getState();
   const result = await stores.services.billing.getOwnedPurchases();
   if (result.status !== 'success') return;
-  await updateEntitlements(stores, result.purchases, (entitlements, now) =>
-    applyOwnershipReply(entitlements, entitlementsAtRequest, result.purchases, now),
+  await commitOwnership(stores, result.purchases, (ownership, now) =>
+    applyOwnershipReply(ownership, ownershipAtRequest, result, now),
   );
 }
 
-export async function applyPurchaseEvent(
-  stores: Stores,
-  { type, purchase }: PurchaseEvent,
-): Promise<void> {
-  if (type === 'purchased') {
-    await grantPurchases(stores, [purchase]);
-    return;
-  }
-  // Matched by transaction: a refund can be delivered after the product was bought again.
-  await updateEntitlements(stores, [purchase], (entitlements) =>
-    entitlements.filter(({ transactionId }) => transactionId !== purchase.transactionId),
-  );
-}
-
-/** Stores the change, and only then finishes the store's transactions for `purchases`. */
-async function updateEntitlements(
-  stores: Stores,
-  purchases: Purchase[],
-  changeEntitlements: (entitlements: Entitlement[], now: Date) => Entitlement[],
-): Promise<CommitResult> {
-  const { billing, clock } = stores.services;
-  const now = clock.getNow();
-  const commitResult = await commitChange(stores, async (connection) => {
-    const previous = stores.entitlements.getState();
-    const entitlements = changeEntitlements(previous.entitlements, now);
-    if (entitlements.length === 0 && previous.entitlements.length === 0) return null;
-
-    const hasNewProduct = entitlements.length > previous.entitlements.length;
-    const isRelocked = isRelock(previous.entitlements, entitlements);
-    await replaceEntitlements(connection, entitlements);
-    return () => {
-      stores.entitlements.setState({ entitlements });
-      if (isRelocked) publishRelock(stores);
-      if (hasNewProduct && previous.isPurchasePending) publishPendingCompletion(stores);
-    };
+/** Applies the store's events, and retries the write of unsaved purchases. Returns the cleanup. */
+export function watchPurchases(stores: Stores): () => void {
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribeFromState = stores.entitlements.subscribe(({ unsavedPurchases }) => {
+    clearTimeout(retryTimer);
+    if (unsavedPurchases.length === 0) return;
+    retryTimer = setTimeout(() => void saveUnsavedPurchases(stores), SAVE_RETRY_DELAY_MS);
   });
-  if (commitResult !== 'failed')
-    await Promise.all(purchases.map((purchase) => billing.finishPurchase(purchase)));
-  return commitResult;
+  const unsubscribeFromBilling = stores.services.billing.subscribeToPurchases(
+    (event) => void applyPurchaseEvent(stores, event),
+  );
+  return () => {
+    unsubscribeFromBilling();
+    unsubscribeFromState();
+    clearTimeout(retryTimer);
+  };
 }
 
-function publishRelock(stores: Stores): void {
-  showToast(stores, { tone: 'info', text: stores.i18n.t('purchases.relocked') });
-}
-
-function publishPendingCompletion(stores: Stores): void {
-  stores.entitlements.setState({ isPurchasePending: false });
-  showToast(stores, { tone: 'success', text: stores.i18n.t('purchases.completed') });
+function applyPurchaseEvent(stores: Stores, { type, purchase }: PurchaseEvent): Promise<void> {
+  return type === 'purchased'
+    ? grantPurchase(stores, purchase)
+    : commitOwnership(stores, [purchase], (ownership) => removePurchase(ownership, purchase));
 }

@@ -10,6 +10,8 @@ const table: Table<Entitlement> = {
     noAds: 'boolean',
     transactionId: 'scalar',
     verifiedAt: 'scalar',
+    omissionCount: 'scalar',
+    firstOmittedAt: 'scalar',
   },
 };
 

@@ -1,4 +1,5 @@
 import type { ProductId, Purchase } from '../../utils/entitlements';
+import type { OwnershipReply } from '../../utils/ownership';
 
 /** `price` is the store's localized price string. */
 export type Product = { id: ProductId; price: string };
@@ -13,8 +14,7 @@ export type PurchaseResult =
   | { status: 'pending' }
   | BillingError;
 
-/** `purchases` has each owned product id with its transaction id. */
-export type OwnershipResult = { status: 'success'; purchases: Purchase[] } | BillingError;
+export type OwnershipResult = ({ status: 'success' } & OwnershipReply) | BillingError;
 
 export type RestoreResult = OwnershipResult | { status: 'cancelled' };
 
@@ -26,7 +26,7 @@ export interface Billing {
   buyProduct(productId: ProductId): Promise<PurchaseResult>;
   /** May show the store's sign-in prompt, so it is called only from a tap. */
   restorePurchases(): Promise<RestoreResult>;
-  /** Succeeds only when the store was reachable, so an absent product is not owned. */
+  /** Succeeds only when the store was reachable. Even then, it can omit an owned product. */
   getOwnedPurchases(): Promise<OwnershipResult>;
   /** Finishes or acknowledges the transaction. Called after the change is stored; idempotent. */
   finishPurchase(purchase: Purchase): Promise<void>;

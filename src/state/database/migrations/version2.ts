@@ -39,4 +39,13 @@ export const VERSION_2_SQL = `
 
   -- Finds a question's last miss, and the correct answers after it.
   CREATE INDEX AnswerLogByOutcome ON AnswerLog (questionId, correct);
+
+  ALTER TABLE Entitlement ADD COLUMN omissionCount INTEGER NOT NULL DEFAULT 0
+    CHECK (omissionCount >= 0);
+  ALTER TABLE Entitlement ADD COLUMN firstOmittedAt TEXT;
+
+  CREATE TABLE PendingPurchase (
+    productId TEXT PRIMARY KEY CHECK (productId IN ('unlock_all', 'unlock_all_no_ads')),
+    startedAt TEXT NOT NULL
+  ) STRICT;
 `;

@@ -35,7 +35,7 @@ export function createAppStoreClient(nativeModule: AppStoreModule): StoreClient 
 
     async getOwnedPurchases() {
       const { purchases, isComplete } = await queryEntitlements(nativeModule);
-      // The app removes the entitlement of every product that a success omits.
+      // A success that omits a product counts toward removing its entitlement.
       return isComplete ? { status: 'success', purchases } : STORE_ERROR;
     },
 

@@ -51,7 +51,10 @@ export function parseOwnershipResponse(response: PlayPurchasesResponse): Ownersh
         .filter(isProductId)
         .map((productId) => ({ productId, transactionId: purchaseToken })),
     );
-  return { status: 'success', purchases };
+  const pendingProductIds = response.purchases
+    .filter(({ purchaseState }) => purchaseState === PURCHASE_STATE.PENDING)
+    .flatMap(({ productIds }) => productIds.filter(isProductId));
+  return { status: 'success', purchases, pendingProductIds };
 }
 
 /** Returns `resultIfAbsent` when an OK `response` has no purchase of `productId`. */

@@ -14,9 +14,10 @@ export const USER_CANCELED = 1;
 export const BILLING_UNAVAILABLE = 3;
 export const ITEM_UNAVAILABLE = 4;
 export const ITEM_ALREADY_OWNED = 7;
+export const ITEM_NOT_OWNED = 8;
 export const NETWORK_ERROR = 12;
 export const UNSPECIFIED_STATE = 0;
-const PURCHASED_STATE = 1;
+export const PURCHASED_STATE = 1;
 export const PENDING_STATE = 2;
 
 export const PURCHASE: Purchase = { productId: 'unlock_all', transactionId: 'token-1' };
