@@ -6,7 +6,13 @@ import { createNotificationReminders } from '../../src/state/services/notificati
 import { allowConsoleOutput } from '../support/consoleGuard';
 import { answerQuestion, pressButton } from '../support/interactions';
 import { listPendingRequests } from '../support/nativeNotifications';
-import { advanceTime, renderApp, restartApp, setAppState } from '../support/renderApp';
+import {
+  advanceTime,
+  emitAppState,
+  renderApp,
+  restartApp,
+  setAppState,
+} from '../support/renderApp';
 import { enableReminder, returnToForeground } from '../support/serviceInteractions';
 import { typeMemo } from '../support/studyLoop';
 
@@ -63,10 +69,11 @@ describe('travel from Tokyo to London without a restart', () => {
     expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('stores a typed memo before the reload', async () => {
+  it('waits for the write of a typed memo before the reload', async () => {
     const { database } = await renderTypedMemo();
+    setDeviceTimeZone('Europe/London');
 
-    await resumeAppInLondon();
+    await emitAppState('background', 'active');
 
     expect(reloadAppAsync).toHaveBeenCalledTimes(1);
     expect(database.getRows('Memo')).toMatchObject([{ text: '機内のメモ' }]);

@@ -53,9 +53,11 @@ export async function restartApp(device: TestDevice, overrides: Overrides = {}) 
   await launchApp(device, overrides);
 }
 
-/** Runs no timer. */
-export async function emitAppState(appState: AppStateStatus) {
-  await act(async () => appStateListeners.forEach((listener) => listener(appState)));
+/** Emits `appStates` in one tick, and runs no timer. */
+export async function emitAppState(...appStates: AppStateStatus[]) {
+  await act(async () => {
+    for (const appState of appStates) appStateListeners.forEach((listener) => listener(appState));
+  });
 }
 
 export async function setAppState(appState: AppStateStatus) {

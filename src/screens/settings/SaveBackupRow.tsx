@@ -20,10 +20,10 @@ export function SaveBackupRow(): ReactElement {
     return exportBackup(stores, destination, setProgressRatio);
   });
 
-  function startExport(): void {
+  async function startExport(): Promise<void> {
     if (isExporting) return;
     if (stores.services.backupFiles.saveFile) setIsDialogOpen(true);
-    else runExport('shareSheet');
+    else await runExport('shareSheet');
   }
 
   return (
