@@ -11,6 +11,7 @@ import { importBackup } from '../../state/actions/backup';
 import { useAnswerCount, useFullBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import type { Backup } from '../../utils/backup/backupSchema';
+import { indexById } from '../../utils/content/bank';
 import type { ReviewState } from '../../utils/study/reviewState';
 
 type ImportDialogProps = { backup: Backup; onClose: () => void };
@@ -20,7 +21,7 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactEleme
   const { formatDate } = useDateFormatter();
   const stores = useStores();
   const answerCount = useAnswerCount();
-  const { questionsById } = useFullBank();
+  const practiceQuestionsById = indexById(useFullBank().questions);
   const reviewStates = useScreenStore(stores.progress, (state) => state.reviewStates);
   const memoCount = useScreenStore(stores.memos, (state) => state.memos.size);
   const bookmarkCount = useScreenStore(stores.bookmarks, (state) => state.bookmarks.size);
@@ -28,7 +29,7 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactEleme
   const [progressRatio, setProgressRatio] = useState<number | null>(null);
 
   function countSeenQuestions(states: ReviewState[]): number {
-    return states.filter(({ questionId }) => questionsById.has(questionId)).length;
+    return states.filter(({ questionId }) => practiceQuestionsById.has(questionId)).length;
   }
 
   async function replaceData(): Promise<void> {

@@ -30,7 +30,10 @@ export function ResultProgress({
     reviewStates,
     addLocalDays(today, 1),
   );
-  const newlySeenCount = answers.filter((answer) => answer.isFirstAttempt).length;
+  const newlySeenCount = answers.filter(
+    ({ questionId, isFirstAttempt }) =>
+      isFirstAttempt && !bank.questionsById.get(questionId)?.paperId,
+  ).length;
   const chapter = source.type === 'new' ? findChapter(bank, source.chapterId) : undefined;
   return (
     <>
