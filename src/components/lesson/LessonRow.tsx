@@ -11,7 +11,7 @@ type LessonRowProps = {
   lesson: Lesson;
   /** By default the lesson's title. */
   title?: string;
-  /** By default the reading time. */
+  /** By default the reading time. A locked row says what unlocks it instead. */
   caption?: string;
   isLocked?: boolean;
   onPress?: () => void;
@@ -36,7 +36,10 @@ export function LessonRow({
     >
       <Text variant="bodyStrong">{rowTitle}</Text>
       <Text variant="caption" color="textMuted">
-        {caption ?? t('lesson.rowCaption', { count: calculateReadingMinutes(lesson, language) })}
+        {isLocked
+          ? t('lesson.lockedCaption', { chapterId: lesson.topic.chapterId })
+          : (caption ??
+            t('lesson.rowCaption', { count: calculateReadingMinutes(lesson, language) }))}
       </Text>
     </ListRow>
   );

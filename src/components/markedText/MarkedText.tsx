@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 
-import { useHiddenPhrases } from './selfTest';
+import { useHiddenIndexes } from './selfTest';
 import { getPhraseText, parseMarkup, type Phrase } from '../../utils/content/markup';
 import { useOpenTerm } from '../glossary/openTermContext';
 import { Text } from '../primitives/Text';
@@ -25,7 +25,9 @@ export function MarkedText({ markup, variant = 'body', color }: MarkedTextProps)
   const styles = useStyles();
   const openTerm = useOpenTerm();
   const phrases = parseMarkup(markup);
-  const [hiddenIndexes, revealPhrase] = useHiddenPhrases(phrases);
+  const [hiddenIndexes, revealPhrase] = useHiddenIndexes(
+    phrases.flatMap(({ isKey }, index) => (isKey ? index : [])),
+  );
   const [firstHiddenIndex] = hiddenIndexes;
   const hasHiddenPhrase = firstHiddenIndex !== undefined;
   const keyVariant = KEY_VARIANT_BY_VARIANT[variant] ?? variant;

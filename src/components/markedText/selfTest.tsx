@@ -1,6 +1,5 @@
 import { createContext, useContext, useState, type ReactElement } from 'react';
 
-import type { Phrase } from '../../utils/content/markup';
 import { Button } from '../primitives/Button';
 import { useTranslation } from '../translation';
 
@@ -21,19 +20,16 @@ export function SelfTestButton({ isActive, onChange }: SelfTestButtonProps): Rea
   );
 }
 
-/** Returns the indexes of the hidden `phrases`. Each self-test starts with all key phrases hidden. */
-export function useHiddenPhrases(
-  phrases: readonly Phrase[],
-): [hiddenIndexes: number[], revealPhrase: (phraseIndex: number) => void] {
+/** Returns those of `keyIndexes` that are hidden. Each self-test starts with all of them. */
+export function useHiddenIndexes(
+  keyIndexes: readonly number[],
+): [hiddenIndexes: number[], revealIndex: (index: number) => void] {
   const isActive = useContext(SelfTestContext);
   const [revealedIndexes, setRevealedIndexes] = useState<number[]>([]);
   if (!isActive && revealedIndexes.length > 0) setRevealedIndexes([]);
 
-  const hiddenIndexes = phrases.flatMap(({ isKey }, index) =>
-    isActive && isKey && !revealedIndexes.includes(index) ? index : [],
-  );
   return [
-    hiddenIndexes,
-    (phraseIndex) => setRevealedIndexes((indexes) => [...indexes, phraseIndex]),
+    isActive ? keyIndexes.filter((index) => !revealedIndexes.includes(index)) : [],
+    (index) => setRevealedIndexes((indexes) => [...indexes, index]),
   ];
 }

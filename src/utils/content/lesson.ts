@@ -1,4 +1,4 @@
-import type { Bank, Topic } from './bank';
+import type { Bank, Question, Topic } from './bank';
 import { listBlockTexts, type Block } from './block';
 import { stripMarkup } from './markup';
 import type { Language, LocalizedText } from '../language';
@@ -46,4 +46,20 @@ export function calculateReadingMinutes(lesson: Lesson, language: Language): num
     .map((text) => text[language])
     .join('');
   return Math.ceil(stripMarkup(markup).length / CHARACTERS_PER_MINUTE[language]);
+}
+
+/** Follows the study order across chapters. */
+export function findNextLesson({ lessons }: Bank, lessonId: string): Lesson | undefined {
+  return lessons[lessons.findIndex((lesson) => lesson.id === lessonId) + 1];
+}
+
+export function getTopicLessons(bank: Bank, topicId: string): Lesson[] {
+  return bank.lessons.filter((lesson) => lesson.topic.id === topicId);
+}
+
+/** Returns the practice questions that the lesson's sections teach. */
+export function getLessonQuestions(bank: Bank, lessonId: string): Question[] {
+  return bank.questions.filter(
+    ({ sectionId }) => bank.sectionsById.get(sectionId)?.lesson.id === lessonId,
+  );
 }

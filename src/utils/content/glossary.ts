@@ -1,0 +1,84 @@
+import type { Term } from './term';
+import type { Language } from '../language';
+
+/** The terms of one letter, or of one row of the kana table. */
+export type TermGroup = { initial: string; terms: Term[] };
+
+/** Each row is in the order of the vowels in the first. */
+const KANA_ROWS = [
+  'あいうえお',
+  'かきくけこ',
+  'さしすせそ',
+  'たちつてと',
+  'なにぬねの',
+  'はひふへほ',
+  'まみむめも',
+  'や ゆ よ',
+  'わゐ ゑを',
+] as const;
+const SMALL_KANA = /[ぁぃぅぇぉっゃゅょゎ]/g;
+const KATAKANA = /[ァ-ヶ]/g;
+const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
+const KEY_SEPARATOR = '\n';
+
+/** Sorts `terms` as a dictionary in `language` does, and groups them under their initials. */
+export function groupTerms(terms: readonly Term[], language: Language): TermGroup[] {
+  // On Hermes, String.prototype.normalize calls into the platform, so all keys are folded at once.
+  const sortKeys = (
+    language === 'ja'
+      ? foldKana(terms.map(({ kana }) => kana).join(KEY_SEPARATOR))
+      : foldLatin(terms.map(({ englishName }) => englishName).join(KEY_SEPARATOR))
+  ).split(KEY_SEPARATOR);
+  const entries = terms
+    .map((term, index) => ({ term, sortKey: sortKeys[index] ?? '' }))
+    .sort(
+      (first, second) =>
+        Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey),
+    );
+
+  const groups: TermGroup[] = [];
+  for (const { term, sortKey } of entries) {
+    const initial = language === 'ja' ? getKanaInitial(sortKey) : getLatinInitial(sortKey);
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.initial === initial) {
+      lastGroup.terms.push(term);
+    } else {
+      groups.push({ initial, terms: [term] });
+    }
+  }
+  return groups;
+}
+
+/** Gives unvoiced, full-size hiragana, with each long vowel mark spelled as its vowel. */
+function foldKana(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u3099\u309a・]/g, '')
+    .replace(KATAKANA, (kana) => shiftCharacter(kana, KATAKANA_TO_HIRAGANA_OFFSET))
+    .replace(SMALL_KANA, (kana) => shiftCharacter(kana, 1))
+    .replace(/(.)ー/g, (_match, kana: string) => kana + getVowel(kana));
+}
+
+function foldLatin(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z0-9 \n]/g, '');
+}
+
+function shiftCharacter(character: string, offset: number): string {
+  return String.fromCharCode(character.charCodeAt(0) + offset);
+}
+
+function getVowel(kana: string): string {
+  const row = KANA_ROWS.find((kanaRow) => kanaRow.includes(kana));
+  return row ? KANA_ROWS[0].charAt(row.indexOf(kana)) : kana;
+}
+
+function getKanaInitial(sortKey: string): string {
+  return (KANA_ROWS.find((row) => row.includes(sortKey.charAt(0))) ?? sortKey).charAt(0);
+}
+
+function getLatinInitial(sortKey: string): string {
+  return sortKey < 'a' ? '#' : sortKey.charAt(0).toUpperCase();
+}
