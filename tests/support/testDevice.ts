@@ -39,6 +39,7 @@ export async function createTestDevice(options: DeviceOptions = {}) {
     reminders: new FakeReminders(),
     backupFiles: new FakeBackupFiles(),
     openSystemSettings: jest.fn(async () => {}),
+    openUrl: jest.fn(async () => {}),
     languageCode: options.languageCode ?? 'en',
     random: createSeededRandom(7),
   };
@@ -60,5 +61,6 @@ export function createServices(device: TestDevice): Services {
     reminders: device.reminders,
     backupFiles: device.backupFiles,
     openSystemSettings: device.openSystemSettings,
+    openUrl: device.openUrl,
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { TermQuestionsRow } from './TermQuestionsRow';
 import { TermDetails, TermHeading } from '../../components/glossary/TermDetails';
 import { LessonRow } from '../../components/lesson/LessonRow';
 import { RowCard } from '../../components/primitives/Card';
@@ -10,7 +11,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { useCloseScreen } from '../shared/useCloseScreen';
 import { useLessonNavigation } from '../shared/useLessonNavigation';
 
-export function TermScreen({ route }: ScreenProps<'Term'>): ReactElement | null {
+export function TermScreen({ navigation, route }: ScreenProps<'Term'>): ReactElement | null {
   const { t, language } = useTranslation();
   const closeScreen = useCloseScreen();
   const { replaceWithLesson } = useLessonNavigation();
@@ -20,6 +21,9 @@ export function TermScreen({ route }: ScreenProps<'Term'>): ReactElement | null 
   const lesson = term && fullBank.sectionsById.get(term.sectionId)?.lesson;
   if (!term) return null;
   const unlockedSection = bank.sectionsById.get(term.sectionId)?.section;
+  const questions = bank.questions.filter(({ terms }) => terms.includes(term));
+  const listedIds = questions.map(({ id }) => id);
+  const [questionId] = listedIds;
 
   return (
     <Sheet
@@ -33,12 +37,14 @@ export function TermScreen({ route }: ScreenProps<'Term'>): ReactElement | null 
           <LessonRow
             lesson={lesson}
             isLocked={!unlockedSection}
-            caption={
-              unlockedSection
-                ? t('lesson.titleCaption', { title: unlockedSection.title[language] })
-                : t('lesson.lockedCaption', { chapterId: lesson.topic.chapterId })
-            }
+            caption={t('lesson.titleCaption', { title: unlockedSection?.title[language] })}
             onPress={() => replaceWithLesson(lesson.id, term.sectionId)}
+          />
+        )}
+        {questionId !== undefined && (
+          <TermQuestionsRow
+            questions={questions}
+            onPress={() => navigation.replace('Question', { questionId, listedIds })}
           />
         )}
       </RowCard>

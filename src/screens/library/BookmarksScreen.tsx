@@ -15,15 +15,17 @@ import { getBookmarkedIds } from '../../utils/study/bookmark';
 import { EmptyListScreen } from '../shared/EmptyListScreen';
 import { LockedCountLink, type LockedItems } from '../shared/LockedCountLink';
 import { ScreenHeader } from '../shared/ScreenHeader';
+import { useOpenQuestion } from '../shared/useOpenQuestion';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function BookmarksScreen(): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
-  const { startQuiz, openQuestion } = useStudyNavigation();
+  const { startQuiz } = useStudyNavigation();
   const bookmarks = useScreenStore(stores.bookmarks, (state) => state.bookmarks);
   const bookmarkedIds = getBookmarkedIds(bookmarks);
   const questions = findQuestions(useUnlockedBank(), bookmarkedIds);
+  const openQuestion = useOpenQuestion(questions);
   const lockedItems: LockedItems = { type: 'bookmarks', count: useLockedCount(bookmarkedIds) };
   const header = <ScreenHeader title={t('bookmarks.title')} />;
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { QuestionStepper } from './QuestionStepper';
 import { MarkedText } from '../../components/markedText/MarkedText';
 import { QuestionMastery } from '../../components/mastery/QuestionMastery';
 import { Card } from '../../components/primitives/Card';
@@ -16,13 +17,17 @@ import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useStudySnapshot } from '../../state/hooks';
 import { getChoiceText } from '../../utils/content/bank';
+import { SectionLink } from '../lesson/SectionLink';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { QuestionMemo } from '../shared/QuestionMemo';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
-export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement | null {
-  const { questionId } = route.params;
+export function QuestionScreen({
+  navigation,
+  route,
+}: ScreenProps<'Question'>): ReactElement | null {
+  const { questionId, listedIds = [] } = route.params;
   const { t, language } = useTranslation();
   const { formatDueDay } = useDateFormatter();
   const snapshot = useStudySnapshot();
@@ -31,14 +36,30 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
   const state = reviewStates.get(questionId);
   if (!question) return null;
   const questionText = question[language];
+  const listIndex = listedIds.indexOf(questionId);
+  const totalCount = listedIds.length;
 
   return (
     <Screen
+      pageIndex={listIndex}
       header={
         <ScreenHeader
-          title={t('question.title')}
+          title={
+            totalCount > 1
+              ? t('questionList.position', { questionNumber: listIndex + 1, totalCount })
+              : t('question.title')
+          }
           trailing={<BookmarkButton questionId={questionId} />}
         />
+      }
+      footer={
+        totalCount > 1 && (
+          <QuestionStepper
+            previousId={listedIds[listIndex - 1]}
+            nextId={listedIds[listIndex + 1]}
+            onSelect={(selectedId) => navigation.setParams({ questionId: selectedId })}
+          />
+        )
       }
     >
       <QuestionTag question={question} />
@@ -55,7 +76,8 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement
         <MarkedText markup={questionText.explanation} />
         <TermList terms={question.terms} />
       </Card>
-      <Disclosure title={t('question.otherChoices')}>
+      <SectionLink question={question} />
+      <Disclosure key={questionId} title={t('question.otherChoices')}>
         {questionText.choiceNotes.map(
           (note, choiceIndex) =>
             note !== null && (

@@ -19,8 +19,10 @@ import { isRelock } from '../../utils/entitlements';
 import { ExamResultScreen } from '../exam/ExamResultScreen';
 import { ExamScreen } from '../exam/ExamScreen';
 import { ExamSetupScreen } from '../exam/ExamSetupScreen';
+import { GlossaryScreen } from '../glossary/GlossaryScreen';
 import { TermScreen } from '../glossary/TermScreen';
 import { HomeScreen } from '../home/HomeScreen';
+import { LessonScreen } from '../lesson/LessonScreen';
 import { BookmarksScreen } from '../library/BookmarksScreen';
 import { QuestionScreen } from '../library/QuestionScreen';
 import { ProgressScreen } from '../progress/ProgressScreen';
@@ -83,6 +85,8 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="Chapter" component={ChapterScreen} />
         <Stack.Screen name="Topic" component={TopicScreen} />
+        <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen name="Glossary" component={GlossaryScreen} />
         <Stack.Screen name="Term" component={TermScreen} options={SHEET_OPTIONS} />
         <Stack.Screen name="RandomSetup" component={RandomSetupScreen} />
         <Stack.Screen name="WeakSpots" component={WeakSpotsScreen} />

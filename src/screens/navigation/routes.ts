@@ -10,12 +10,14 @@ export type RouteParams = {
   Topic: { chapterId: number; topicId: string };
   /** Opens at the section `sectionId`, else at the top. */
   Lesson: { lessonId: string; sectionId?: string };
+  Glossary: undefined;
   Term: { termId: string };
   RandomSetup: undefined;
   WeakSpots: undefined;
   Quiz: undefined;
   Result: { studySet: StudySet };
-  Question: { questionId: string };
+  /** `listedIds` is the list that opened the question, which it can step through. */
+  Question: { questionId: string; listedIds?: string[] };
   Bookmarks: undefined;
   Search: undefined;
   ExamSetup: undefined;
@@ -32,4 +34,8 @@ export type ScreenProps<Name extends keyof RouteParams> = StackScreenProps<Route
 
 export function useStackNavigation(): StackNavigationProp<RouteParams> {
   return useNavigation<StackNavigationProp<RouteParams>>();
+}
+
+export function isQuizOpen(navigation: StackNavigationProp<RouteParams>): boolean {
+  return navigation.getState().routes.some(({ name }) => name === 'Quiz');
 }

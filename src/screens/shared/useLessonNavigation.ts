@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { getEntitlementFlags } from '../../state/selectors';
 import { useStores } from '../../state/storesContext';
 import { findLesson } from '../../utils/content/lesson';
-import { useStackNavigation } from '../navigation/routes';
+import { isQuizOpen, useStackNavigation } from '../navigation/routes';
 
 type OpenLesson = (lessonId: string, sectionId?: string) => void;
 
@@ -20,6 +20,9 @@ export function useLessonNavigation(): LessonNavigation {
       if (!lesson) return;
       if (getEntitlementFlags(stores).unlockAll || findLesson(stores.freeBank, lessonId)) {
         navigation[method]('Lesson', { lessonId, sectionId });
+      } else if (isQuizOpen(navigation)) {
+        // With a chapterId, Unlock would lead to the chapter, where a second set could start.
+        navigation[method]('Unlock');
       } else {
         navigation[method]('Unlock', { chapterId: lesson.topic.chapterId });
       }

@@ -6,7 +6,6 @@ import { TopicRow } from '../../components/chapter/TopicRow';
 import { MasteryCard } from '../../components/mastery/MasteryCard';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
-import { RowCard } from '../../components/primitives/Card';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { StatRow } from '../../components/primitives/StatRow';
@@ -14,6 +13,7 @@ import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
 import { findChapter, getReviewableQuestions, getTopicQuestions } from '../../utils/content/bank';
 import { countMastery } from '../../utils/study/mastery';
+import { TopicLessons } from '../lesson/TopicLessons';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
@@ -67,16 +67,15 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
       />
       {isFinished && <ChapterFinishedNotice />}
       <SectionHeader title={t('chapter.topics')} />
-      <RowCard>
-        {chapter.topics.map((topic) => (
+      {chapter.topics.map((topic) => (
+        <TopicLessons key={topic.id} topicId={topic.id}>
           <TopicRow
-            key={topic.id}
             title={topic.title[language]}
             counts={countMastery(getTopicQuestions(bank, topic.id), snapshot)}
             onPress={() => navigation.navigate('Topic', { chapterId, topicId: topic.id })}
           />
-        ))}
-      </RowCard>
+        </TopicLessons>
+      ))}
     </Screen>
   );
 }

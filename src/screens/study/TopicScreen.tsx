@@ -5,21 +5,25 @@ import { QuestionMastery } from '../../components/mastery/QuestionMastery';
 import { Button } from '../../components/primitives/Button';
 import { CardList } from '../../components/primitives/CardList';
 import { Screen } from '../../components/primitives/Screen';
+import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { QuestionRow } from '../../components/question/QuestionRow';
 import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
 import { getTopicQuestions } from '../../utils/content/bank';
 import { countMastery } from '../../utils/study/mastery';
+import { TopicLessons } from '../lesson/TopicLessons';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
+import { useOpenQuestion } from '../shared/useOpenQuestion';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactElement {
   const { chapterId, topicId } = route.params;
   const { t, language } = useTranslation();
-  const { startQuiz, openQuestion } = useStudyNavigation();
+  const { startQuiz } = useStudyNavigation();
   const snapshot = useStudySnapshot();
   const questions = getTopicQuestions(snapshot.bank, topicId);
+  const openQuestion = useOpenQuestion(questions);
   return (
     <Screen
       isScrollable={false}
@@ -33,7 +37,14 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactElement {
     >
       <CardList
         items={questions}
-        header={<MasteryCard counts={countMastery(questions, snapshot)} />}
+        header={
+          <>
+            <MasteryCard counts={countMastery(questions, snapshot)} />
+            <SectionHeader title={t('lesson.listTitle')} />
+            <TopicLessons topicId={topicId} />
+            <SectionHeader title={t('lesson.questions')} />
+          </>
+        }
         renderRow={(question) => (
           <QuestionRow
             question={question}

@@ -14,14 +14,16 @@ import { getWeakIds, WEAK_SET_SIZE } from '../../utils/study/studySource';
 import { EmptyListScreen } from '../shared/EmptyListScreen';
 import { LockedCountLink, type LockedItems } from '../shared/LockedCountLink';
 import { ScreenHeader } from '../shared/ScreenHeader';
+import { useOpenQuestion } from '../shared/useOpenQuestion';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function WeakSpotsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { startQuiz, openQuestion } = useStudyNavigation();
+  const { startQuiz } = useStudyNavigation();
   const snapshot = useStudySnapshot();
   const weakIds = getWeakIds({ ...snapshot, bank: useFullBank() });
   const questions = findQuestions(snapshot.bank, weakIds);
+  const openQuestion = useOpenQuestion(questions);
   const lockedItems: LockedItems = { type: 'weakSpots', count: useLockedCount(weakIds) };
   const header = <ScreenHeader title={t('weakSpots.title')} />;
 

@@ -1,3 +1,4 @@
+import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 
 import { createHermesRuntime } from './hermesRuntime';
@@ -6,7 +7,13 @@ import { archiveSqliteFiles, openSqliteConnection } from '../database/sqliteConn
 
 type DeviceServices = Pick<
   Services,
-  'openDatabase' | 'archiveDatabase' | 'clock' | 'runtime' | 'random' | 'getDeviceLanguageCode'
+  | 'openDatabase'
+  | 'archiveDatabase'
+  | 'clock'
+  | 'runtime'
+  | 'random'
+  | 'getDeviceLanguageCode'
+  | 'openUrl'
 >;
 
 /** The services that are real in both entry points. */
@@ -17,4 +24,5 @@ export const deviceServices: DeviceServices = {
   runtime: createHermesRuntime(),
   random: Math.random,
   getDeviceLanguageCode: () => getLocales()[0].languageCode,
+  openUrl: openURL,
 };

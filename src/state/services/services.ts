@@ -31,4 +31,5 @@ export type Services = {
   reminders: Reminders;
   backupFiles: BackupFiles;
   openSystemSettings: () => Promise<void>;
+  openUrl: (url: string) => Promise<unknown>;
 };

@@ -9,6 +9,7 @@ import {
   type Bank,
   type Question,
 } from '../content/bank';
+import { getLessonQuestions } from '../content/lesson';
 import type { LocalDay } from '../localDay';
 import { shuffleArray, type RandomSource } from '../random';
 
@@ -23,6 +24,7 @@ export type StudySource =
   | { type: 'review'; chapterId?: number }
   | { type: 'chapter'; chapterId: number }
   | { type: 'topic'; chapterId: number; topicId: string }
+  | { type: 'lesson'; chapterId: number; lessonId: string }
   | { type: 'random'; chapterIds: number[]; setSize: number }
   | { type: 'bookmarks' }
   | { type: 'weak' };
@@ -40,6 +42,7 @@ export const ANSWER_MODE_BY_SOURCE_TYPE: Record<StudySource['type'], AnswerMode>
   review: 'review',
   chapter: 'chapter',
   topic: 'chapter',
+  lesson: 'chapter',
   random: 'random',
   bookmarks: 'bookmarks',
   weak: 'weak_questions',
@@ -62,6 +65,8 @@ export function selectQuestionIds(
       return getIds(getChapterQuestions(bank, source.chapterId));
     case 'topic':
       return getIds(getTopicQuestions(bank, source.topicId));
+    case 'lesson':
+      return getIds(getLessonQuestions(bank, source.lessonId));
     case 'random':
       return shuffleArray(getRandomPoolIds(bank, source.chapterIds), random).slice(
         0,

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { LessonRow } from '../../components/lesson/LessonRow';
+import { RowCard } from '../../components/primitives/Card';
+import { useTranslation } from '../../components/translation';
+import { useStudySnapshot } from '../../state/hooks';
+import { getTopicQuestions, type Question } from '../../utils/content/bank';
+import { calculateReadingMinutes } from '../../utils/content/lesson';
+import { useLessonNavigation } from '../shared/useLessonNavigation';
+
+/** Offers the lesson that teaches `question`, until a question of its topic has been answered. */
+export function LessonOffer({ question }: { question: Question }): ReactElement | null {
+  const { t, language } = useTranslation();
+  const { openLesson } = useLessonNavigation();
+  const { bank, reviewStates } = useStudySnapshot();
+  const lesson = bank.sectionsById.get(question.sectionId)?.lesson;
+  const isTopicStarted = getTopicQuestions(bank, question.topic.id).some(({ id }) =>
+    reviewStates.has(id),
+  );
+  if (!lesson || isTopicStarted) return null;
+  return (
+    <RowCard>
+      <LessonRow
+        lesson={lesson}
+        title={t('lesson.offer')}
+        caption={t('lesson.offerCaption', {
+          title: lesson.title[language],
+          count: calculateReadingMinutes(lesson, language),
+        })}
+        onPress={() => openLesson(lesson.id)}
+      />
+    </RowCard>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+
+import { LessonAction } from './LessonAction';
+import { LessonEnding } from './LessonEnding';
+import { LessonReader } from '../../components/lesson/LessonReader';
+import { SelfTestButton, SelfTestContext } from '../../components/markedText/selfTest';
+import { ButtonRow } from '../../components/primitives/ButtonRow';
+import { Screen } from '../../components/primitives/Screen';
+import { Text } from '../../components/primitives/Text';
+import { useTranslation } from '../../components/translation';
+import { useUnlockedBank } from '../../state/hooks';
+import { findLesson } from '../../utils/content/lesson';
+import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shared/ScreenHeader';
+
+export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement | null {
+  const { lessonId, sectionId } = route.params;
+  const { language: contentLanguage } = useTranslation();
+  const lesson = findLesson(useUnlockedBank(), lessonId);
+  const [isSelfTestActive, setIsSelfTestActive] = useState(false);
+  const [isBannerTitleVisible, setIsBannerTitleVisible] = useState(sectionId === undefined);
+  if (!lesson) return null;
+
+  const header = (
+    <ScreenHeader>
+      {!isBannerTitleVisible && (
+        <Text variant="heading" isCentered numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {lesson.title[contentLanguage]}
+        </Text>
+      )}
+    </ScreenHeader>
+  );
+
+  const footer = (
+    <ButtonRow>
+      <SelfTestButton isActive={isSelfTestActive} onChange={setIsSelfTestActive} />
+      <LessonAction lesson={lesson} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen isScrollable={false} header={header} footer={footer}>
+      <SelfTestContext value={isSelfTestActive}>
+        <LessonReader
+          lesson={lesson}
+          language={contentLanguage}
+          initialSectionId={sectionId}
+          onTitleVisibilityChange={setIsBannerTitleVisible}
+        >
+          <LessonEnding lesson={lesson} language={contentLanguage} />
+        </LessonReader>
+      </SelfTestContext>
+    </Screen>
+  );
+}
