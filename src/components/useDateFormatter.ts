@@ -6,7 +6,13 @@ import { useTranslation } from './translation';
 import { countDaysBetween, parseLocalDay, type LocalDay } from '../utils/localDay';
 
 type DateFormatName =
-  'monthDay' | 'numericMonthDay' | 'yearMonthDay' | 'weekdayMonthDay' | 'weekday' | 'dateTime';
+  | 'month'
+  | 'monthDay'
+  | 'numericMonthDay'
+  | 'yearMonthDay'
+  | 'weekdayMonthDay'
+  | 'weekday'
+  | 'dateTime';
 
 type DateFormatter = {
   formatDate: (date: Date, formatName: DateFormatName) => string;

@@ -63,6 +63,8 @@ export function BarChart({
             height={2}
             style={[styles.threshold, { bottom: getHeight(thresholdValue) - 1 }]}
           >
+            {/* Shows between the dashes, so that the line is visible over a bar of any color. */}
+            <Line x1="0" x2="100%" y1="1" y2="1" stroke={colors.surface} />
             <Line x1="0" x2="100%" y1="1" y2="1" stroke={colors.text} strokeDasharray="4 4" />
           </Svg>
         )}

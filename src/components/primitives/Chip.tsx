@@ -26,22 +26,31 @@ export function Chip({
   );
 }
 
-type ChipButtonProps = { label: string; onPress: () => void; isSelected?: boolean };
+type ChipButtonProps = ChipProps & {
+  'aria-label'?: string;
+  onPress: () => void;
+  isSelected?: boolean;
+};
 
 /** With `isSelected` it is one option of a radio group. */
-export function ChipButton({ label, onPress, isSelected }: ChipButtonProps): ReactElement {
+export function ChipButton({
+  'aria-label': accessibilityLabel,
+  onPress,
+  isSelected,
+  ...chipProps
+}: ChipButtonProps): ReactElement {
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.target}
     >
       <View>
         <Chip
-          label={label}
-          background={isSelected ? 'primary' : 'surfaceMuted'}
-          foreground={isSelected ? 'onPrimary' : 'text'}
+          {...chipProps}
+          {...(isSelected && { background: 'primary', foreground: 'onPrimary' })}
         />
       </View>
     </Touchable>

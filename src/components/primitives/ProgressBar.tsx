@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { convertToPercent } from '../../utils/math';
-import { createStylesHook, useTheme } from '../theme/theme';
+import { useTheme } from '../theme/theme';
 import { MOTION_DURATION_MS, radius, type ColorName } from '../theme/tokens';
 
-type ProgressBarProps = { ratio: number; color?: ColorName; height?: number };
+type ProgressBarProps = {
+  ratio: number;
+  color?: ColorName;
+  trackColor?: ColorName;
+  height?: number;
+};
 
 /** Grows to fill a row. Hidden from screen readers: the text beside it gives the value. */
 export function ProgressBar({
   ratio,
   color = 'primary',
+  trackColor = 'surfaceMuted',
   height = 6,
 }: ProgressBarProps): ReactElement {
-  const styles = useStyles();
   const { colors, isReducedMotion } = useTheme();
   return (
-    <View aria-hidden style={styles.track}>
+    <View aria-hidden style={[styles.track, { backgroundColor: colors[trackColor] }]}>
       <Animated.View
         style={{
           // A transform animates without a layout pass per frame.
@@ -33,11 +38,6 @@ export function ProgressBar({
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  track: {
-    flex: 1,
-    overflow: 'hidden',
-    borderRadius: radius.chip,
-    backgroundColor: colors.surfaceMuted,
-  },
-}));
+const styles = StyleSheet.create({
+  track: { flex: 1, overflow: 'hidden', borderRadius: radius.chip },
+});

@@ -17,6 +17,7 @@ import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useStudySnapshot } from '../../state/hooks';
 import { getChoiceText } from '../../utils/content/bank';
+import { findNextStep } from '../../utils/study/nextStep';
 import { SectionLink } from '../lesson/SectionLink';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
@@ -34,6 +35,7 @@ export function QuestionScreen({
   const { bank, reviewStates, histories, today } = snapshot;
   const question = bank.questionsById.get(questionId);
   const state = reviewStates.get(questionId);
+  const isAnswered = histories.has(questionId);
   if (!question) return null;
   const questionText = question[language];
   const listIndex = listedIds.indexOf(questionId);
@@ -86,11 +88,12 @@ export function QuestionScreen({
         )}
       </Disclosure>
       <QuestionMemo questionId={questionId} />
-      {histories.has(questionId) ? (
+      {isAnswered && findNextStep(questionId, snapshot)?.type !== 'review' && (
         <Card>
           <QuestionMastery questionId={questionId} snapshot={snapshot} />
         </Card>
-      ) : (
+      )}
+      {!isAnswered && (
         <Text variant="caption" color="textMuted" isCentered>
           {t('question.unseen')}
         </Text>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { BarChart, type Bar } from '../../components/charts/BarChart';
+import { Legend } from '../../components/charts/Legend';
 import { Card, RowCard } from '../../components/primitives/Card';
 import { IconTile } from '../../components/primitives/IconTile';
 import { ListRow } from '../../components/primitives/ListRow';
@@ -9,10 +10,13 @@ import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { calculateScore, PASS_PERCENT } from '../../utils/exam/mockExam';
+import { calculateScore, PASS_PERCENT, type ExamResult } from '../../utils/exam/mockExam';
+import { listFirstSittings } from '../../utils/exam/papers';
 import { useStackNavigation } from '../navigation/routes';
 
 const CHARTED_RESULT_COUNT = 6;
+const FIRST_SITTING_COLOR = 'accent';
+const OTHER_EXAM_COLOR = 'primary';
 
 export function MockScores(): ReactElement {
   const { t } = useTranslation();
@@ -20,18 +24,27 @@ export function MockScores(): ReactElement {
   const navigation = useStackNavigation();
   const results = useScreenStore(useStores().exam, (state) => state.results);
   const hasResults = results.length > 0;
-  const bars = results.slice(-CHARTED_RESULT_COUNT).map(({ items, submittedAt }): Bar => {
-    const { percent, isPassed } = calculateScore(items);
-    const day = formatDate(new Date(submittedAt), 'monthDay');
+  const firstSittings: ExamResult[] = listFirstSittings(results);
+
+  function getExamTitle(result: ExamResult): string {
+    const { type, paperId } = result;
+    if (!paperId) return t(`exam.types.${type}`);
+    return t(firstSittings.includes(result) ? 'exam.paper' : 'progress.retake', { paperId });
+  }
+
+  const bars = results.slice(-CHARTED_RESULT_COUNT).map((result): Bar => {
+    const { percent, isPassed } = calculateScore(result.items);
+    const submittedDate = new Date(result.submittedAt);
     return {
       value: percent,
       valueLabel: `${percent}%`,
-      axisLabel: formatDate(new Date(submittedAt), 'numericMonthDay'),
+      axisLabel: formatDate(submittedDate, 'numericMonthDay'),
       accessibilityLabel: t(isPassed ? 'progress.passedBar' : 'progress.notPassedBar', {
-        day,
+        day: formatDate(submittedDate, 'monthDay'),
+        title: getExamTitle(result),
         percent,
       }),
-      color: isPassed ? 'success' : 'accent',
+      color: firstSittings.includes(result) ? FIRST_SITTING_COLOR : OTHER_EXAM_COLOR,
     };
   });
   return (
@@ -43,6 +56,12 @@ export function MockScores(): ReactElement {
       {hasResults && (
         <Card>
           <BarChart bars={bars} maxValue={100} plotHeight={110} thresholdValue={PASS_PERCENT} />
+          <Legend
+            entries={[
+              { label: t('progress.firstSittings'), color: FIRST_SITTING_COLOR },
+              { label: t('progress.otherExams'), color: OTHER_EXAM_COLOR },
+            ]}
+          />
         </Card>
       )}
       <RowCard>

@@ -1,55 +1,45 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { ChapterArt } from '../../components/illustrations/ChapterArt';
 import { RowCard } from '../../components/primitives/Card';
-import { Chip } from '../../components/primitives/Chip';
 import { IconTile } from '../../components/primitives/IconTile';
 import { ListRow } from '../../components/primitives/ListRow';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Text } from '../../components/primitives/Text';
-import { useTheme } from '../../components/theme/theme';
+import { WeakTopicRow } from '../../components/progress/WeakTopicRow';
 import { useTranslation } from '../../components/translation';
-import { convertToPercent } from '../../utils/math';
-import { findWeakestTopics, MIN_TOPIC_ANSWER_COUNT } from '../../utils/progress/progressStatistics';
+import type { Topic } from '../../utils/content/bank';
+import { findWeakestTopics } from '../../utils/progress/weakestTopics';
 import type { StudySnapshot } from '../../utils/study/studySource';
+import { useLessonNavigation } from '../shared/useLessonNavigation';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function WeakestTopics({ snapshot }: { snapshot: StudySnapshot }): ReactElement {
-  const { t, language } = useTranslation();
-  const { isCompact } = useTheme();
+  const { t } = useTranslation();
   const { startQuiz, startNextQuiz } = useStudyNavigation();
+  const { openLesson } = useLessonNavigation();
   const weakestTopics = findWeakestTopics(snapshot);
-  const practiceChip = (
-    <View>
-      <Chip label={t('progress.practice')} background="primaryMuted" foreground="primary" />
-    </View>
-  );
+
+  function practiceTopic({ chapterId, id }: Topic): void {
+    void startQuiz({ type: 'topic', chapterId, topicId: id });
+  }
+
   return (
     <>
       <SectionHeader title={t('progress.weakestTopics')} />
       <RowCard>
-        {weakestTopics.map(({ topic, correctRatio }) => (
-          <ListRow
-            key={topic.id}
-            leading={<ChapterArt chapterId={topic.chapterId} size={40} />}
-            trailing={!isCompact && practiceChip}
-            onPress={() =>
-              startQuiz({ type: 'topic', chapterId: topic.chapterId, topicId: topic.id })
-            }
-          >
-            <Text variant="bodyStrong">{topic.title[language]}</Text>
-            <Text variant="caption" color="textMuted">
-              {t('progress.percentCorrect', { percent: convertToPercent(correctRatio) })}
-            </Text>
-            {isCompact && practiceChip}
-          </ListRow>
+        {weakestTopics.map((weakTopic) => (
+          <WeakTopicRow
+            key={weakTopic.topic.id}
+            weakTopic={weakTopic}
+            onRead={openLesson}
+            onPractice={() => practiceTopic(weakTopic.topic)}
+          />
         ))}
         {weakestTopics.length === 0 && (
           <ListRow hasChevron leading={<IconTile icon="barbell-outline" />} onPress={startNextQuiz}>
             <Text variant="bodyStrong">{t('common.startSet')}</Text>
             <Text variant="caption" color="textMuted">
-              {t('progress.weakestTopicsEmpty', { answerCount: MIN_TOPIC_ANSWER_COUNT })}
+              {t('progress.weakestTopicsEmpty')}
             </Text>
           </ListRow>
         )}

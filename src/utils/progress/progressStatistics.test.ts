@@ -1,4 +1,4 @@
-import { calculateReviewForecast, findWeakestTopics, listCalendarDays } from './progressStatistics';
+import { calculateReviewForecast, listCalendarDays, listMonthStarts } from './progressStatistics';
 import { createStudySnapshot, freeBank } from '../../../tests/support/fixedBank';
 import { createReviewState } from '../../../tests/support/testData';
 
@@ -58,36 +58,13 @@ describe('listCalendarDays', () => {
   });
 });
 
-describe('findWeakestTopics', () => {
-  it('lists a topic once its questions have five answers in total', () => {
-    const snapshot = createStudySnapshot([
-      createReviewState('c1-011', { timesCorrect: 2, timesWrong: 1 }),
-      createReviewState('c1-012', { timesCorrect: 0, timesWrong: 2 }),
+describe('listMonthStarts', () => {
+  it('gives each month the week of its first day', () => {
+    expect(listMonthStarts(listCalendarDays(new Map(), '2027-10-10'))).toEqual([
+      { localDay: '2027-07-01', weekIndex: 0 },
+      { localDay: '2027-08-01', weekIndex: 5 },
+      { localDay: '2027-09-01', weekIndex: 9 },
+      { localDay: '2027-10-01', weekIndex: 13 },
     ]);
-
-    expect(findWeakestTopics(snapshot)).toMatchObject([
-      { topic: { id: 'topic-1-2', chapterId: 1 }, correctRatio: 0.4, answerCount: 5 },
-    ]);
-  });
-
-  it('lists the three topics with the lowest share correct, lowest first', () => {
-    const snapshot = createStudySnapshot([
-      createReviewState('c1-001', { timesCorrect: 80, timesWrong: 20 }),
-      createReviewState('c2-001', { timesCorrect: 2, timesWrong: 3 }),
-      createReviewState('c3-001', { timesCorrect: 12, timesWrong: 8 }),
-      createReviewState('c4-001', { timesCorrect: 0, timesWrong: 5 }),
-    ]);
-
-    expect(findWeakestTopics(snapshot).map(({ topic }) => topic.chapterId)).toEqual([4, 2, 3]);
-  });
-
-  it.each([
-    ['has four answers', 'c1-001', { timesCorrect: 0, timesWrong: 4 }],
-    ['has no wrong answer', 'c1-001', { timesCorrect: 5, timesWrong: 0 }],
-    ['is locked', 'c2-001', { timesCorrect: 0, timesWrong: 5 }],
-  ])('omits a topic that %s', (_name, questionId, counters) => {
-    const states = [createReviewState(questionId, counters)];
-
-    expect(findWeakestTopics(createStudySnapshot(states, { bank: freeBank }))).toEqual([]);
   });
 });
