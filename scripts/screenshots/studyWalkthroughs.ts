@@ -1,3 +1,4 @@
+import { searchWalkthroughs } from './searchWalkthroughs';
 import type { Walkthrough } from './walkthrough';
 import type { QuestionText } from '../../src/utils/content/bank';
 
@@ -91,21 +92,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await captureState('bookmarks-undo');
   },
 
-  async captureSearch(app, captureState) {
-    const { t, page } = app;
-    await app.launchApp({ sampleMemoCount: 8 });
-    await app.pressButton(t('search.title'));
-    await captureState('search-empty-query');
-    await app.pressButton(t('search.suggestions', { returnObjects: true })[0] ?? '');
-    await captureState('search');
-    await page.getByRole('searchbox').fill('インジェラ');
-    await captureState('search-locked-matches');
-    await page.getByRole('searchbox').fill('xyzzy');
-    await captureState('search-no-results');
-    await app.pressButton(t('search.clear'));
-    await app.pressControl(page.getByRole('radio', { name: t('search.filters.missed') }));
-    await captureState('search-empty-filter');
-  },
+  ...searchWalkthroughs,
 
   async captureLongestQuestion(app, captureState) {
     const { t, page } = app;

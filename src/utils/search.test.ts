@@ -1,3 +1,4 @@
+import { createTypedSpelling } from './contentSearch/spelling';
 import { findMatchRanges, normalizeSearchText, splitSearchWords } from './search';
 
 describe('normalizeSearchText', () => {
@@ -15,7 +16,8 @@ describe('normalizeSearchText', () => {
     ['a combining voicing mark', 'こうし\u3099', 'こうじ'],
     ['extra and ideographic spaces', '  rice \u3000\n koji ', 'rice koji'],
     ['curly quotes', '“brewer’s”', '"brewer\'s"'],
-    ['the variant kanji 麴', '米麴', '米麹'],
+    ['variant kanji', '麴 醬油 醗酵 醱酵', '麹 醤油 発酵 発酵'],
+    ['a hyphen', 'lactic-acid', 'lactic acid'],
   ])('folds %s', (_name, text, expectedText) => {
     expect(normalizeSearchText(text)).toBe(expectedText);
   });
@@ -40,7 +42,7 @@ describe('splitSearchWords', () => {
 
 describe('findMatchRanges', () => {
   it('returns every occurrence of every word, in text order', () => {
-    expect(findMatchRanges('Koji, miso, koji', ['miso', 'koji'])).toEqual([
+    expect(findMatchRanges('Koji, miso, koji', ['miso', 'koji'].map(createTypedSpelling))).toEqual([
       { start: 0, end: 4 },
       { start: 6, end: 10 },
       { start: 12, end: 16 },
@@ -48,11 +50,13 @@ describe('findMatchRanges', () => {
   });
 
   it('merges overlapping matches', () => {
-    expect(findMatchRanges('fermentation', ['ferment', 'mentat'])).toEqual([{ start: 0, end: 9 }]);
+    expect(findMatchRanges('fermentation', ['ferment', 'mentation'].map(createTypedSpelling))).toEqual(
+      [{ start: 0, end: 12 }],
+    );
   });
 
   it('does not match a kana whose voicing mark is a separate character', () => {
-    expect(findMatchRanges('ｶﾞｽ', ['か'])).toEqual([]);
+    expect(findMatchRanges('ｶﾞｽ', ['か'].map(createTypedSpelling))).toEqual([]);
   });
 
   it.each([
@@ -62,7 +66,7 @@ describe('findMatchRanges', () => {
     ['a surrogate pair', '🍶 Sake cup', 'sake', 'Sake'],
     ['extra spaces', '  rice   Koji mold', 'koji', 'Koji'],
   ])('returns offsets into an original text with %s', (_name, text, word, expectedMatch) => {
-    const ranges = findMatchRanges(text, [word]);
+    const ranges = findMatchRanges(text, [word].map(createTypedSpelling));
 
     expect(ranges.map(({ start, end }) => text.slice(start, end))).toEqual([expectedMatch]);
   });

@@ -1,3 +1,5 @@
+import { findSpellingIndex, type SearchText, type Spelling } from './contentSearch/spelling';
+
 /** Offsets into the original text; `end` is exclusive. */
 export type MatchRange = { start: number; end: number };
 
@@ -8,7 +10,7 @@ const ACCENTED_LATIN = /[\u0300-\u036f\u00c0-\u024f\u1e00-\u1eff]+/g;
 const DIACRITICS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
-/** Unicode does not decompose stroked letters, curly quotes or the older kanji for koji. */
+/** Unicode does not decompose stroked letters, curly quotes or older kanji. */
 const STANDARD_FORM_BY_VARIANT: Record<string, string> = {
   ø: 'o',
   đ: 'd',
@@ -18,26 +20,34 @@ const STANDARD_FORM_BY_VARIANT: Record<string, string> = {
   '“': '"',
   '”': '"',
   麴: '麹',
+  醬: '醤',
+  醗: '発',
+  醱: '発',
 };
-const VARIANT_CHARACTERS = new RegExp(Object.keys(STANDARD_FORM_BY_VARIANT).join('|'), 'g');
+const VARIANT_CHARACTERS = new RegExp(`[${Object.keys(STANDARD_FORM_BY_VARIANT).join('')}]`, 'g');
+const HYPHENS = /[-‐–]/g;
 /** A code point with its marks, or one that is not printable ASCII, kana or kanji. */
 const CHARACTER_TO_NORMALIZE =
   /[^][\u0300-\u036f\u3099\u309a\uff9e\uff9f]+|[^ -~\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff]/gu;
 
-/** Removes differences of case, Latin diacritics, width, kana script and spacing. */
+/** Removes differences of case, Latin diacritics, width, kana script, hyphens and spacing. */
 export function normalizeSearchText(text: string): string {
-  return foldLetters(normalizeWidthAndDiacritics(text)).replace(/\s+/g, ' ').trim();
+  return createSearchText(text).hiraganaText.replace(/\s+/g, ' ').trim();
+}
+
+export function createSearchText(text: string): SearchText {
+  return foldLetters(normalizeWidthAndDiacritics(text));
 }
 
 export function splitSearchWords(query: string): string[] {
   return normalizeSearchText(query).split(' ').filter(Boolean);
 }
 
-/** Finds the normalized `words` in the original `text`. Ranges are sorted and do not overlap. */
-export function findMatchRanges(text: string, words: readonly string[]): MatchRange[] {
+/** Finds `spellings` in the original `text`. Ranges are sorted and do not overlap. */
+export function findMatchRanges(text: string, spellings: readonly Spelling[]): MatchRange[] {
   const { foldedText, replacements } = foldTextWithOffsets(text);
-  const foldedRanges = words
-    .flatMap((word) => findOccurrences(foldedText, word))
+  const foldedRanges = spellings
+    .flatMap((spelling) => findOccurrences(foldedText, spelling))
     .sort((first, second) => first.start - second.start);
 
   const ranges: MatchRange[] = [];
@@ -54,13 +64,13 @@ export function findMatchRanges(text: string, words: readonly string[]): MatchRa
   return ranges;
 }
 
-function findOccurrences(text: string, word: string): MatchRange[] {
+function findOccurrences(text: SearchText, spelling: Spelling): MatchRange[] {
   const ranges: MatchRange[] = [];
-  let start = text.indexOf(word);
+  let start = findSpellingIndex(text, spelling, 0);
   while (start !== -1) {
-    const end = start + word.length;
+    const end = start + spelling.text.length;
     ranges.push({ start, end });
-    start = text.indexOf(word, end);
+    start = findSpellingIndex(text, spelling, end);
   }
   return ranges;
 }
@@ -73,7 +83,10 @@ function findOriginalRange(foldedOffset: number, replacements: Replacement[]): M
   return { start, end: start + 1 };
 }
 
-function foldTextWithOffsets(text: string): { foldedText: string; replacements: Replacement[] } {
+function foldTextWithOffsets(text: string): {
+  foldedText: SearchText;
+  replacements: Replacement[];
+} {
   const replacements: Replacement[] = [];
   let lengthChange = 0;
   const replacedText = text.replace(CHARACTER_TO_NORMALIZE, (character, start: number) => {
@@ -106,11 +119,13 @@ function normalizeWidthAndDiacritics(text: string): string {
 }
 
 /** Removes differences of case, kana script and variant form. Offsets do not change. */
-function foldLetters(text: string): string {
-  return text
+function foldLetters(originalText: string): SearchText {
+  const text = originalText
     .toLowerCase()
-    .replace(KATAKANA, (kana) =>
-      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
-    )
+    .replace(HYPHENS, ' ')
     .replace(VARIANT_CHARACTERS, (variant) => STANDARD_FORM_BY_VARIANT[variant] ?? variant);
+  const hiraganaText = text.replace(KATAKANA, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
+  );
+  return { text, hiraganaText };
 }

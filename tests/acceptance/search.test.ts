@@ -10,7 +10,7 @@ import { getQuestion, getTestBank, setTestContent } from '../support/testContent
 import { createBookmarks, createMemo, createReviewState } from '../support/testData';
 import type { DeviceOptions } from '../support/testDevice';
 
-const INTRO_MESSAGE = 'Find any question, explanation, Japanese term or memo.';
+const INTRO_MESSAGE = 'Find any lesson, term, question or memo, in English or Japanese.';
 const NO_RESULTS_MESSAGE = 'Nothing matches. Try fewer words, or one of these.';
 const HIGHLIGHT_STYLE = { backgroundColor: lightColors.accentMuted };
 
@@ -108,11 +108,11 @@ describe('searching', () => {
   it('narrows the results as the user types', async () => {
     await renderSearch();
     await typeQuery('emmen');
-    expect(screen.getByText('2 questions')).toBeOnTheScreen();
+    expect(screen.getByText('1 question · 1 memo')).toBeOnTheScreen();
 
     await typeQuery('emmental hole');
 
-    expect(screen.getByText('1 question')).toBeOnTheScreen();
+    expect(screen.getByText('1 result')).toBeOnTheScreen();
   });
 
   it.each([
@@ -170,7 +170,7 @@ describe('the search filters', () => {
     await pressRadio('Missed');
     await typeQuery('mnemonic');
 
-    await pressButton('Search all questions');
+    await pressButton('Search everything');
 
     expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
     expect(listResultIds()).toEqual(['c1-001']);

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Term } from '../../utils/content/term';
-import type { Language } from '../../utils/language';
+import { formatTerm, type Term } from '../../utils/content/term';
 import { useOpenTerm } from '../glossary/openTermContext';
 import { Chip } from '../primitives/Chip';
 import { Touchable } from '../primitives/Touchable';
@@ -21,11 +20,6 @@ export function TermList({ terms }: { terms: Term[] }): ReactElement {
       ))}
     </View>
   );
-}
-
-function formatTerm({ text, kana, romaji }: Term, language: Language): string {
-  if (language === 'en') return `${text} ${romaji}`;
-  return kana === text ? text : `${text}（${kana}）`;
 }
 
 const styles = StyleSheet.create({

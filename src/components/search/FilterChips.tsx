@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SEARCH_FILTERS, type SearchFilter } from '../../utils/contentSearch/questionSearch';
+import { SEARCH_FILTERS, type SearchFilter } from '../../utils/contentSearch/searchContent';
 import { ChipButton } from '../primitives/Chip';
 import { spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';

@@ -1,20 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { listQuerySpellings, type SearchQuery } from '../../utils/contentSearch/searchQuery';
 import { findMatchRanges } from '../../utils/search';
 import { Text } from '../primitives/Text';
 import { createStylesHook } from '../theme/theme';
 
-type HighlightedTextProps = { text: string; words: readonly string[]; isCaption?: boolean };
+type HighlightedTextProps = {
+  text: string;
+  query: SearchQuery;
+  variant: 'bodyStrong' | 'bodyMedium' | 'caption';
+};
 
-export function HighlightedText({
-  text,
-  words,
-  isCaption = false,
-}: HighlightedTextProps): ReactElement {
+export function HighlightedText({ text, query, variant }: HighlightedTextProps): ReactElement {
   const styles = useStyles();
+  const isCaption = variant === 'caption';
   const parts: ReactNode[] = [];
   let offset = 0;
-  for (const { start, end } of findMatchRanges(text, words)) {
+  for (const { start, end } of findMatchRanges(text, listQuerySpellings(query))) {
     parts.push(
       text.slice(offset, start),
       <Text
@@ -29,11 +31,7 @@ export function HighlightedText({
     offset = end;
   }
   return (
-    <Text
-      variant={isCaption ? 'caption' : 'bodyMedium'}
-      color={isCaption ? 'textMuted' : 'text'}
-      style={styles.text}
-    >
+    <Text variant={variant} color={isCaption ? 'textMuted' : 'text'} style={styles.text}>
       {parts}
       {text.slice(offset)}
     </Text>

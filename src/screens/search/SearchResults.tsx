@@ -1,71 +1,71 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { useSearchResults } from './useSearchResults';
-import { CardList } from '../../components/primitives/CardList';
+import { SearchGroups } from './SearchGroups';
+import { useFilteredQuestionIds, useSearchResults } from './useSearchResults';
 import { ScrollArea } from '../../components/primitives/ScrollArea';
-import { Text } from '../../components/primitives/Text';
+import { Spinner } from '../../components/primitives/Spinner';
 import { SearchEmptyState } from '../../components/search/SearchEmptyState';
-import { SearchResultRow } from '../../components/search/SearchResultRow';
 import { useTranslation } from '../../components/translation';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import type { SearchFilter, SearchResult } from '../../utils/contentSearch/questionSearch';
+import { useLockedCount } from '../../state/locking';
+import type { SearchFilter } from '../../utils/contentSearch/searchContent';
+import { LockedCountLink } from '../shared/LockedCountLink';
 import { UnlockLink } from '../shared/UnlockLink';
-import { useStudyNavigation } from '../shared/useStudyNavigation';
+
+const LOCKED_ITEM_TYPE_BY_FILTER = {
+  missed: 'misses',
+  withMemo: 'memos',
+  bookmarked: 'bookmarks',
+} as const;
 
 type SearchResultsProps = {
-  query: string;
+  queryText: string;
   filter: SearchFilter;
   onClearFilter: () => void;
   onSelectSuggestion: (suggestion: string) => void;
 };
 
 export function SearchResults({
-  query,
+  queryText,
   filter,
   onClearFilter,
   onSelectSuggestion,
 }: SearchResultsProps): ReactElement {
-  const { t } = useTranslation();
-  const { openQuestion } = useStudyNavigation();
-  const { hasQuery, results, lockedMatchCount } = useSearchResults(query, filter);
-  const listRef = useRef<FlatList<SearchResult>>(null);
-  const countText = t('search.resultCount', { count: results.length });
-  useAnnouncement(hasQuery ? countText : undefined);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filter]);
-
-  const unlockLink = lockedMatchCount > 0 && (
-    <UnlockLink title={t('search.lockedMatches', { count: lockedMatchCount })} />
-  );
-
-  if (results.length > 0) {
+  const questionIds = useFilteredQuestionIds(filter);
+  const lockedItemCount = useLockedCount(questionIds ?? []);
+  const results = useSearchResults(queryText, questionIds);
+  if (!results) {
     return (
-      <CardList
-        ref={listRef}
-        items={results}
-        renderRow={(result) => <SearchResultRow result={result} onPress={openQuestion} />}
-        header={
-          <Text variant="caption" color="textMuted">
-            {countText}
-          </Text>
-        }
-        footer={unlockLink}
-      />
+      <ScrollArea>
+        <Spinner />
+      </ScrollArea>
     );
+  }
+
+  const { query, groups, lockedMatchCount } = results;
+  const lockedCount = filter === 'all' ? lockedMatchCount : lockedItemCount;
+  const lockedLink = lockedCount > 0 && <LockedLink filter={filter} count={lockedCount} />;
+  if (groups.length > 0) {
+    return <SearchGroups key={filter} groups={groups} query={query} footer={lockedLink} />;
   }
   return (
     <ScrollArea>
-      {unlockLink}
+      {lockedLink}
       <SearchEmptyState
         filter={filter}
-        hasQuery={hasQuery}
-        hasLockedMatches={lockedMatchCount > 0}
+        hasQuery={query.length > 0}
+        hasLockedItems={lockedCount > 0}
         onClearFilter={onClearFilter}
         onSelectSuggestion={onSelectSuggestion}
       />
     </ScrollArea>
+  );
+}
+
+function LockedLink({ filter, count }: { filter: SearchFilter; count: number }): ReactElement {
+  const { t } = useTranslation();
+  return filter === 'all' ? (
+    <UnlockLink title={t('search.lockedMatches', { count })} />
+  ) : (
+    <LockedCountLink type={LOCKED_ITEM_TYPE_BY_FILTER[filter]} count={count} />
   );
 }

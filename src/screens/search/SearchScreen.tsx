@@ -4,7 +4,7 @@ import { SearchResults } from './SearchResults';
 import { Screen } from '../../components/primitives/Screen';
 import { FilterChips } from '../../components/search/FilterChips';
 import { SearchInput } from '../../components/search/SearchInput';
-import type { SearchFilter } from '../../utils/contentSearch/questionSearch';
+import type { SearchFilter } from '../../utils/contentSearch/searchContent';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function SearchScreen(): ReactElement {
@@ -37,7 +37,7 @@ export function SearchScreen(): ReactElement {
   return (
     <Screen header={header} isScrollable={false}>
       <SearchResults
-        query={deferredQuery}
+        queryText={deferredQuery}
         filter={filter}
         onClearFilter={() => setFilter('all')}
         onSelectSuggestion={replaceQuery}

@@ -1,76 +1,82 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useTranslation } from '../../components/translation';
-import { useFullBank, useStudySnapshot } from '../../state/hooks';
+import { useFullBank, useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import type { Question } from '../../utils/content/bank';
 import {
-  getSearchDocument,
-  searchQuestions,
+  searchContent,
   type SearchFilter,
-  type SearchResult,
-} from '../../utils/contentSearch/questionSearch';
-import { splitSearchWords } from '../../utils/search';
-import type { Memo } from '../../utils/study/memo';
+  type SearchMatches,
+} from '../../utils/contentSearch/searchContent';
+import { prepareSearchIndex, type SearchIndex } from '../../utils/contentSearch/searchIndex';
+import { createQuery, type SearchQuery } from '../../utils/contentSearch/searchQuery';
 
-const INDEX_BATCH_SIZE = 15;
-const NO_MEMOS: ReadonlyMap<string, Memo> = new Map();
+type SearchOutcome = SearchMatches & { query: SearchQuery };
 
-type SearchOutcome = { hasQuery: boolean; results: SearchResult[]; lockedMatchCount: number };
+const EMPTY_OUTCOME: SearchOutcome = { query: [], groups: [], lockedMatchCount: 0 };
 
-/** An empty query lists nothing under "all", and every question of any other filter. */
-export function useSearchResults(query: string, filter: SearchFilter): SearchOutcome {
-  const { language } = useTranslation();
+/** Includes the ids of locked questions. Returns undefined for the filter "all". */
+export function useFilteredQuestionIds(filter: SearchFilter): string[] | undefined {
   const stores = useStores();
-  const fullBank = useFullBank();
-  const { bank, reviewStates } = useStudySnapshot();
+  const reviewStates = useScreenStore(stores.progress, (state) => state.reviewStates);
   const memos = useScreenStore(stores.memos, (state) => state.memos);
   const bookmarks = useScreenStore(stores.bookmarks, (state) => state.bookmarks);
-  const lockedQuestions = useMemo(
-    () => fullBank.questions.filter(({ id }) => !bank.questionsById.has(id)),
-    [fullBank, bank],
-  );
-  usePrebuiltIndex(bank.questions, memos);
-  usePrebuiltIndex(lockedQuestions, NO_MEMOS);
-
   return useMemo(() => {
-    const words = splitSearchWords(query);
-    const hasQuery = words.length > 0;
-    if (!hasQuery && filter === 'all') return { hasQuery, results: [], lockedMatchCount: 0 };
-
-    const predicateByFilter: Record<SearchFilter, (question: Question) => boolean> = {
-      all: () => true,
-      missed: ({ id }) => (reviewStates.get(id)?.timesWrong ?? 0) > 0,
-      withMemo: ({ id }) => memos.has(id),
-      bookmarked: ({ id }) => bookmarks.has(id),
-    };
-    return {
-      hasQuery,
-      results: searchQuestions(
-        bank.questions.filter(predicateByFilter[filter]),
-        memos,
-        words,
-        language,
-      ),
-      // A locked chapter's progress, memos and bookmarks stay hidden.
-      lockedMatchCount:
-        filter === 'all' ? searchQuestions(lockedQuestions, NO_MEMOS, words, language).length : 0,
-    };
-  }, [query, filter, language, bank, lockedQuestions, reviewStates, memos, bookmarks]);
+    switch (filter) {
+      case 'all':
+        return undefined;
+      case 'missed':
+        return [...reviewStates.values()]
+          .filter(({ timesWrong }) => timesWrong > 0)
+          .map(({ questionId }) => questionId);
+      case 'withMemo':
+        return [...memos.keys()];
+      case 'bookmarked':
+        return [...bookmarks.keys()];
+    }
+  }, [filter, reviewStates, memos, bookmarks]);
 }
 
-/** Normalizes the searchable text in short tasks, so that the first keystroke does not have to. */
-function usePrebuiltIndex(questions: Question[], memos: ReadonlyMap<string, Memo>): void {
+/**
+ * An empty `queryText` lists all of `questionIds`, and nothing without them. Returns undefined
+ * while the results wait for the index.
+ */
+export function useSearchResults(
+  queryText: string,
+  questionIds: string[] | undefined,
+): SearchOutcome | undefined {
+  const index = useSearchIndex();
+  const unlockedBank = useUnlockedBank();
+  const memos = useScreenStore(useStores().memos, (state) => state.memos);
+  const query = useMemo(() => index && createQuery(queryText, index), [queryText, index]);
+  const hasKeywords = query ? query.length > 0 : queryText !== '';
+  const isIdle = !questionIds && !hasKeywords;
+
+  return useMemo(() => {
+    if (isIdle) return EMPTY_OUTCOME;
+    if (!index || !query) return undefined;
+    const scope = { unlockedBank, memos, questionIds: questionIds && new Set(questionIds) };
+    return { query, ...searchContent(index, query, scope) };
+  }, [isIdle, index, query, unlockedBank, memos, questionIds]);
+}
+
+/** Builds the index in short tasks once Search opens, so that neither start-up nor a keystroke does. */
+function useSearchIndex(): SearchIndex | undefined {
   const { language } = useTranslation();
+  const stores = useStores();
+  const bank = useFullBank();
+  const [index, setIndex] = useState<SearchIndex>();
+
   useEffect(() => {
-    let timer = setTimeout(() => indexBatch(0));
-    function indexBatch(startIndex: number): void {
-      const endIndex = startIndex + INDEX_BATCH_SIZE;
-      for (const question of questions.slice(startIndex, endIndex)) {
-        getSearchDocument(question, memos.get(question.id), language);
-      }
-      if (endIndex < questions.length) timer = setTimeout(() => indexBatch(endIndex));
+    const batches = prepareSearchIndex(bank, language, [...stores.memos.getState().memos.values()]);
+    let timer = setTimeout(runBatch);
+    function runBatch(): void {
+      const { done, value } = batches.next();
+      if (done) setIndex(value);
+      else timer = setTimeout(runBatch);
     }
     return () => clearTimeout(timer);
-  }, [questions, memos, language]);
+  }, [bank, language, stores]);
+
+  return index?.bank === bank && index.language === language ? index : undefined;
 }

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { useOpenTerm } from '../../components/glossary/openTermContext';
+import { LessonResultRow } from '../../components/search/LessonResultRow';
+import { QuestionResultRow } from '../../components/search/QuestionResultRow';
+import { TermResultRow } from '../../components/search/TermResultRow';
+import { TopicResultRow } from '../../components/search/TopicResultRow';
+import type { SearchEntry } from '../../utils/contentSearch/searchEntry';
+import type { SearchQuery } from '../../utils/contentSearch/searchQuery';
+import { useStackNavigation } from '../navigation/routes';
+import { useLessonNavigation } from '../shared/useLessonNavigation';
+import { useStudyNavigation } from '../shared/useStudyNavigation';
+
+type SearchResultRowProps = { entry: SearchEntry; query: SearchQuery };
+
+export function SearchResultRow({ entry, query }: SearchResultRowProps): ReactElement {
+  const navigation = useStackNavigation();
+  const openTerm = useOpenTerm();
+  const { openLesson } = useLessonNavigation();
+  const { openQuestion } = useStudyNavigation();
+
+  switch (entry.type) {
+    case 'term':
+      return <TermResultRow entry={entry} query={query} onPress={() => openTerm(entry.term.id)} />;
+    case 'lesson':
+      return (
+        <LessonResultRow
+          entry={entry}
+          query={query}
+          onPress={() => openLesson(entry.lesson.id, entry.section?.id)}
+        />
+      );
+    case 'topic': {
+      const { chapterId, id: topicId } = entry.topic;
+      return (
+        <TopicResultRow
+          topic={entry.topic}
+          query={query}
+          onPress={() => navigation.navigate('Topic', { chapterId, topicId })}
+        />
+      );
+    }
+    case 'question':
+    case 'memo':
+      return <QuestionResultRow entry={entry} query={query} onPress={openQuestion} />;
+  }
+}
