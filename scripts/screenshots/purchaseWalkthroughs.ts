@@ -17,7 +17,9 @@ export const purchaseWalkthroughs: Record<string, Walkthrough> = {
     await app.openChapter(4);
     await app.getText('¥600').waitFor();
     await captureState('unlock');
-    await page.getByRole('radio', { name: t('unlock.products.unlock_all.title') }).click();
+    await app.pressControl(
+      page.getByRole('radio', { name: t('unlock.products.unlock_all.title') }),
+    );
     await pressBuy(app, 'unlock_all', '¥600');
     await app.getText(t('unlock.successTitle')).waitFor();
     await captureState('unlock-success');

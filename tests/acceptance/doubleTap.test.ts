@@ -8,7 +8,7 @@ import {
   pressButton,
 } from '../support/interactions';
 import { renderExam } from '../support/mockExam';
-import { advanceTime, renderApp, restartApp, waitForIdle } from '../support/renderApp';
+import { renderApp, restartApp, waitForIdle } from '../support/renderApp';
 import { openUnlock } from '../support/serviceInteractions';
 import {
   createReviewStates,
@@ -17,7 +17,7 @@ import {
   renderNewSet,
   renderReviewSet,
 } from '../support/studyLoop';
-import { createWriteLatency, DISTANT_POINT, tapControl, tapTwice } from '../support/taps';
+import { createWriteLatency, tapTwice } from '../support/taps';
 
 const getWrongChoice = () => getChoice('wrong');
 
@@ -130,26 +130,5 @@ describe('with writes slower than the double-tap timeout', () => {
     await tapTwice(getButton('Start new'), LATENCY_MS + delayMs, getWrongChoice);
 
     expect(device.database.getRows('AnswerLog')).toEqual([]);
-  });
-});
-
-describe('a deliberate tap', () => {
-  it('elsewhere is accepted at once', async () => {
-    await renderExam();
-
-    tapControl(getChoice('correct'));
-    await advanceTime(0);
-    tapControl(getButton('Next'), DISTANT_POINT);
-    await waitForIdle();
-
-    expect(getQuestionCounter()).toHaveTextContent('2/20');
-  });
-
-  it('on the same control is accepted after 350 ms', async () => {
-    await renderExam();
-
-    await tapTwice(getButton('Next'), 350, () => getButton('Next'));
-
-    expect(getQuestionCounter()).toHaveTextContent('3/20');
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createBackupText } from '../support/backupData';
 import {
@@ -12,11 +12,18 @@ import {
 import { restartApp } from '../support/renderApp';
 import {
   createReviewStates,
+  getHeading,
   getListedQuestionIds,
   getQuestionCounter,
   renderNewSet,
   renderReviewSet,
 } from '../support/studyLoop';
+
+function getChoiceLabels() {
+  return within(screen.getByLabelText('Choices'))
+    .getAllByRole('button')
+    .map((choice) => choice.props.accessibilityLabel);
+}
 
 describe('closing Quiz', () => {
   it('returns to Home without a confirmation, and offers "Resume"', async () => {
@@ -28,15 +35,15 @@ describe('closing Quiz', () => {
     expect(getButton('Resume')).toHaveTextContent(/Fermentation basics\s*3\/10/);
   });
 
-  it('resumes after a question whose feedback was still shown', async () => {
-    await renderNewSet();
+  it('on the last feedback resumes there, and then shows Result', async () => {
+    await renderReviewSet(createReviewStates(1, 1));
     await answerQuestion('correct');
     await pressButton('Close');
 
     await pressButton('Resume');
+    await pressButton('Next');
 
-    expect(getDisplayedQuestion().id).toBe('c1-002');
-    expect(queryButton('Next')).toBeNull();
+    expect(screen.getByLabelText('1 of 1 correct')).toBeOnTheScreen();
   });
 });
 
@@ -52,6 +59,32 @@ describe('killing the app during a set', () => {
     expect(device.database.getRows('AnswerLog')).toHaveLength(5);
     expect(getQuestionCounter()).toHaveTextContent('6/11');
     expect(getDisplayedQuestion().id).toBe('c1-006');
+  });
+
+  it('resumes at the feedback that was on screen, in the same choice order', async () => {
+    const device = await renderNewSet();
+    await answerQuestions(3, 'correct');
+    await answerQuestion('wrong');
+    const expectedLabels = getChoiceLabels();
+
+    await restartApp(device);
+    await pressButton('Resume');
+
+    expect(getQuestionCounter()).toHaveTextContent('4/11');
+    expect(getHeading('Not quite')).toBeOnTheScreen();
+    expect(getChoiceLabels()).toEqual(expectedLabels);
+  });
+
+  it('keeps a retry from claiming a first try on Result', async () => {
+    const device = await renderReviewSet(createReviewStates(1, 1));
+    await answerQuestions(2, 'wrong');
+    await pressButton('Retry missed');
+
+    await restartApp(device);
+    await pressButton('Resume');
+    await answerQuestions(1, 'correct');
+
+    expect(screen.getByText('Every answer right this time')).toBeOnTheScreen();
   });
 
   it('counts a miss from before the restart on Result', async () => {
@@ -83,6 +116,7 @@ describe('"Resume"', () => {
     await answerQuestions(1, 'correct');
     await pressButton('Close');
     await pressButton('Start new');
+    await pressButton('Start the new set');
     await restartApp(device);
 
     await pressButton('Resume');
@@ -93,7 +127,7 @@ describe('"Resume"', () => {
 
   it('is offered while only the repeat of a miss remains', async () => {
     await renderReviewSet(createReviewStates(1, 1));
-    await answerQuestion('wrong');
+    await answerQuestions(1, 'wrong');
 
     await pressButton('Close');
 

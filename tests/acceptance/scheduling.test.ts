@@ -9,8 +9,9 @@ describe('a second answer to a question', () => {
     await pressButton('Study bookmarks');
     await answerQuestion('correct');
     await restartApp(device);
-    await pressButton('Bookmarks');
-    await pressButton('Study bookmarks');
+    await pressButton(/^Fermentation basics,/);
+    await pressButton('All in order');
+    await pressButton('Start the new set');
 
     await answerQuestion('wrong');
 

@@ -94,6 +94,7 @@ describe('a failed write of a new set', () => {
     database.shouldFail = isCommit;
 
     await pressButton('Start new');
+    await pressButton('Start the new set');
 
     expect(screen.getByRole('alert')).toHaveTextContent(ERROR_MESSAGE);
     expect(getButton('Resume')).toHaveTextContent(/2\/3/);

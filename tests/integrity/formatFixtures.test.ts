@@ -85,6 +85,9 @@ describe('database-v1.db', () => {
 
     expect(stores.studySet.getState().studySet).toEqual({
       source: { type: 'review' },
+      isRetry: false,
+      isFeedbackOpen: false,
+      choiceOrder: [0, 1, 2, 3],
       questionIds: ['c1-002', 'c1-001', 'c1-044'],
       answers: [
         { questionId: 'c1-002', chosenIndex: 1, isCorrect: false, isFirstAttempt: false },

@@ -71,6 +71,7 @@ describe('acceptance check 2: correct answer scheduling', () => {
     await restartApp(device);
 
     await pressButton("Today's review");
+    await pressButton('Start the new set');
 
     expect(getDisplayedQuestion().id).toBe('c1-001');
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { answerQuestion, getButton, pressButton } from './interactions';
+import { answerQuestion, answerQuestions, getButton, pressButton } from './interactions';
 import { renderApp, waitForIdle } from './renderApp';
 import { getQuestion, getTestBank, listQuestionIds } from './testContent';
 import { createBookmarks, createReviewState } from './testData';
@@ -118,6 +118,6 @@ export function renderWithStreak(current: number, lastStudyDay: string, now?: st
 /** Starts and ends on Home. */
 export async function answerNewQuestion() {
   await pressButton('Start new');
-  await answerQuestion('correct');
+  await answerQuestions(1, 'correct');
   await pressButton('Close');
 }

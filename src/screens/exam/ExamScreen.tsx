@@ -32,6 +32,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
 
   const submitAndShowResult = useCallback(async () => {
     const result = await submitExam(stores);
+    // A back gesture during the write has already closed this screen.
     if (result && navigation.isFocused()) navigation.replace('ExamResult', { result });
   }, [stores, navigation]);
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ResumeSetCard } from './ResumeSetCard';
 import { ShortcutGrid } from './ShortcutGrid';
 import { TodayCard } from './TodayCard';
 import { ChapterRow } from '../../components/chapter/ChapterRow';
@@ -29,6 +28,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
 import { ExamDateRow, RemoveExamDateRow } from '../shared/ExamDateRow';
 import { ResumeExamCard } from '../shared/ResumeExamCard';
+import { ResumeSetCard } from '../shared/ResumeSetCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();

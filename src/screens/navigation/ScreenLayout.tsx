@@ -6,9 +6,10 @@ import { useStore } from 'zustand';
 import { ToastContext } from '../../components/primitives/Toast';
 import { dismissToast } from '../../state/actions/toast';
 import { useStores } from '../../state/storesContext';
+import { SetConflictProvider } from '../shared/SetConflictProvider';
 import { useCloseScreen } from '../shared/useCloseScreen';
 
-/** Wraps every screen: handles VoiceOver's back gesture, and gives the focused one the toast. */
+/** Gives every screen VoiceOver's back gesture, the toast while focused, and the set dialog. */
 export function ScreenLayout({ children }: { children: ReactNode }): ReactElement {
   const stores = useStores();
   const isFocused = useIsFocused();
@@ -16,7 +17,7 @@ export function ScreenLayout({ children }: { children: ReactNode }): ReactElemen
   return (
     <View collapsable={false} onAccessibilityEscape={useCloseScreen()} style={styles.layout}>
       <ToastContext value={toast && { toast, dismissToast: () => dismissToast(stores) }}>
-        {children}
+        <SetConflictProvider>{children}</SetConflictProvider>
       </ToastContext>
     </View>
   );

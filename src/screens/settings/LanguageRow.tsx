@@ -21,9 +21,9 @@ export function LanguageRow(): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const closeDialog = (): void => setIsDialogOpen(false);
 
-  function selectLanguage(language: LanguageSetting): void {
+  function selectLanguage(language: LanguageSetting): Promise<unknown> {
     closeDialog();
-    void updateSettings(stores, { language });
+    return updateSettings(stores, { language });
   }
 
   return (

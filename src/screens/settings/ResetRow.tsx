@@ -13,9 +13,9 @@ export function ResetRow(): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const closeDialog = (): void => setIsDialogOpen(false);
 
-  function confirmReset(): void {
+  function confirmReset(): Promise<void> {
     closeDialog();
-    void resetProgress(stores);
+    return resetProgress(stores);
   }
 
   return (

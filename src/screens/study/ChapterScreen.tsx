@@ -15,6 +15,7 @@ import { findChapter, getReviewableQuestions, getTopicQuestions } from '../../ut
 import { countMastery } from '../../utils/study/mastery';
 import { TopicLessons } from '../lesson/TopicLessons';
 import type { ScreenProps } from '../navigation/routes';
+import { ResumeSetCard } from '../shared/ResumeSetCard';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
@@ -58,6 +59,7 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   return (
     <Screen header={<ScreenHeader />} footer={footer}>
       <ChapterBanner chapter={chapter} />
+      <ResumeSetCard chapterId={chapterId} />
       <MasteryCard counts={counts} />
       <StatRow
         stats={[

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useNextStepText } from '../../components/mastery/useNextStepText';
 import type { ChoiceStatus } from '../../components/question/ChoiceButton';
@@ -8,31 +8,29 @@ import { QuestionStem } from '../../components/question/QuestionStem';
 import { QuestionTag } from '../../components/question/QuestionTag';
 import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
-import { useStores } from '../../state/storesContext';
-import { shuffleChoiceIndexes, type Question } from '../../utils/content/bank';
+import type { Question } from '../../utils/content/bank';
 import { isCorrectChoice } from '../../utils/study/answer';
 import type { SetAnswer } from '../../utils/study/studySet';
 import { QuestionMemo } from '../shared/QuestionMemo';
 
 type QuizQuestionProps = {
   question: Question;
+  choiceOrder: number[];
   /** Undefined until the answer is stored. */
   answer: SetAnswer | undefined;
   isFirstPass: boolean;
   onChoose: (chosenIndex: number) => void;
 };
 
-/** One presentation of a question: each mount shuffles the choices. */
 export function QuizQuestion({
   question,
+  choiceOrder,
   answer,
   isFirstPass,
   onChoose,
 }: QuizQuestionProps): ReactElement {
   const { t, language } = useTranslation();
-  const stores = useStores();
   const nextStepText = useNextStepText(question.id, useStudySnapshot());
-  const [choiceOrder] = useState(() => shuffleChoiceIndexes(stores.services.random));
 
   function getChoiceStatus(choiceIndex: number): ChoiceStatus {
     if (!answer) return 'idle';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { QuizQuestion } from './QuizQuestion';
@@ -6,10 +6,15 @@ import { Button } from '../../components/primitives/Button';
 import { Screen } from '../../components/primitives/Screen';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { useTranslation } from '../../components/translation';
-import { recordAnswer } from '../../state/actions/studySet';
+import { closeFeedback, recordAnswer } from '../../state/actions/studySet';
 import { useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { findQueuedQuestion, getQueue, isSetFinished } from '../../utils/study/studySet';
+import {
+  findQueuedQuestion,
+  getCurrentIndex,
+  getQueue,
+  isQueueAnswered,
+} from '../../utils/study/studySet';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -19,22 +24,20 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
   const stores = useStores();
   const bank = useUnlockedBank();
   const studySet = useScreenStore(stores.studySet, (state) => state.studySet);
-  // Stays on an answered question, showing its feedback, until "Next".
-  const [queueIndex, setQueueIndex] = useState(studySet?.answers.length ?? 0);
-
   if (!studySet) return null;
 
+  const queueIndex = getCurrentIndex(studySet);
   const question = findQueuedQuestion(studySet, queueIndex, bank);
   const answer = studySet.answers[queueIndex];
   if (!question) return null;
 
-  const showNext = (): void => {
+  const showNext = async (): Promise<void> => {
     // Blurs the memo field, which saves it.
     Keyboard.dismiss();
-    if (!isSetFinished(studySet)) {
-      setQueueIndex(studySet.answers.length);
-    } else {
+    if (isQueueAnswered(studySet)) {
       navigation.replace('Result', { studySet });
+    } else {
+      await closeFeedback(stores, studySet);
     }
   };
 
@@ -58,6 +61,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
       <QuizQuestion
         key={queueIndex}
         question={question}
+        choiceOrder={studySet.choiceOrder}
         answer={answer}
         isFirstPass={queueIndex < studySet.questionIds.length}
         onChoose={(chosenIndex) => recordAnswer(stores, queueIndex, chosenIndex)}

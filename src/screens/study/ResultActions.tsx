@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { useTranslation } from '../../components/translation';
-import type { CommitResult } from '../../state/actions/commitChange';
-import { startRetrySet, startStudySet } from '../../state/actions/studySet';
-import { useStores } from '../../state/storesContext';
 import { getMissedIds, type StudySet } from '../../utils/study/studySet';
 import {
   countRemainingQuestions,
@@ -14,6 +11,7 @@ import {
   type StudySource,
 } from '../../utils/study/studySource';
 import { useStackNavigation } from '../navigation/routes';
+import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 type ResultActionsProps = { studySet: StudySet; snapshot: StudySnapshot };
 
@@ -22,15 +20,10 @@ type NextSet = { source: StudySource; remainingCount: number };
 
 export function ResultActions({ studySet, snapshot }: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
-  const stores = useStores();
+  const { startQuiz } = useStudyNavigation();
   const navigation = useStackNavigation();
   const canRetry = getMissedIds(studySet).length > 0;
   const nextSet = findNextSet(studySet.source, snapshot);
-
-  function openQuiz(commitResult: CommitResult): void {
-    // After a double tap, the first call has already replaced this screen.
-    if (commitResult === 'changed' && navigation.isFocused()) navigation.replace('Quiz');
-  }
 
   function getNextSetLabel({ remainingCount }: NextSet): string {
     if (remainingCount === 0) return t('chapter.startNew');
@@ -45,16 +38,14 @@ export function ResultActions({ studySet, snapshot }: ResultActionsProps): React
           {canRetry && (
             <Button
               label={t('result.retryMissed')}
-              onPress={() =>
-                startRetrySet(stores, studySet.source, getMissedIds(studySet)).then(openQuiz)
-              }
+              onPress={() => startQuiz(studySet.source, getMissedIds(studySet))}
             />
           )}
           {nextSet && (
             <Button
               variant={canRetry ? 'secondary' : 'primary'}
               label={getNextSetLabel(nextSet)}
-              onPress={() => startStudySet(stores, nextSet.source).then(openQuiz)}
+              onPress={() => startQuiz(nextSet.source)}
             />
           )}
         </ButtonRow>

@@ -1,16 +1,17 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { ResultActions } from './ResultActions';
 import { ResultProgress } from './ResultProgress';
 import { CardList } from '../../components/primitives/CardList';
-import { DoubleTapGuard } from '../../components/primitives/DoubleTapGuard';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { QuestionRow } from '../../components/question/QuestionRow';
 import { Confetti } from '../../components/result/Confetti';
 import { ScoreSummary } from '../../components/result/ScoreSummary';
 import { useTranslation } from '../../components/translation';
+import { closeFeedback } from '../../state/actions/studySet';
 import { useStudySnapshot } from '../../state/hooks';
+import { useStores } from '../../state/storesContext';
 import { findQuestions } from '../../utils/content/bank';
 import { areInTomorrowsReviewSet } from '../../utils/study/nextStep';
 import { getMissedIds } from '../../utils/study/studySet';
@@ -25,6 +26,12 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   const { t } = useTranslation();
   const { openQuestion } = useStudyNavigation();
   const snapshot = useStudySnapshot();
+  const stores = useStores();
+
+  // The set can be resumed until its result has been shown.
+  useEffect(() => {
+    void closeFeedback(stores, studySet);
+  }, [stores, studySet]);
 
   const missedQuestions = findQuestions(snapshot.bank, getMissedIds(studySet));
   const missedCount = missedQuestions.length;
@@ -33,7 +40,10 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   const isPerfect = missedCount === 0;
 
   function getSummaryText(): { headline: string; caption: string } {
-    if (isPerfect) return { headline: t('result.perfect'), caption: t('result.perfectCaption') };
+    if (isPerfect) {
+      const caption = t(studySet.isRetry ? 'result.perfectRetryCaption' : 'result.perfectCaption');
+      return { headline: t('result.perfect'), caption };
+    }
     const areAllReviewedTomorrow = areInTomorrowsReviewSet(
       missedQuestions.map(({ id }) => id),
       snapshot,
@@ -69,12 +79,7 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
     <Screen
       isScrollable={false}
       footer={<ResultActions studySet={studySet} snapshot={snapshot} />}
-      overlay={
-        <>
-          {isPerfect && <Confetti />}
-          <DoubleTapGuard />
-        </>
-      }
+      overlay={isPerfect && <Confetti />}
     >
       <CardList
         items={missedQuestions}

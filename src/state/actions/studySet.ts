@@ -1,35 +1,53 @@
 import { commitChange, type CommitResult } from './commitChange';
 import { writeAnswers } from './writeAnswers';
+import { shuffleChoiceIndexes } from '../../utils/content/bank';
 import { createAnswer } from '../../utils/study/answer';
 import { getBookmarkedIds } from '../../utils/study/bookmark';
-import { appendAnswer, findQueuedQuestion } from '../../utils/study/studySet';
+import {
+  appendAnswer,
+  findQueuedQuestion,
+  isQueueAnswered,
+  type StudySet,
+} from '../../utils/study/studySet';
 import {
   ANSWER_MODE_BY_SOURCE_TYPE,
   selectQuestionIds,
-  type StudySnapshot,
   type StudySource,
 } from '../../utils/study/studySource';
 import { replaceStudySet } from '../database/studySet';
 import { getStudySnapshot } from '../selectors';
 import type { Stores } from '../stores';
 
-/** Replaces the unfinished set. Changes nothing if `source` is empty. */
-export function startStudySet(stores: Stores, source: StudySource): Promise<CommitResult> {
-  const bookmarkedIds = getBookmarkedIds(stores.bookmarks.getState().bookmarks);
-  return saveNewSet(stores, source, (snapshot) =>
-    selectQuestionIds(source, snapshot, bookmarkedIds, stores.services.random),
-  );
-}
-
-/** Starts a set of `missedIds` whose answers are logged in the mode of `source`. */
-export function startRetrySet(
+/**
+ * Replaces the unfinished set, unless the new one would be empty. With `retryIds`, it is a retry of
+ * those questions, logged in the mode of `source`.
+ */
+export function startStudySet(
   stores: Stores,
   source: StudySource,
-  missedIds: string[],
+  retryIds?: string[],
 ): Promise<CommitResult> {
-  return saveNewSet(stores, source, ({ bank }) =>
-    missedIds.filter((questionId) => bank.questionsById.has(questionId)),
-  );
+  const { clock, random } = stores.services;
+  const now = clock.getNow();
+  return commitChange(stores, async (connection) => {
+    const snapshot = getStudySnapshot(stores, now);
+    const bookmarkedIds = getBookmarkedIds(stores.bookmarks.getState().bookmarks);
+    const questionIds =
+      retryIds?.filter((questionId) => snapshot.bank.questionsById.has(questionId)) ??
+      selectQuestionIds(source, snapshot, bookmarkedIds, random);
+    if (questionIds.length === 0) return null;
+
+    const studySet: StudySet = {
+      source,
+      isRetry: retryIds !== undefined,
+      questionIds,
+      answers: [],
+      isFeedbackOpen: false,
+      choiceOrder: shuffleChoiceIndexes(random),
+    };
+    await replaceStudySet(connection, studySet);
+    return () => stores.studySet.setState({ studySet });
+  });
 }
 
 /** Does nothing unless `queueIndex` is the next unanswered question, so a second tap is ignored. */
@@ -70,16 +88,17 @@ export async function recordAnswer(
   });
 }
 
-function saveNewSet(
-  stores: Stores,
-  source: StudySource,
-  selectIds: (snapshot: StudySnapshot) => string[],
-): Promise<CommitResult> {
-  const now = stores.services.clock.getNow();
-  return commitChange(stores, async (connection) => {
-    const studySet = { source, questionIds: selectIds(getStudySnapshot(stores, now)), answers: [] };
-    if (studySet.questionIds.length === 0) return null;
-    await replaceStudySet(connection, studySet);
-    return () => stores.studySet.setState({ studySet });
+/** Moves to the next question, or finishes the set. Does nothing if `studySet` is out of date. */
+export async function closeFeedback(stores: Stores, studySet: StudySet): Promise<void> {
+  await commitChange(stores, async (connection) => {
+    if (stores.studySet.getState().studySet !== studySet) return null;
+    const choiceOrder = isQueueAnswered(studySet)
+      ? studySet.choiceOrder
+      : shuffleChoiceIndexes(stores.services.random);
+    const nextSet = { ...studySet, isFeedbackOpen: false, choiceOrder };
+    await replaceStudySet(connection, nextSet);
+    return () => stores.studySet.setState({ studySet: nextSet });
   });
 }
+
+export const startRetrySet = startStudySet;

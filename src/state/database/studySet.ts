@@ -4,7 +4,14 @@ import type { StudySet } from '../../utils/study/studySet';
 
 const table: Table<StudySet> = {
   name: 'StudySet',
-  columns: { source: 'json', questionIds: 'json', answers: 'json' },
+  columns: {
+    source: 'json',
+    isRetry: 'boolean',
+    questionIds: 'json',
+    answers: 'json',
+    isFeedbackOpen: 'boolean',
+    choiceOrder: 'json',
+  },
 };
 
 export function selectStudySet(connection: SqlConnection): Promise<StudySet | null> {

@@ -9,6 +9,7 @@ import purchase from '../../../assets/locales/en/purchase.json';
 import quiz from '../../../assets/locales/en/quiz.json';
 import search from '../../../assets/locales/en/search.json';
 import settings from '../../../assets/locales/en/settings.json';
+import studySet from '../../../assets/locales/en/studySet.json';
 
 export const englishMessages = {
   ...backup,
@@ -22,4 +23,5 @@ export const englishMessages = {
   ...quiz,
   ...search,
   ...settings,
+  ...studySet,
 };

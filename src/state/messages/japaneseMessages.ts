@@ -9,6 +9,7 @@ import purchase from '../../../assets/locales/ja/purchase.json';
 import quiz from '../../../assets/locales/ja/quiz.json';
 import search from '../../../assets/locales/ja/search.json';
 import settings from '../../../assets/locales/ja/settings.json';
+import studySet from '../../../assets/locales/ja/studySet.json';
 
 export const japaneseMessages = {
   ...backup,
@@ -22,4 +23,5 @@ export const japaneseMessages = {
   ...quiz,
   ...search,
   ...settings,
+  ...studySet,
 };

@@ -4,7 +4,8 @@ import {
   appendAnswer,
   getMissedIds,
   getQueue,
-  isSetFinished,
+  isQueueAnswered,
+  isStartedBy,
   restrictSetToBank,
   type StudySet,
 } from './studySet';
@@ -19,9 +20,16 @@ function getNextId(studySet: StudySet) {
 
 /** Answers the queue in order until the set is finished or `outcomes` is exhausted. */
 function replaySet(questionIds: string[], outcomes: boolean[]) {
-  let studySet: StudySet = { source: { type: 'bookmarks' }, questionIds, answers: [] };
+  let studySet: StudySet = {
+    source: { type: 'bookmarks' },
+    isRetry: false,
+    questionIds,
+    answers: [],
+    isFeedbackOpen: false,
+    choiceOrder: [0, 1, 2, 3],
+  };
   for (const isCorrect of outcomes) {
-    if (isSetFinished(studySet)) break;
+    if (isQueueAnswered(studySet)) break;
     studySet = appendAnswer(studySet, {
       questionId: getNextId(studySet),
       chosenIndex: isCorrect ? 0 : 1,
@@ -56,14 +64,35 @@ describe('getMissedIds', () => {
   });
 });
 
-describe('isSetFinished', () => {
+describe('isQueueAnswered', () => {
   it.each([
     [false, 'a question of the first pass remains', [true, true]],
     [true, 'the first pass has no miss', [true, true, true]],
     [false, 'the last question was just missed', [true, true, false]],
     [true, 'the last repeat was missed', [true, true, false, false]],
-  ])('is %s when %s', (expectedIsFinished, _name, outcomes) => {
-    expect(isSetFinished(replaySet(QUESTION_IDS, outcomes))).toBe(expectedIsFinished);
+  ])('is %s when %s', (expectedResult, _name, outcomes) => {
+    expect(isQueueAnswered(replaySet(QUESTION_IDS, outcomes))).toBe(expectedResult);
+  });
+});
+
+describe('isStartedBy', () => {
+  const source = { type: 'review', chapterId: 1 } as const;
+
+  it.each([
+    [
+      true,
+      'the same source in another key order',
+      false,
+      { source: { chapterId: 1, type: 'review' } },
+    ],
+    [false, 'the same type without the chapter', false, { source: { type: 'review' } }],
+    [false, 'a retry of the source', false, { source, retryIds: QUESTION_IDS }],
+    [false, 'the source of a retry', true, { source }],
+    [false, 'a retry of other questions', true, { source, retryIds: QUESTION_IDS.slice(1) }],
+  ] as const)('is %s for %s', (expectedResult, _name, isRetry, request) => {
+    const studySet = { ...replaySet(QUESTION_IDS, []), source, isRetry };
+
+    expect(isStartedBy(studySet, request)).toBe(expectedResult);
   });
 });
 
@@ -85,6 +114,12 @@ describe('restrictSetToBank', () => {
     const studySet = restrictSetToBank(storedSet, freeBank);
 
     expect(getQueue(studySet)).toEqual(['c1-001', 'c1-002', 'c1-001']);
+  });
+
+  it('closes the feedback of a removed question', () => {
+    const studySet = replaySet(['c1-001', 'c1-999', 'c1-002'], [true, true]);
+
+    expect(restrictSetToBank(studySet, freeBank).isFeedbackOpen).toBe(false);
   });
 
   it('resumes at the same question after an answered one is removed', () => {

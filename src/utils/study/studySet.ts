@@ -9,8 +9,21 @@ export type SetAnswer = {
   isFirstAttempt: boolean;
 };
 
-/** `answers` follows the queue, so `answers.length` is the index of the next question. */
-export type StudySet = { source: StudySource; questionIds: string[]; answers: SetAnswer[] };
+export type StudySet = {
+  source: StudySource;
+  /** The set repeats the misses of an earlier set or exam. */
+  isRetry: boolean;
+  questionIds: string[];
+  /** Follows the queue, so its length is the index of the next unanswered question. */
+  answers: SetAnswer[];
+  /** True from an answer until the next question or Result is shown. */
+  isFeedbackOpen: boolean;
+  /** The bank indexes of the current question's choices, in display order. */
+  choiceOrder: number[];
+};
+
+/** `retryIds` replaces the questions that `source` would draw. */
+export type SetRequest = { source: StudySource; retryIds?: string[] };
 
 /** The questions missed on the first pass. A repeat at the end of the set does not count. */
 export function getMissedIds({ questionIds, answers }: StudySet): string[] {
@@ -34,19 +47,43 @@ export function findQueuedQuestion(
   return questionId === undefined ? undefined : bank.questionsById.get(questionId);
 }
 
-export function isSetFinished(studySet: StudySet): boolean {
+export function findSetChapterId({ source }: StudySet): number | undefined {
+  return 'chapterId' in source ? source.chapterId : undefined;
+}
+
+/** The queue index of the question on screen. A finished set stays on its last question. */
+export function getCurrentIndex(studySet: StudySet): number {
+  const isAnswered = studySet.isFeedbackOpen || isQueueAnswered(studySet);
+  return studySet.answers.length - (isAnswered ? 1 : 0);
+}
+
+export function isQueueAnswered(studySet: StudySet): boolean {
   return studySet.answers.length >= getQueue(studySet).length;
 }
 
+export function isSetFinished(studySet: StudySet): boolean {
+  return isQueueAnswered(studySet) && !studySet.isFeedbackOpen;
+}
+
+/** Whether `request` comes from the button that started `studySet`. */
+export function isStartedBy(studySet: StudySet, { source, retryIds }: SetRequest): boolean {
+  const serializeSource = (value: StudySource): string =>
+    JSON.stringify(value, Object.keys(value).sort());
+  if (serializeSource(source) !== serializeSource(studySet.source)) return false;
+  return studySet.isRetry ? retryIds?.join() === studySet.questionIds.join() : !retryIds;
+}
+
 export function appendAnswer(studySet: StudySet, answer: SetAnswer): StudySet {
-  return { ...studySet, answers: [...studySet.answers, answer] };
+  return { ...studySet, answers: [...studySet.answers, answer], isFeedbackOpen: true };
 }
 
 /** A set stored by an earlier release can name a question that `bank` no longer has. */
-export function restrictSetToBank(studySet: StudySet, bank: Bank): StudySet {
+export function restrictSetToBank(studySet: StudySet, { questionsById }: Bank): StudySet {
+  const answers = studySet.answers.filter(({ questionId }) => questionsById.has(questionId));
   return {
-    source: studySet.source,
-    questionIds: studySet.questionIds.filter((questionId) => bank.questionsById.has(questionId)),
-    answers: studySet.answers.filter(({ questionId }) => bank.questionsById.has(questionId)),
+    ...studySet,
+    questionIds: studySet.questionIds.filter((questionId) => questionsById.has(questionId)),
+    answers,
+    isFeedbackOpen: studySet.isFeedbackOpen && answers.at(-1) === studySet.answers.at(-1),
   };
 }

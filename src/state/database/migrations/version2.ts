@@ -48,4 +48,11 @@ export const VERSION_2_SQL = `
     productId TEXT PRIMARY KEY CHECK (productId IN ('unlock_all', 'unlock_all_no_ads')),
     startedAt TEXT NOT NULL
   ) STRICT;
+
+  -- A version 1 set has no open feedback, so a fully answered one stays finished.
+  ALTER TABLE StudySet ADD COLUMN isFeedbackOpen INTEGER NOT NULL DEFAULT 0
+    CHECK (isFeedbackOpen IN (0, 1));
+  ALTER TABLE StudySet ADD COLUMN isRetry INTEGER NOT NULL DEFAULT 0 CHECK (isRetry IN (0, 1));
+  ALTER TABLE StudySet ADD COLUMN choiceOrder TEXT NOT NULL DEFAULT '[0,1,2,3]'
+    CHECK (json_valid(choiceOrder));
 `;
