@@ -6,6 +6,7 @@ import { getTimeLimitMs } from '../utils/exam/mockExam';
 import type { LocalDay } from '../utils/localDay';
 import { sumNumbers } from '../utils/math';
 import type { Settings } from '../utils/settings';
+import { correctDueDates } from '../utils/study/clockCorrection';
 import { getCurrentStreak } from '../utils/study/streak';
 import type { StudySnapshot } from '../utils/study/studySource';
 
@@ -35,12 +36,14 @@ export function useUnlockedBank(): Bank {
 
 export function useStudySnapshot(): StudySnapshot {
   const { reviewStates, histories } = useScreenStore(useStores().progress, (state) => state);
-  return { bank: useUnlockedBank(), reviewStates, histories, today: useToday() };
+  const bank = useUnlockedBank();
+  const today = useToday();
+  return { bank, reviewStates: correctDueDates(reviewStates, today), histories, today };
 }
 
 export function useCurrentStreak(): number {
-  const streak = useScreenStore(useStores().progress, (state) => state.streak);
-  return getCurrentStreak(streak, useToday());
+  const progress = useScreenStore(useStores().progress, (state) => state);
+  return getCurrentStreak(progress, useToday());
 }
 
 export function useAnswerCount(): number {

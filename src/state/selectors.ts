@@ -4,6 +4,7 @@ import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
 import type { ExamResult } from '../utils/exam/mockExam';
 import { listSubmittedPaperIds } from '../utils/exam/papers';
 import { getLocalDay } from '../utils/localDay';
+import { correctDueDates } from '../utils/study/clockCorrection';
 import type { StudySnapshot } from '../utils/study/studySource';
 
 const fullBankCache = new WeakMap<readonly ExamResult[], Bank>();
@@ -40,10 +41,11 @@ export function countLockedQuestions(
 /** For actions. Screens use useStudySnapshot. */
 export function getStudySnapshot(stores: Stores, now: Date): StudySnapshot {
   const { reviewStates, histories } = stores.progress.getState();
+  const today = getLocalDay(now);
   return {
     bank: getUnlockedBank(stores, getEntitlementFlags(stores).unlockAll),
-    reviewStates,
+    reviewStates: correctDueDates(reviewStates, today),
     histories,
-    today: getLocalDay(now),
+    today,
   };
 }

@@ -1,6 +1,6 @@
 import { restartApp, resumeAppAt } from '../support/renderApp';
 import { answerNewQuestion, getStat, renderWithStreak } from '../support/studyLoop';
-import { TODAY, TOMORROW, YESTERDAY } from '../support/testData';
+import { TOMORROW, YESTERDAY } from '../support/testData';
 
 describe('a lapsed streak', () => {
   it('shows 0 on foreground without storing it', async () => {
@@ -46,15 +46,5 @@ describe('westward travel across the date line', () => {
     await answerNewQuestion();
 
     expect(getStat('6 day streak')).toBeOnTheScreen();
-  });
-});
-
-describe('a clock corrected by more than two days', () => {
-  it('keeps the streak and moves lastStudyDay to today', async () => {
-    const { database } = await renderWithStreak(5, '2027-10-13');
-
-    await answerNewQuestion();
-
-    expect(database.getRows('Streak')).toMatchObject([{ current: 5, lastStudyDay: TODAY }]);
   });
 });

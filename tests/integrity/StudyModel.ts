@@ -8,7 +8,12 @@ const DAY_MS = 86_400_000;
 
 export type ModelAnswer = { questionId: string; isCorrect: boolean };
 
-type LogEntry = ModelAnswer & { localDay: string; isExam: boolean };
+type LogEntry = ModelAnswer & {
+  localDay: string;
+  timeMs: number;
+  isAfterFutureAnswer: boolean;
+  isExam: boolean;
+};
 
 /** The data that a backup holds. It is replaced, never mutated, so a reference is a snapshot. */
 type ModelData = { answerLog: readonly LogEntry[]; bookmarkedIds: readonly string[] };
@@ -54,7 +59,13 @@ export class StudyModel {
 
   appendAnswers(answers: ModelAnswer[]) {
     const isExam = answers === this.examAnswers;
-    const entries = answers.map((answer) => ({ ...answer, localDay: this.getToday(), isExam }));
+    const entries = answers.map((answer) => ({
+      ...answer,
+      localDay: this.getToday(),
+      timeMs: Date.now(),
+      isAfterFutureAnswer: this.isFutureDated(answer.questionId),
+      isExam,
+    }));
     this.data = { ...this.data, answerLog: [...this.data.answerLog, ...entries] };
   }
 
@@ -92,27 +103,34 @@ export class StudyModel {
     });
   }
 
+  /** The longest run of study days that ends between yesterday and two days after today. */
   getStreak() {
-    let streak = 0;
-    let lastStudyDay = -Infinity;
-    for (const { localDay } of this.data.answerLog) {
-      const elapsedDays = getEpochDay(localDay) - lastStudyDay;
-      if (elapsedDays === 1) streak += 1;
-      if (elapsedDays > 1) streak = 1;
-      if (elapsedDays > 0 || elapsedDays < -2) lastStudyDay = getEpochDay(localDay);
-    }
-    return getEpochDay(this.getToday()) - lastStudyDay > 1 ? 0 : streak;
+    const today = getEpochDay(this.getToday());
+    const studyDays = new Set(this.data.answerLog.map((entry) => getEpochDay(entry.localDay)));
+    const countRun = (endDay: number): number =>
+      studyDays.has(endDay) ? 1 + countRun(endDay - 1) : 0;
+    return Math.max(...[-1, 0, 1, 2].map((offset) => countRun(today + offset)));
+  }
+
+  /** Whether the question's last answer is dated more than two days after today. */
+  private isFutureDated(questionId: string) {
+    const lastEntry = this.data.answerLog.findLast((entry) => entry.questionId === questionId);
+    if (!lastEntry) return false;
+    return getEpochDay(this.dayFormat.format(lastEntry.timeMs)) > getEpochDay(this.getToday()) + 2;
   }
 
   /** Replays SM-2 over the first answer of each local day. */
   private getDueEpochDay(questionId: string) {
+    if (this.isFutureDated(questionId)) return getEpochDay(this.getToday());
     const gradedDays = new Set<string>();
     let easinessPercent = 250;
     let repetitions = 0;
     let intervalDays = 0;
     let dueEpochDay = Infinity;
     for (const entry of this.data.answerLog) {
-      if (entry.questionId !== questionId || gradedDays.has(entry.localDay)) continue;
+      if (entry.questionId !== questionId) continue;
+      if (entry.isAfterFutureAnswer) dueEpochDay = getEpochDay(entry.localDay) + intervalDays;
+      if (gradedDays.has(entry.localDay)) continue;
       gradedDays.add(entry.localDay);
       repetitions = entry.isCorrect ? repetitions + 1 : 0;
       if (!entry.isCorrect) easinessPercent = Math.max(130, easinessPercent - 54);

@@ -8,6 +8,7 @@ import { useTranslation } from '../../components/translation';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import type { LocalDay } from '../../utils/localDay';
 import { CALENDAR_WEEK_COUNT, listCalendarDays } from '../../utils/progress/progressStatistics';
+import { getLongestStreak } from '../../utils/study/streak';
 
 export function StudyCalendarCard({ today }: { today: LocalDay }): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +22,9 @@ export function StudyCalendarCard({ today }: { today: LocalDay }): ReactElement 
           {t('progress.studyDays')}
         </Text>
         <Text variant="caption" color="textMuted">
-          {t('progress.longestStreak', { dayCount: streak?.longest ?? 0 })}
+          {t('progress.longestStreak', {
+            dayCount: getLongestStreak({ streak, answerCountsByDay }),
+          })}
         </Text>
       </SplitLine>
       <CalendarHeatmap days={days} />

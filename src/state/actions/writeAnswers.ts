@@ -1,6 +1,7 @@
 import type { Bank } from '../../utils/content/bank';
 import { getLocalDay } from '../../utils/localDay';
 import type { Answer } from '../../utils/study/answer';
+import { rebaseReviewState } from '../../utils/study/clockCorrection';
 import { indexByQuestionId } from '../../utils/study/questionMap';
 import {
   calculateReviewState,
@@ -41,7 +42,8 @@ export async function writeAnswers(
     const questionIds = dayAnswers.map((answer) => answer.questionId);
     const answeredIds = await selectAnsweredIds(connection, questionIds, localDay);
     for (const answer of dayAnswers) {
-      const previousState = progress.reviewStates.get(answer.questionId);
+      const storedState = progress.reviewStates.get(answer.questionId);
+      const previousState = storedState && rebaseReviewState(storedState, today);
       if (!previousState && !shouldCreateReviewState(answer, bank)) continue;
       changedStates.push(
         previousState && isSuperseded(answer, previousState, now)
@@ -52,8 +54,8 @@ export async function writeAnswers(
     answerCountsByDay.set(localDay, (answerCountsByDay.get(localDay) ?? 0) + dayAnswers.length);
     streak = calculateStreak(streak, localDay);
   }
-  const isBackdated = answers.some((answer) => answer.localDay < today);
-  if (isBackdated) streak = reconcileStreak({ streak, answerCountsByDay }, today);
+  const hasNewStudyDay = answerCountsByDay.size > progress.answerCountsByDay.size;
+  if (hasNewStudyDay) streak = reconcileStreak({ streak, answerCountsByDay }, today);
 
   await insertAnswers(connection, answers);
   await upsertReviewStates(connection, changedStates);

@@ -1,9 +1,19 @@
 import * as fc from 'fast-check';
 
-import { calculateStreak, getCurrentStreak, type Streak } from './streak';
+import {
+  calculateStreak,
+  getCurrentStreak,
+  getLongestStreak,
+  reconcileStreak,
+  type Streak,
+} from './streak';
 import { addLocalDays, getLocalDay, listLocalDays, type LocalDay } from '../localDay';
 
 const STREAK: Streak = { current: 3, longest: 8, lastStudyDay: '2027-10-10' };
+
+function createHistory(streak: Streak | null, studyDays: LocalDay[] = []) {
+  return { streak, answerCountsByDay: new Map(studyDays.map((studyDay) => [studyDay, 1])) };
+}
 
 describe('calculateStreak', () => {
   it('starts at 1 on the first answer', () => {
@@ -32,17 +42,8 @@ describe('calculateStreak', () => {
     expect(calculateStreak({ ...STREAK, current: 8 }, '2027-10-11').longest).toBe(9);
   });
 
-  it.each(['2027-10-09', '2027-10-08'])(
-    'does not change on %s, at most two days before lastStudyDay',
-    (today) => {
-      expect(calculateStreak(STREAK, today)).toEqual(STREAK);
-    },
-  );
-
-  it('keeps its value and moves lastStudyDay back when today is three days earlier', () => {
-    const streak = calculateStreak(STREAK, '2027-10-07');
-
-    expect(streak).toEqual({ current: 3, longest: 8, lastStudyDay: '2027-10-07' });
+  it.each(['2027-10-09', '2027-10-03'])('does not change on %s, before lastStudyDay', (today) => {
+    expect(calculateStreak(STREAK, today)).toEqual(STREAK);
   });
 
   it('continues from the later day after westward travel across the date line', () => {
@@ -67,7 +68,7 @@ describe('calculateStreak', () => {
 
 describe('getCurrentStreak', () => {
   it('is 0 before the first answer', () => {
-    expect(getCurrentStreak(null, '2027-10-10')).toBe(0);
+    expect(getCurrentStreak(createHistory(null), '2027-10-10')).toBe(0);
   });
 
   it.each([
@@ -76,7 +77,31 @@ describe('getCurrentStreak', () => {
     [3, 'yesterday', '2027-10-11'],
     [0, 'two days ago', '2027-10-12'],
   ])('is %i when lastStudyDay is %s', (expectedStreak, _name, today) => {
-    expect(getCurrentStreak(STREAK, today)).toBe(expectedStreak);
+    expect(getCurrentStreak(createHistory(STREAK), today)).toBe(expectedStreak);
+  });
+
+  it.each(['2027-10-12', '2028-10-10'])('follows the log after an isolated answer on %s', (day) => {
+    const streak = { current: 1, longest: 3, lastStudyDay: day };
+    const history = createHistory(streak, [...listLocalDays('2027-10-07', 3), day]);
+
+    expect(getCurrentStreak(history, '2027-10-10')).toBe(3);
+  });
+
+  it('counts logged days up to two days after today', () => {
+    const history = createHistory(null, listLocalDays('2027-10-10', 5));
+
+    expect(getCurrentStreak(history, '2027-10-10')).toBe(3);
+  });
+});
+
+describe('getLongestStreak', () => {
+  it.each([
+    [8, 7],
+    [9, 9],
+  ])('is %i with 8 stored and a logged run of %i days', (expectedLength, dayCount) => {
+    const history = createHistory(STREAK, listLocalDays('2027-01-01', dayCount));
+
+    expect(getLongestStreak(history)).toBe(expectedLength);
   });
 });
 
@@ -119,14 +144,12 @@ describe('calculateStreak over any study days', () => {
     fc.assert(property, { seed: 2 });
   });
 
-  it('shows from 1 to the longest streak after an answer, even if the clock moves backward', () => {
+  it('gives the same streak in any order of the days, once reconciled', () => {
     const property = fc.property(unorderedDaysArbitrary, (studyDays) => {
-      const streak = replayStudyDays(studyDays);
+      const expectedStreak = replayStudyDays([...studyDays].sort());
+      const history = createHistory(replayStudyDays(studyDays), studyDays);
 
-      const currentStreak = getCurrentStreak(streak, studyDays.at(-1)!);
-
-      expect(currentStreak).toBeGreaterThanOrEqual(1);
-      expect(currentStreak).toBeLessThanOrEqual(streak.longest);
+      expect(reconcileStreak(history, expectedStreak.lastStudyDay)).toEqual(expectedStreak);
     });
 
     fc.assert(property, { seed: 3 });

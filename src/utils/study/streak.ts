@@ -17,15 +17,12 @@ export type StreakHistory = {
 /** `current` consecutive study days, ending on `lastStudyDay`. */
 type Run = Pick<Streak, 'current' | 'lastStudyDay'>;
 
-/** Returns the streak after an answer on `answerDay`. */
+/** Returns the streak after an answer on `answerDay`. An earlier day changes nothing. */
 export function calculateStreak(streak: Streak | null, answerDay: LocalDay): Streak {
   if (!streak) {
     return { current: 1, longest: 1, lastStudyDay: answerDay };
   }
   const elapsedDays = countDaysBetween(streak.lastStudyDay, answerDay);
-  if (elapsedDays < -MAX_TIME_ZONE_DIFFERENCE_DAYS) {
-    return { ...streak, lastStudyDay: answerDay };
-  }
   if (elapsedDays <= 0) {
     return streak;
   }
@@ -43,8 +40,8 @@ export function reconcileStreak(history: StreakHistory, today: LocalDay): Streak
 }
 
 /** Returns 0 once the last study day is older than yesterday. */
-export function getCurrentStreak(streak: Streak | null, today: LocalDay): number {
-  return streak && countDaysBetween(streak.lastStudyDay, today) <= 1 ? streak.current : 0;
+export function getCurrentStreak(history: StreakHistory, today: LocalDay): number {
+  return findCurrentRun(history, today)?.current ?? 0;
 }
 
 export function getLongestStreak({ streak, answerCountsByDay }: StreakHistory): number {
