@@ -67,7 +67,7 @@ describe('recovery', () => {
 describe('Start over', () => {
   async function startOver() {
     await pressButton('Start over');
-    await pressButton('Start from zero');
+    await pressButton('Start fresh');
   }
 
   it('archives the damaged file and opens Home', async () => {
