@@ -72,8 +72,8 @@ describe('each paper question', () => {
       },
     ],
     [
-      'names a lesson section of its topic',
-      ({ sectionId, topic }) => sectionsById.get(sectionId)?.lesson.topic === topic,
+      'names a lesson section of its chapter',
+      ({ sectionId, chapter }) => sectionsById.get(sectionId)?.lesson.topic.chapterId === chapter,
     ],
     ['has a source', ({ sourceUrls }) => sourceUrls.length > 0],
   ])('%s', (_name, isValid) => {
