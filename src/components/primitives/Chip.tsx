@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
     paddingVertical: 2,
   },
