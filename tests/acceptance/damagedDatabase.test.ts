@@ -5,7 +5,7 @@ import { allowConsoleOutput } from '../support/consoleGuard';
 import { answerQuestion, getButton, pressButton, queryButton } from '../support/interactions';
 import { launchApp, renderApp } from '../support/renderApp';
 import { getStoredProductIds } from '../support/serviceInteractions';
-import { getHeading } from '../support/studyLoop';
+import { getHeading, renderNewSet } from '../support/studyLoop';
 import { createTestDevice } from '../support/testDevice';
 
 const DAMAGED_TITLE = 'Your study data is damaged';
@@ -33,9 +33,12 @@ describe('recovery', () => {
     expect(getHeading(DAMAGED_TITLE)).toBeOnTheScreen();
   });
 
-  it('is offered for a corrupt page that only an answer reaches', async () => {
-    await renderApp({ databaseBytes: await createCorruptFile('AnswerLog') });
-    await pressButton("Today's review");
+  it('is offered for corruption that only a write finds', async () => {
+    const { database } = await renderNewSet();
+    database.sqlite.exec(
+      `CREATE TRIGGER InjectedFault BEFORE INSERT ON AnswerLog
+       BEGIN SELECT RAISE(ABORT, 'database disk image is malformed'); END`,
+    );
 
     await answerQuestion('correct');
 
