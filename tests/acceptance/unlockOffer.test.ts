@@ -34,7 +34,7 @@ describe('Unlock for a free user', () => {
     '25 more illustrated lessons',
     '250 more explained questions',
     'The whole 3-term glossary',
-    /^One payment, no subscription/,
+    'One payment. No subscription.',
     /AI-written and model-checked.*no expert review/,
   ])('says %s', async (expectedText) => {
     await renderApp();
@@ -50,7 +50,7 @@ describe('Unlock for a free user', () => {
     await openUnlock();
 
     expect(screen.getAllByText(/^Paper [123]$/)).toHaveLength(3);
-    expect(screen.getAllByText('100 questions you have never seen')).toHaveLength(3);
+    expect(screen.getAllByText('100 unseen questions')).toHaveLength(3);
   });
 
   it('shows the lesson titles of the tapped chapter only, and none of their text', async () => {

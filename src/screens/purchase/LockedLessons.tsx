@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LessonArt } from '../../components/lesson/LessonArt';
 import { SplitLine } from '../../components/primitives/SplitLine';
 import { Text } from '../../components/primitives/Text';
 import { useTheme } from '../../components/theme/theme';
-import { spacing } from '../../components/theme/tokens';
+import { MAX_CONTENT_WIDTH, spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import { useFullBank } from '../../state/hooks';
 import { findChapter, getChapterLessons } from '../../utils/content/bank';
+
+/** The next lesson's drawing is cut off at this width, to show that the row scrolls. */
+const CLIPPED_ITEM_WIDTH = 32;
 
 /** One scrolling row, so that a chapter of any length leaves the products in view. */
 export function LockedLessons({ chapterId }: { chapterId: number }): ReactElement {
@@ -16,6 +19,8 @@ export function LockedLessons({ chapterId }: { chapterId: number }): ReactElemen
   const { isLargeText } = useTheme();
   const bank = useFullBank();
   const lessons = getChapterLessons(bank, chapterId);
+  const rowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - spacing.xl;
+  const itemWidth = (rowWidth - CLIPPED_ITEM_WIDTH) / (isLargeText ? 1 : 3);
   return (
     <View style={styles.container}>
       <SplitLine>
@@ -35,11 +40,9 @@ export function LockedLessons({ chapterId }: { chapterId: number }): ReactElemen
         style={styles.list}
         contentContainerStyle={styles.listContent}
         renderItem={({ item: lesson }) => (
-          <View style={[styles.lesson, isLargeText && styles.largeTextLesson]}>
+          <View style={[styles.lesson, { width: itemWidth }]}>
             <LessonArt lesson={lesson} size={64} />
-            <Text variant="small" isCentered>
-              {lesson.title[language]}
-            </Text>
+            <Text variant="small">{lesson.title[language]}</Text>
           </View>
         )}
       />
@@ -50,7 +53,6 @@ export function LockedLessons({ chapterId }: { chapterId: number }): ReactElemen
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   list: { marginHorizontal: -spacing.xl },
-  listContent: { gap: spacing.xs, paddingHorizontal: spacing.xs },
-  lesson: { alignItems: 'center', gap: 6, width: 106 },
-  largeTextLesson: { width: 200 },
+  listContent: { paddingLeft: spacing.xl },
+  lesson: { gap: 6, paddingRight: 6 },
 });

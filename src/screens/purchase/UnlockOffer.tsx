@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LockedChapters } from './LockedChapters';
 import { LockedExams } from './LockedExams';
@@ -23,7 +23,7 @@ import { useAsyncAction } from '../shared/useAsyncAction';
 
 const BUNDLE_ID: ProductId = 'unlock_all_no_ads';
 
-/** Below this height, the benefits would push the products out of view. */
+/** Below this height, the benefits and a pinned Restore would push the products out of view. */
 const SHORT_SCREEN_HEIGHT = 780;
 
 /** `chapterId` is the locked chapter that led here. */
@@ -60,6 +60,16 @@ export function UnlockOffer({ chapterId }: { chapterId?: number }): ReactElement
     />
   );
 
+  const restoreButton = (
+    <Button
+      variant="plain"
+      label={t('purchases.restore')}
+      isBusy={isRestoring}
+      isDisabled={isBuying}
+      onPress={runRestore}
+    />
+  );
+
   const footer = (
     <>
       <Button
@@ -68,13 +78,7 @@ export function UnlockOffer({ chapterId }: { chapterId?: number }): ReactElement
         isDisabled={isRestoring}
         onPress={pendingPurchase ? () => setIsConfirming(true) : buySelectedProduct}
       />
-      <Button
-        variant="plain"
-        label={t('purchases.restore')}
-        isBusy={isRestoring}
-        isDisabled={isBuying}
-        onPress={runRestore}
-      />
+      {!isShortScreen && restoreButton}
     </>
   );
 
@@ -118,14 +122,13 @@ export function UnlockOffer({ chapterId }: { chapterId?: number }): ReactElement
       )}
       <Text variant="captionStrong">{t('unlock.onePayment')}</Text>
       {!unlockAll && (
-        <>
-          <Text variant="caption" color="textMuted">
-            {t('unlock.aiDisclosure')}
-          </Text>
-          {isShortScreen && <UnlockBenefits />}
-          <LockedExams />
-        </>
+        <Text variant="caption" color="textMuted">
+          {t('unlock.aiDisclosure')}
+        </Text>
       )}
+      {isShortScreen && <View>{restoreButton}</View>}
+      {!unlockAll && isShortScreen && <UnlockBenefits />}
+      {!unlockAll && <LockedExams />}
       {isConfirming && pendingPurchase && (
         <PendingPurchaseDialog
           pendingProductTitle={getProductTitle(pendingPurchase.productId)}

@@ -13,23 +13,30 @@ export function UnlockRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { unlockAll, noAds } = useEntitlementFlags();
-  const offerTitle = unlockAll ? t('purchases.removeAds') : t('unlock.products.unlock_all.title');
   const { pendingPurchases, unsavedPurchases } = useScreenStore(
     useStores().entitlements,
     (state) => state,
   );
 
-  function getStatusText(): string | undefined {
-    if (noAds || unsavedPurchases.length > 0) return t('purchases.owned');
-    return pendingPurchases.length > 0 ? t('purchases.pending') : undefined;
+  function getRowText(): { title: string; value?: string } {
+    const paidId = noAds ? 'unlock_all_no_ads' : unsavedPurchases.at(-1)?.productId;
+    const productId = paidId ?? pendingPurchases.at(-1)?.productId;
+    if (!productId) {
+      return {
+        title: unlockAll ? t('purchases.removeAds') : t('unlock.products.unlock_all.title'),
+      };
+    }
+    return {
+      title: t(`unlock.products.${productId}.title`),
+      value: paidId ? t('purchases.owned') : t('purchases.pending'),
+    };
   }
 
   return (
     <IconRow
       hasChevron
       icon="lock-open-outline"
-      title={noAds ? t('unlock.products.unlock_all_no_ads.title') : offerTitle}
-      value={getStatusText()}
+      {...getRowText()}
       onPress={() => navigation.navigate('Unlock')}
     />
   );
