@@ -138,6 +138,19 @@ describe('a relock', () => {
     expect(device.database.getRows('Memo')).toMatchObject([{ text: 'Edited text' }]);
   });
 
+  it('does not let a new exam replace the hidden one without asking', async () => {
+    const device = await renderUnlockedApp();
+    await pressButton('Mock exam');
+    await pressButton(/^Start/);
+    await revokePurchase(device, 'unlock_all');
+    await pressButton('Mock exam');
+
+    await pressButton(/^Start/);
+
+    expect(screen.getByText('Start a new exam?')).toBeOnTheScreen();
+    expect(device.database.getRows('MockExam')).toMatchObject([{ type: 'full' }]);
+  });
+
   it('leaves a set of free questions resumable', async () => {
     const device = await renderApp({ ownedProductId: 'unlock_all' });
     await pressButton('Start new');
