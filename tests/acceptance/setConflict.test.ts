@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   answerQuestion,
@@ -8,7 +8,7 @@ import {
   queryButton,
 } from '../support/interactions';
 import { renderExam, resumeExam, submitExam } from '../support/mockExam';
-import { renderApp } from '../support/renderApp';
+import { renderApp, waitForIdle } from '../support/renderApp';
 import { revokePurchase } from '../support/serviceInteractions';
 import { createReviewStates, getQuestionCounter, renderNewSet } from '../support/studyLoop';
 import { createBookmarks } from '../support/testData';
@@ -32,16 +32,23 @@ async function renderPartlyAnsweredSet() {
 }
 
 describe('with a partly answered set', () => {
-  it.each(['All in order', 'Resume'])(
-    'Chapter\'s "%s" resumes it with its repeats',
-    async (name) => {
-      await renderPartlyAnsweredSet();
+  it('"All in order" resumes it with its repeats', async () => {
+    await renderPartlyAnsweredSet();
 
-      await pressButton(name);
+    // The Resume card has the same text, but not as its label.
+    fireEvent.press(screen.getByLabelText('All in order'));
+    await waitForIdle();
 
-      expect(getQuestionCounter()).toHaveTextContent('3/51');
-    },
-  );
+    expect(getQuestionCounter()).toHaveTextContent('3/51');
+  });
+
+  it('Chapter offers "Resume"', async () => {
+    await renderPartlyAnsweredSet();
+
+    await pressButton('Resume');
+
+    expect(getQuestionCounter()).toHaveTextContent('3/51');
+  });
 
   it.each([
     [['Start new']],
