@@ -74,7 +74,7 @@ describe('a term sheet', () => {
     expect(getButton(/^Restore/)).toBeOnTheScreen();
   });
 
-  it('returns to the quiz after a purchase, so that no second set starts over it', async () => {
+  it('returns to the quiz after a purchase', async () => {
     await renderReviewSet([createReviewState('c1-003')]);
     await answerQuestion('correct');
     await pressButton('味噌 miso');

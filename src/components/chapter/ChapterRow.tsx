@@ -13,6 +13,8 @@ import { useTranslation } from '../translation';
 type ChapterRowProps = {
   chapter: Chapter;
   counts: MasteryCounts;
+  /** Adds a line that says what the chapter holds. */
+  lessonCount?: number;
   isLocked?: boolean;
   onPress: () => void;
 };
@@ -20,13 +22,23 @@ type ChapterRowProps = {
 export function ChapterRow({
   chapter,
   counts,
+  lessonCount,
   isLocked = false,
   onPress,
 }: ChapterRowProps): ReactElement {
   const { t, language } = useTranslation();
   const { isCompact } = useTheme();
   const art = <ChapterArt chapterId={chapter.id} size={isCompact ? 44 : 56} />;
-  const title = <Text variant="bodyStrong">{chapter.title[language]}</Text>;
+  const heading = (
+    <>
+      <Text variant="bodyStrong">{chapter.title[language]}</Text>
+      {lessonCount !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {t('chapter.summary', { lessonCount, totalCount: counts.totalCount })}
+        </Text>
+      )}
+    </>
+  );
 
   if (isLocked) {
     return (
@@ -36,10 +48,7 @@ export function ChapterRow({
         trailing={<Icon name="lock-closed" color="textMuted" size={18} />}
         onPress={onPress}
       >
-        {title}
-        <Text variant="caption" color="textMuted">
-          {t('chapter.summary', { chapterId: chapter.id, totalCount: counts.totalCount })}
-        </Text>
+        {heading}
       </ListRow>
     );
   }
@@ -51,7 +60,7 @@ export function ChapterRow({
       leading={art}
       onPress={onPress}
     >
-      {title}
+      {heading}
       <MasteryLine counts={counts} />
     </ListRow>
   );

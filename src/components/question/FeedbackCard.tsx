@@ -14,8 +14,8 @@ import { SplitLine } from '../primitives/SplitLine';
 import { Text } from '../primitives/Text';
 import { useTranslation } from '../translation';
 
-/** Shows that the memo card follows. */
-const MEMO_TITLE_HEIGHT = 44;
+/** Shows that the lesson link follows. */
+const TRAILING_HEIGHT = 44;
 
 type FeedbackCardProps = {
   question: Question;
@@ -45,7 +45,7 @@ export function FeedbackCard({
   }, [announcement, isCorrect]);
 
   return (
-    <ScrollTarget trailingHeight={MEMO_TITLE_HEIGHT}>
+    <ScrollTarget trailingHeight={TRAILING_HEIGHT}>
       <FadeIn>
         <Card>
           <SplitLine>

@@ -26,12 +26,11 @@ import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
 import { LockedCountLink } from '../shared/LockedCountLink';
 import { ScreenHeader } from '../shared/ScreenHeader';
-import { useStudyNavigation } from '../shared/useStudyNavigation';
+import { useOpenQuestion } from '../shared/useOpenQuestion';
 
 export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'>): ReactElement {
   const { result } = route.params;
   const { t } = useTranslation();
-  const { openQuestion } = useStudyNavigation();
   const stores = useStores();
   const bank = useUnlockedBank();
   const [shouldShowAll, setShouldShowAll] = useState(false);
@@ -42,6 +41,8 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
   const allItems = listResultItems(result, bank);
   const missedOrFlaggedItems = listMissedThenFlagged(allItems);
   const hasFilter = missedOrFlaggedItems.length > 0;
+  const listedItems = hasFilter && !shouldShowAll ? missedOrFlaggedItems : allItems;
+  const openQuestion = useOpenQuestion(listedItems.map(({ question }) => question));
 
   async function retryMisses(): Promise<void> {
     const commitResult = await startRetrySet(stores, { type: 'weak' }, missedIds);
@@ -94,7 +95,7 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
       overlay={missedIds.length === 0 && <Confetti />}
     >
       <CardList
-        items={hasFilter && !shouldShowAll ? missedOrFlaggedItems : allItems}
+        items={listedItems}
         header={listHeader}
         footer={<AdBanner />}
         renderRow={(item) => <ResultItemRow item={item} onPress={openQuestion} />}

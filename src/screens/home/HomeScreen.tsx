@@ -20,10 +20,11 @@ import {
   useSettings,
   useStudySnapshot,
 } from '../../state/hooks';
-import { findChapter, getReviewableQuestions } from '../../utils/content/bank';
+import { findChapter, getChapterLessons, getReviewableQuestions } from '../../utils/content/bank';
 import { calculateExamPlan } from '../../utils/progress/examPlan';
 import { countMastery } from '../../utils/study/mastery';
 import { countQuestions } from '../../utils/study/reviewState';
+import { GlossaryLink } from '../glossary/GlossaryLink';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
 import { ExamDateRow, RemoveExamDateRow } from '../shared/ExamDateRow';
@@ -108,6 +109,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               key={chapter.id}
               chapter={chapter}
               counts={countMastery(getReviewableQuestions(fullBank, chapter.id), snapshot)}
+              lessonCount={getChapterLessons(fullBank, chapter.id).length}
               isLocked={isLocked}
               onPress={() =>
                 navigation.navigate(isLocked ? 'Unlock' : 'Chapter', { chapterId: chapter.id })
@@ -116,6 +118,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           );
         })}
       </RowCard>
+      <GlossaryLink />
       <AdBanner />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from '../../components/translation';
 import { useUnlockedBank } from '../../state/hooks';
 import { getLessonQuestions, type Lesson } from '../../utils/content/lesson';
 import { isQuizOpen, useStackNavigation } from '../navigation/routes';
+import { openQuiz } from '../shared/openQuiz';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 /** The lesson's main button. */
@@ -17,7 +18,7 @@ export function LessonAction({ lesson }: { lesson: Lesson }): ReactElement {
 
   // A new set would replace the one that the Quiz under this screen is showing.
   if (isQuizOpen(navigation)) {
-    return <Button label={t('lesson.backToQuiz')} onPress={() => navigation.popTo('Quiz')} />;
+    return <Button label={t('lesson.backToQuiz')} onPress={() => openQuiz(navigation)} />;
   }
   return hasQuestions ? (
     <Button

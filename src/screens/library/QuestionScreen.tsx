@@ -28,7 +28,7 @@ export function QuestionScreen({
   navigation,
   route,
 }: ScreenProps<'Question'>): ReactElement | null {
-  const { questionId, listedIds = [] } = route.params;
+  const { questionId, listedIds } = route.params;
   const { t, language } = useTranslation();
   const { formatDueDay } = useDateFormatter();
   const snapshot = useStudySnapshot();

@@ -17,7 +17,7 @@ export type RouteParams = {
   Quiz: undefined;
   Result: { studySet: StudySet };
   /** `listedIds` is the list that opened the question, which it can step through. */
-  Question: { questionId: string; listedIds?: string[] };
+  Question: { questionId: string; listedIds: string[] };
   Bookmarks: undefined;
   Search: undefined;
   ExamSetup: undefined;

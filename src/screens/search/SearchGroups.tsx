@@ -76,7 +76,7 @@ function GroupOverview({ groups, query, footer, onSelectGroup }: GroupOverviewPr
           <GroupHeader type={type} entries={entries} />
           <RowCard>
             {entries.slice(0, OVERVIEW_ROW_COUNT).map((entry, rowIndex) => (
-              <SearchResultRow key={rowIndex} entry={entry} query={query} />
+              <SearchResultRow key={rowIndex} entry={entry} groupEntries={entries} query={query} />
             ))}
             {entries.length > OVERVIEW_ROW_COUNT && (
               <Button
@@ -124,7 +124,9 @@ function WholeGroup({ group, query, footer, onClose }: WholeGroupProps): ReactEl
       <CardList
         ref={listRef}
         items={group.entries}
-        renderRow={(entry) => <SearchResultRow entry={entry} query={query} />}
+        renderRow={(entry) => (
+          <SearchResultRow entry={entry} groupEntries={group.entries} query={query} />
+        )}
         header={<GroupHeader {...group} />}
         footer={footer}
       />

@@ -9,15 +9,21 @@ import type { SearchEntry } from '../../utils/contentSearch/searchEntry';
 import type { SearchQuery } from '../../utils/contentSearch/searchQuery';
 import { useStackNavigation } from '../navigation/routes';
 import { useLessonNavigation } from '../shared/useLessonNavigation';
-import { useStudyNavigation } from '../shared/useStudyNavigation';
+import { useOpenQuestion } from '../shared/useOpenQuestion';
 
-type SearchResultRowProps = { entry: SearchEntry; query: SearchQuery };
+type SearchResultRowProps = { entry: SearchEntry; groupEntries: SearchEntry[]; query: SearchQuery };
 
-export function SearchResultRow({ entry, query }: SearchResultRowProps): ReactElement {
+export function SearchResultRow({
+  entry,
+  groupEntries,
+  query,
+}: SearchResultRowProps): ReactElement {
   const navigation = useStackNavigation();
   const openTerm = useOpenTerm();
   const { openLesson } = useLessonNavigation();
-  const { openQuestion } = useStudyNavigation();
+  const openQuestion = useOpenQuestion(
+    groupEntries.flatMap((groupEntry) => ('question' in groupEntry ? groupEntry.question : [])),
+  );
 
   switch (entry.type) {
     case 'term':

@@ -21,7 +21,7 @@ export function useLessonNavigation(): LessonNavigation {
       if (getEntitlementFlags(stores).unlockAll || findLesson(stores.freeBank, lessonId)) {
         navigation[method]('Lesson', { lessonId, sectionId });
       } else if (isQuizOpen(navigation)) {
-        // With a chapterId, Unlock would lead to the chapter, where a second set could start.
+        // With a chapterId, Unlock would lead on to the chapter instead of back to the quiz.
         navigation[method]('Unlock');
       } else {
         navigation[method]('Unlock', { chapterId: lesson.topic.chapterId });

@@ -1,6 +1,7 @@
 import { useTranslation } from '../../components/translation';
 import { useUnlockedBank } from '../../state/hooks';
 import { findChapter } from '../../utils/content/bank';
+import { findLesson } from '../../utils/content/lesson';
 import {
   findSetChapterId,
   getCurrentIndex,
@@ -31,6 +32,8 @@ export function useSetDescription(studySet: StudySet): SetDescription {
         return t('chapter.allInOrder');
       case 'topic':
         return chapter?.topics.find(({ id }) => id === source.topicId)?.title[language];
+      case 'lesson':
+        return findLesson(bank, source.lessonId)?.title[language];
       case 'review':
         return t('home.reviewSet');
       case 'random':

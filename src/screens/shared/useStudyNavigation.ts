@@ -16,7 +16,6 @@ type StudyNavigation = {
   startQuiz: (source: StudySource, retryIds?: string[]) => Promise<void>;
   /** Starts the next new questions, or opens Random setup once every question has been seen. */
   startNextQuiz: () => Promise<void>;
-  openQuestion: (questionId: string) => void;
 };
 
 /** The functions are stable, so memoized rows can take them. */
@@ -53,10 +52,6 @@ export function useStudyNavigation(): StudyNavigation {
       }
     }
 
-    function openQuestion(questionId: string): void {
-      navigation.navigate('Question', { questionId });
-    }
-
-    return { startQuiz, startNextQuiz, openQuestion };
+    return { startQuiz, startNextQuiz };
   }, [stores, navigation, showConflict]);
 }

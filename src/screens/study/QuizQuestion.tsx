@@ -11,6 +11,8 @@ import { useStudySnapshot } from '../../state/hooks';
 import type { Question } from '../../utils/content/bank';
 import { isCorrectChoice } from '../../utils/study/answer';
 import type { SetAnswer } from '../../utils/study/studySet';
+import { LessonOffer } from '../lesson/LessonOffer';
+import { SectionLink } from '../lesson/SectionLink';
 import { QuestionMemo } from '../shared/QuestionMemo';
 
 type QuizQuestionProps = {
@@ -49,15 +51,18 @@ export function QuizQuestion({
         getStatus={getChoiceStatus}
         onChoose={answer ? undefined : onChoose}
       />
-      {answer && (
+      {answer ? (
         <>
           <FeedbackCard
             question={question}
             answer={answer}
             scheduleText={isFirstPass && !answer.isCorrect ? t('quiz.requeued') : nextStepText}
           />
+          <SectionLink question={question} />
           <QuestionMemo questionId={question.id} />
         </>
+      ) : (
+        <LessonOffer question={question} />
       )}
     </>
   );

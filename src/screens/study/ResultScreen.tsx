@@ -17,14 +17,13 @@ import { areInTomorrowsReviewSet } from '../../utils/study/nextStep';
 import { getMissedIds } from '../../utils/study/studySet';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
-import { useStudyNavigation } from '../shared/useStudyNavigation';
+import { useOpenQuestion } from '../shared/useOpenQuestion';
 
 const GOOD_SCORE_RATIO = 0.6;
 
 export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   const { studySet } = route.params;
   const { t } = useTranslation();
-  const { openQuestion } = useStudyNavigation();
   const snapshot = useStudySnapshot();
   const stores = useStores();
 
@@ -34,6 +33,7 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   }, [stores, studySet]);
 
   const missedQuestions = findQuestions(snapshot.bank, getMissedIds(studySet));
+  const openQuestion = useOpenQuestion(missedQuestions);
   const missedCount = missedQuestions.length;
   const totalCount = studySet.questionIds.length;
   const correctCount = totalCount - missedCount;
