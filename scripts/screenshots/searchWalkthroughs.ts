@@ -24,7 +24,12 @@ export const searchWalkthroughs: Record<string, Walkthrough> = {
 
   async captureLockedSearch(app, captureState) {
     const { t, page } = app;
-    await app.launchApp({ sampleMemoCount: 53 });
+    // An owner's memos, with the store offline so that the chapters stay locked.
+    await app.launchApp({
+      ownedProductId: 'unlock_all',
+      purchaseResult: 'offline',
+      sampleMemoCount: 53,
+    });
     await app.pressButton(t('search.title'));
     await page.getByRole('searchbox').fill('インジェラ');
     await page.getByText(t('search.onlyLocked')).waitFor();

@@ -1,9 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createPaperResult } from '../support/examResults';
 import { createFixedContent, listIdRange } from '../support/fixedContent';
 import { getButton, pressButton, pressRadio, queryButton } from '../support/interactions';
-import { renderApp, waitForIdle } from '../support/renderApp';
+import { renderApp, setFontScale, waitForIdle } from '../support/renderApp';
 import { typeQuery } from '../support/search';
 import { setTestContent } from '../support/testContent';
 import { createBookmarks, createMemo, createReviewState } from '../support/testData';
@@ -36,6 +37,8 @@ function countQuestionRows() {
 }
 
 describe('the result groups', () => {
+  beforeEach(() => setFontScale(1));
+
   it('are counted above the results', async () => {
     await renderSearch('kouji', { studyData: { memos: [createMemo('c1-001', 'Buy 糀')] } });
 
@@ -89,6 +92,18 @@ describe('a result', () => {
     await pressButton(/Grain grown with mold/);
 
     expect(screen.getByText('糀')).toBeOnTheScreen();
+  });
+
+  it('opens a lesson at the matching section', async () => {
+    await renderSearch('key point');
+
+    await pressButton(/Key point 1-3/);
+    await waitForIdle();
+
+    expect(screen.getByText('Introduction 1-3')).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Second section 1-3',
+    );
   });
 
   it('opens a topic', async () => {

@@ -11,7 +11,7 @@ import { spacing, type ColorName } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
 /** About two lines. */
-const EXCERPT_LENGTH_BY_LANGUAGE = { en: 64, ja: 34 };
+const EXCERPT_LENGTH_BY_LANGUAGE = { en: 56, ja: 29 };
 
 type LabeledFieldType = Exclude<SearchField['type'], 'prose'>;
 

@@ -9,6 +9,7 @@ import { CardList } from '../../components/primitives/CardList';
 import { useContentPadding } from '../../components/primitives/ScrollArea';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Text } from '../../components/primitives/Text';
+import { useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -56,6 +57,7 @@ type GroupOverviewProps = SearchGroupsProps & { onSelectGroup: (type: GroupType)
 
 function GroupOverview({ groups, query, footer, onSelectGroup }: GroupOverviewProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
@@ -68,9 +70,11 @@ function GroupOverview({ groups, query, footer, onSelectGroup }: GroupOverviewPr
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     >
-      <Text variant="caption" color="textMuted">
-        {formatSummary(groups, t)}
-      </Text>
+      {!isLargeText && (
+        <Text variant="caption" color="textMuted">
+          {formatSummary(groups, t)}
+        </Text>
+      )}
       {groups.map(({ type, entries }) => (
         <Fragment key={type}>
           <GroupHeader type={type} entries={entries} />
