@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { useTranslation as useI18next } from 'react-i18next';
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { I18nContext, useTranslation as useI18next } from 'react-i18next';
 
 import { getSupportedLanguage, type Language } from '../utils/language';
 
@@ -13,6 +13,18 @@ export function TranslationProvider({ children }: { children: ReactNode }): Reac
   const { t, i18n } = useI18next();
   const language = getSupportedLanguage(i18n.language);
   return <TranslationContext value={{ t, language }}>{children}</TranslationContext>;
+}
+
+type FixedTranslationProviderProps = { language: Language; children: ReactNode };
+
+/** Translates `children` into `language`, whatever the interface language. */
+export function FixedTranslationProvider({
+  language,
+  children,
+}: FixedTranslationProviderProps): ReactElement {
+  const { i18n } = useContext(I18nContext);
+  const translation = useMemo(() => ({ t: i18n.getFixedT(language), language }), [i18n, language]);
+  return <TranslationContext value={translation}>{children}</TranslationContext>;
 }
 
 export function useTranslation(): Translation {

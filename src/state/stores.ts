@@ -10,6 +10,7 @@ import type { Services } from './services/services';
 import { readStudyState, type StudyState } from './studyState';
 import { createFreeBank, type Bank } from '../utils/content/bank';
 import type { Purchase } from '../utils/entitlements';
+import type { Language } from '../utils/language';
 import { getLocalDay, type LocalDay } from '../utils/localDay';
 import type { Ownership } from '../utils/ownership';
 import type { Settings } from '../utils/settings';
@@ -35,6 +36,8 @@ export type Stores = {
   bookmarks: StoreApi<StudyState['bookmarks']>;
   entitlements: StoreApi<EntitlementState>;
   settings: StoreApi<Settings>;
+  /** The choice made with the あ/A switch, which overrides the setting and is not stored. */
+  contentLanguage: StoreApi<{ override: Language | null }>;
   calendar: StoreApi<{ today: LocalDay }>;
   toast: StoreApi<{ toast: ToastMessage | null }>;
 };
@@ -66,6 +69,7 @@ export async function createStores(services: Services, i18n: I18n): Promise<Stor
         unsavedPurchases: [],
       })),
       settings: createStore(() => settings),
+      contentLanguage: createStore<{ override: Language | null }>(() => ({ override: null })),
       calendar: createStore(() => ({ today: getLocalDay(services.clock.getNow()) })),
       toast: createStore<{ toast: ToastMessage | null }>(() => ({ toast: null })),
     };

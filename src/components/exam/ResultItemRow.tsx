@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getChoiceText } from '../../utils/content/bank';
 import type { ResultItem } from '../../utils/exam/examResult';
+import { useContentLanguage } from '../contentLanguage';
 import { Chip } from '../primitives/Chip';
 import { Text } from '../primitives/Text';
 import { QuestionRow } from '../question/QuestionRow';
@@ -12,7 +13,8 @@ import { useTranslation } from '../translation';
 type ResultItemRowProps = { item: ResultItem; onPress: (questionId: string) => void };
 
 export function ResultItemRow({ item, onPress }: ResultItemRowProps): ReactElement {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
+  const { questionLanguage } = useContentLanguage();
   const { question, questionNumber, chosenIndex, isCorrect, isFlagged } = item;
   const tags = (
     <View style={styles.tags}>
@@ -38,11 +40,15 @@ export function ResultItemRow({ item, onPress }: ResultItemRowProps): ReactEleme
         <Text variant="caption" color="danger">
           {chosenIndex === null
             ? t('exam.leftBlank')
-            : t('exam.yourAnswer', { text: getChoiceText(question[language], chosenIndex) })}
+            : t('exam.yourAnswer', {
+                text: getChoiceText(question[questionLanguage], chosenIndex),
+              })}
         </Text>
       )}
       <Text variant="caption" color="success">
-        {t('quiz.answer', { text: getChoiceText(question[language], question.correctIndex) })}
+        {t('quiz.answer', {
+          text: getChoiceText(question[questionLanguage], question.correctIndex),
+        })}
       </Text>
     </QuestionRow>
   );

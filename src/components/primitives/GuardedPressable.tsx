@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
 import { useGuardedPress, type PressHandler } from './pressGuardContext';
+import { useTheme } from '../theme/theme';
 
 export type GuardedPressableProps = Omit<PressableProps, 'onPress'> & { onPress?: PressHandler };
 
@@ -11,5 +12,12 @@ export function GuardedPressable({
   onPress,
   ...pressableProps
 }: GuardedPressableProps): ReactElement {
-  return <Pressable {...pressableProps} onPress={useGuardedPress(onPress)} />;
+  const { textLanguage } = useTheme();
+  return (
+    <Pressable
+      accessibilityLanguage={textLanguage}
+      {...pressableProps}
+      onPress={useGuardedPress(onPress)}
+    />
+  );
 }

@@ -29,7 +29,7 @@ export function Text({
   onPress,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors, typography, fontScale } = useTheme();
+  const { colors, typography, textLanguage, fontScale } = useTheme();
   const handlePress = useGuardedPress(onPress);
   const typeStyle = typography[variant];
   const maxScale =
@@ -39,6 +39,7 @@ export function Text({
   const isCapped = fontScale > maxScale;
   return (
     <NativeText
+      accessibilityLanguage={textLanguage}
       allowFontScaling={!isCapped}
       maxFontSizeMultiplier={maxScale}
       style={[

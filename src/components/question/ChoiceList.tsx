@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
 import { getChoiceText, type Question } from '../../utils/content/bank';
+import { useContentLanguage } from '../contentLanguage';
 import { spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
@@ -25,7 +26,8 @@ export function ChoiceList({
   getStatus,
   onChoose,
 }: ChoiceListProps): ReactElement {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
+  const { questionLanguage } = useContentLanguage();
   return (
     <View
       role={choiceRole === 'radio' ? 'radiogroup' : 'group'}
@@ -37,7 +39,7 @@ export function ChoiceList({
           key={displayIndex}
           role={choiceRole}
           letter={LETTERS[displayIndex]}
-          text={getChoiceText(question[language], choiceIndex)}
+          text={getChoiceText(question[questionLanguage], choiceIndex)}
           status={getStatus(choiceIndex)}
           onPress={onChoose && (() => onChoose(choiceIndex))}
         />

@@ -3,10 +3,10 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { QuestionTag } from './QuestionTag';
 import type { Question } from '../../utils/content/bank';
+import { LanguageScope, useContentLanguage } from '../contentLanguage';
 import { StemText } from '../markedText/StemText';
 import { ListRow } from '../primitives/ListRow';
 import { spacing } from '../theme/tokens';
-import { useTranslation } from '../translation';
 
 type QuestionRowProps = AccessibilityProps & {
   question: Question;
@@ -27,12 +27,19 @@ export function QuestionRow({
   children,
   ...accessibilityProps
 }: QuestionRowProps): ReactElement {
-  const { language } = useTranslation();
+  const { questionLanguage } = useContentLanguage();
   return (
-    <ListRow hasChevron onPress={() => onPress(question.id)} {...accessibilityProps}>
+    <ListRow
+      hasChevron
+      accessibilityLanguage={questionLanguage}
+      onPress={() => onPress(question.id)}
+      {...accessibilityProps}
+    >
       <View style={styles.content}>
         {tag ?? <QuestionTag question={question} />}
-        {stem ?? <StemText variant="bodyMedium" stem={question[language].stem} />}
+        <LanguageScope language={questionLanguage}>
+          {stem ?? <StemText variant="bodyMedium" stem={question[questionLanguage].stem} />}
+        </LanguageScope>
         {children}
       </View>
     </ListRow>

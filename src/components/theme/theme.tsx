@@ -23,6 +23,8 @@ type Theme = {
   isDark: boolean;
   colors: Colors;
   typography: Typography;
+  /** Set by TypographyProvider. Elsewhere the screen reader detects the language. */
+  textLanguage?: Language;
   fontScale: number;
   /** A narrow screen or enlarged text: rows of four wrap to two. */
   isCompact: boolean;
@@ -59,7 +61,7 @@ type TypographyProviderProps = { language: Language; children: ReactNode };
 export function TypographyProvider({ language, children }: TypographyProviderProps): ReactElement {
   const parentTheme = useTheme();
   const theme = useMemo(
-    () => ({ ...parentTheme, typography: typographyByLanguage[language] }),
+    () => ({ ...parentTheme, typography: typographyByLanguage[language], textLanguage: language }),
     [parentTheme, language],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useContentLanguage } from '../../components/contentLanguage';
 import { Button } from '../../components/primitives/Button';
 import { ChoiceList } from '../../components/question/ChoiceList';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
@@ -10,6 +11,7 @@ import { updateExamItem } from '../../state/actions/mockExam';
 import { useCurrentExamQuestion } from '../../state/examHooks';
 import { useStores } from '../../state/storesContext';
 import type { MockExam } from '../../utils/exam/mockExam';
+import { QuestionToolbar } from '../shared/QuestionToolbar';
 
 type ExamQuestionProps = { exam: MockExam; isExpired: boolean };
 
@@ -17,15 +19,23 @@ export function ExamQuestion({
   exam: { items, currentIndex },
   isExpired,
 }: ExamQuestionProps): ReactElement | null {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
+  const { questionLanguage } = useContentLanguage();
   const stores = useStores();
   const question = useCurrentExamQuestion();
   const item = items[currentIndex];
   if (!item || !question) return null;
   return (
     <>
-      <QuestionCounter index={currentIndex} totalCount={items.length} color="primary" height={8} />
-      <QuestionStem stem={question[language].stem} />
+      <QuestionToolbar>
+        <QuestionCounter
+          index={currentIndex}
+          totalCount={items.length}
+          color="primary"
+          height={8}
+        />
+      </QuestionToolbar>
+      <QuestionStem stem={question[questionLanguage].stem} />
       <ChoiceList
         question={question}
         choiceOrder={item.choiceOrder}
