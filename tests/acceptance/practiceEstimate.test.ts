@@ -10,7 +10,7 @@ import { getTestBank, listQuestionIds } from '../support/testContent';
 const ALL_IDS = getTestBank().questions.map((question) => question.id);
 
 function queryEstimate() {
-  return screen.queryByText(/^On the practice questions: likely/);
+  return screen.queryByText(/^likely /);
 }
 
 describe('the practice estimate', () => {
@@ -24,10 +24,8 @@ describe('the practice estimate', () => {
     await pressButton('Progress');
 
     expect(queryEstimate()).toBeNull();
-    expect(screen.getByText(/^Still to answer/)).toHaveTextContent(
-      'Still to answer: 10 in Fermented food guide, 10 in Regional Japan, ' +
-        '10 in Around the world, 10 in History, 10 in Nutrition and health',
-    );
+    expect(screen.getByRole('group')).toHaveTextContent(/^Fermented food guide10 to go/);
+    expect(screen.getAllByText('10 to go')).toHaveLength(5);
   });
 
   it("appears with the last chapter's tenth question", async () => {
@@ -38,7 +36,7 @@ describe('the practice estimate', () => {
     );
     await renderApp({ ownedProductId: 'unlock_all', studyData });
     await pressButton('Progress');
-    expect(screen.getByText('Still to answer: 1 in Nutrition and health')).toBeOnTheScreen();
+    expect(screen.getByRole('group')).toHaveTextContent('Nutrition and health1 to go');
 
     await pressButton(/^Nutrition and health,/);
     await pressButton('Start new');

@@ -57,8 +57,7 @@ export class StudyModel {
     return isPaidQuestion(questionId) && this.ownedProductIds.size === 0;
   }
 
-  appendAnswers(answers: ModelAnswer[]) {
-    const isExam = answers === this.examAnswers;
+  appendAnswers(answers: ModelAnswer[], { isExam = false } = {}) {
     const entries = answers.map((answer) => ({
       ...answer,
       localDay: this.getToday(),

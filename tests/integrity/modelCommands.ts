@@ -84,7 +84,7 @@ export async function submitMockExam({ model, app, recordCoverage }: CommandCont
   const isLocked = getExamQuestionIds(app.stores).some((questionId) => model.isLocked(questionId));
   await submitExam(app.stores);
   if (!model.examAnswers || isLocked) return;
-  model.appendAnswers(model.examAnswers);
+  model.appendAnswers(model.examAnswers, { isExam: true });
   model.examAnswers = null;
   recordCoverage('exam submission');
 }

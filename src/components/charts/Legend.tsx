@@ -14,7 +14,7 @@ export function Legend({ entries }: { entries: LegendEntry[] }): ReactElement {
       {entries.map(({ label, color, opacity }) => (
         <View key={label} style={styles.entry}>
           <View style={[styles.swatch, { backgroundColor: colors[color], opacity }]} />
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={styles.label}>
             {label}
           </Text>
         </View>
@@ -25,6 +25,7 @@ export function Legend({ entries }: { entries: LegendEntry[] }): ReactElement {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  label: { flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: radius.chip },
 });

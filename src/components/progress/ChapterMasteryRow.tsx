@@ -39,7 +39,7 @@ export function ChapterMasteryRow({
     >
       {!isLargeText && <ChapterArt chapterId={chapter.id} size={38} />}
       <View style={styles.body}>
-        <View style={styles.line}>
+        <View style={!isLargeText && styles.line}>
           <Text variant="bodyMedium" color={isLocked ? 'textMuted' : 'text'} style={styles.title}>
             {title}
           </Text>
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   target: { minHeight: MIN_TARGET_SIZE },
   body: { flex: 1, gap: spacing.xs },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import {
   MIN_SEEN_COUNT_PER_CHAPTER,
   type PracticeEstimate,
 } from '../../utils/progress/practiceEstimate';
+import { SplitLine } from '../primitives/SplitLine';
 import { Text } from '../primitives/Text';
 import { createStylesHook } from '../theme/theme';
 import { spacing } from '../theme/tokens';
@@ -21,24 +22,31 @@ export function PracticeEstimateNote({
   if (estimate.status === 'estimated') {
     return (
       <View style={styles.note}>
-        <Text variant="captionStrong">{t('estimate.range', estimate)}</Text>
+        <SplitLine>
+          <Text variant="caption" color="textMuted">
+            {t('estimate.label')}
+          </Text>
+          <Text variant="bodyStrong">{t('estimate.range', estimate)}</Text>
+        </SplitLine>
       </View>
     );
   }
-  const chapterList = estimate.shortfalls
-    .map(({ chapter, remainingCount }) =>
-      t('estimate.shortfall', { title: chapter.title[language], remainingCount }),
-    )
-    .join(t('estimate.listSeparator'));
   return (
     <View style={styles.note}>
-      <Text variant="caption">
+      <Text variant="caption" color="textMuted">
         {t('estimate.requirement', { requiredCount: MIN_SEEN_COUNT_PER_CHAPTER })}
       </Text>
       {estimate.shortfalls.length < chapterCount && (
-        <Text variant="caption" color="textMuted">
-          {t('estimate.shortfalls', { chapterList })}
-        </Text>
+        <View accessible role="group">
+          {estimate.shortfalls.map(({ chapter, remainingCount }) => (
+            <SplitLine key={chapter.id}>
+              <Text variant="caption">{chapter.title[language]}</Text>
+              <Text variant="caption" color="textMuted">
+                {t('estimate.shortfall', { remainingCount })}
+              </Text>
+            </SplitLine>
+          ))}
+        </View>
       )}
     </View>
   );
@@ -46,7 +54,7 @@ export function PracticeEstimateNote({
 
 const useStyles = createStylesHook((colors) => ({
   note: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     marginTop: spacing.xs,
     paddingTop: spacing.md,
     borderTopWidth: 1,
