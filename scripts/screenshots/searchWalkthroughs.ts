@@ -13,7 +13,7 @@ export const searchWalkthroughs: Record<string, Walkthrough> = {
     await captureState('search');
     await showAllButtons.last().scrollIntoViewIfNeeded();
     await captureState('search-questions');
-    await showAllButtons.nth(1).click();
+    await app.pressControl(showAllButtons.nth(1));
     await captureState('search-whole-group');
     const wrongChoice = app.bank.questionsById.get('c1-002')?.[language].choices[1];
     await searchBox.fill(`${wrongChoice} fervere`);
@@ -34,11 +34,11 @@ export const searchWalkthroughs: Record<string, Walkthrough> = {
     await page.getByRole('searchbox').fill('インジェラ');
     await page.getByText(t('search.onlyLocked')).waitFor();
     await captureState('search-locked-matches');
-    await page.getByRole('radio', { name: t('search.filters.withMemo') }).click();
+    await app.pressControl(page.getByRole('radio', { name: t('search.filters.withMemo') }));
     await captureState('search-locked-memos');
     await app.pressButton(t('search.clear'));
     await captureState('search-memos');
-    await page.getByRole('radio', { name: t('search.filters.missed') }).click();
+    await app.pressControl(page.getByRole('radio', { name: t('search.filters.missed') }));
     await captureState('search-empty-filter');
   },
 };

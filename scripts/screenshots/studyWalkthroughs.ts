@@ -21,6 +21,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await app.goBack();
     await captureState('home-resume');
     await app.pressRow(t('home.resume'));
+    await app.pressNext();
     await app.pressChoice(true);
     await captureState('quiz-correct');
     await app.pressNext();
@@ -33,6 +34,22 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await app.pressButton(t('common.home'));
     await app.pressButton(t('home.todaysReview'));
     await captureState('home-nothing-due');
+  },
+
+  async captureSetConflict(app, captureState) {
+    const { t } = app;
+    await app.launchApp();
+    await app.openChapter(1);
+    await app.pressButton(t('chapter.allInOrder'));
+    await app.answerQuestions(2, true);
+    await app.pressChoice(false);
+    await app.getButton(t('common.next')).waitFor();
+    await app.goBack();
+    await captureState('chapter-resume');
+    await app.pressButton(t('chapter.startNew'));
+    await captureState('set-conflict');
+    await app.pressButton(t('home.resume'));
+    await captureState('quiz-resumed-feedback');
   },
 
   async captureEmptyScreens(app, captureState) {
