@@ -6,13 +6,7 @@ import { useTranslation } from './translation';
 import { countDaysBetween, parseLocalDay, type LocalDay } from '../utils/localDay';
 
 type DateFormatName =
-  | 'month'
-  | 'monthDay'
-  | 'numericMonthDay'
-  | 'yearMonthDay'
-  | 'weekdayMonthDay'
-  | 'weekday'
-  | 'dateTime';
+  'month' | 'monthDay' | 'numericMonthDay' | 'yearMonthDay' | 'weekday' | 'dateTime';
 
 type DateFormatter = {
   formatDate: (date: Date, formatName: DateFormatName) => string;

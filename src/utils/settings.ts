@@ -10,6 +10,8 @@ export type Settings = {
   notificationPermission: NotificationPermission;
   examDate: LocalDay | null;
   language: LanguageSetting;
+  isSetupDismissed: boolean;
+  isFirstLessonOpened: boolean;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -18,4 +20,6 @@ export const DEFAULT_SETTINGS: Settings = {
   notificationPermission: 'undetermined',
   examDate: null,
   language: 'system',
+  isSetupDismissed: false,
+  isFirstLessonOpened: false,
 };

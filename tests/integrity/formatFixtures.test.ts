@@ -61,6 +61,8 @@ describe('database-v1.db', () => {
       notificationPermission: 'granted',
       examDate: '2027-11-28',
       language: 'ja',
+      isSetupDismissed: false,
+      isFirstLessonOpened: false,
     });
   });
 

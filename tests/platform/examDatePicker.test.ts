@@ -12,7 +12,7 @@ describe('setting the exam date', () => {
   it('is optional', async () => {
     await renderApp();
 
-    expect(screen.queryByText(/your exam|on pace/i)).toBeNull();
+    expect(screen.queryByText(/to your exam/)).toBeNull();
   });
 
   it.each(['Settings', 'Progress'])('in %s starts the countdown on Home', async (screenName) => {
@@ -45,7 +45,7 @@ describe('setting the exam date', () => {
     await pressButton('Remove exam date');
     await pressButton('Go back');
 
-    expect(screen.queryByText(/your exam|on pace/i)).toBeNull();
+    expect(screen.queryByText(/to your exam/)).toBeNull();
   });
 });
 

@@ -28,15 +28,9 @@ export function CardList<Item>({
       ref={ref}
       data={items}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.firstRow,
-            index === items.length - 1 && styles.lastRow,
-          ]}
-        >
+        <CardListRow index={index} rowCount={items.length}>
           {renderRow(item, index)}
-        </View>
+        </CardListRow>
       )}
       ListHeaderComponent={
         <View style={[styles.section, items.length > 0 && styles.header]}>{header}</View>
@@ -46,6 +40,20 @@ export function CardList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />
+  );
+}
+
+type CardListRowProps = { index: number; rowCount: number; children: ReactNode };
+
+/** Draws one row's part of a card, for a list that renders its rows separately. */
+export function CardListRow({ index, rowCount, children }: CardListRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.row, index === 0 && styles.firstRow, index === rowCount - 1 && styles.lastRow]}
+    >
+      {children}
+    </View>
   );
 }
 

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CatchUpNotice } from './CatchUpNotice';
+import { FullPaceLink } from './FullPaceLink';
+import { SetupCard } from './SetupCard';
 import { ShortcutGrid } from './ShortcutGrid';
 import { TodayCard } from './TodayCard';
 import { ChapterRow } from '../../components/chapter/ChapterRow';
@@ -13,15 +16,10 @@ import { StatRow } from '../../components/primitives/StatRow';
 import { Text } from '../../components/primitives/Text';
 import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
-import {
-  useAnswerCount,
-  useCurrentStreak,
-  useFullBank,
-  useSettings,
-  useStudySnapshot,
-} from '../../state/hooks';
+import { useAnswerCount, useCurrentStreak } from '../../state/hooks';
+import { usePlanInput } from '../../state/usePlanInput';
 import { findChapter, getChapterLessons, getReviewableQuestions } from '../../utils/content/bank';
-import { calculateExamPlan } from '../../utils/progress/examPlan';
+import { calculateDailyPlan } from '../../utils/plan/dailyPlan';
 import { countMastery } from '../../utils/study/mastery';
 import { countQuestions } from '../../utils/study/reviewState';
 import { GlossaryLink } from '../glossary/GlossaryLink';
@@ -33,11 +31,11 @@ import { ResumeSetCard } from '../shared/ResumeSetCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
-  const fullBank = useFullBank();
-  const snapshot = useStudySnapshot();
+  const planInput = usePlanInput();
   const streak = useCurrentStreak();
   const answerCount = useAnswerCount();
-  const examPlan = calculateExamPlan(useSettings().examDate, snapshot);
+  const plan = calculateDailyPlan(planInput);
+  const { snapshot, fullBank, examDate } = planInput;
   const { bank, reviewStates, today } = snapshot;
   const counts = countQuestions(getReviewableQuestions(bank), reviewStates, today);
   const chapterCounts = {
@@ -71,10 +69,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <Screen header={header}>
-      <TodayCard snapshot={snapshot} counts={counts} examPlan={examPlan} />
+      <TodayCard planInput={planInput} plan={plan} counts={counts} />
+      <CatchUpNotice plan={plan} />
       <ResumeSetCard />
       <ResumeExamCard />
-      {examPlan.phase === 'past' && (
+      {examDate !== null && examDate < today && (
         <RowCard>
           <ExamDateRow />
           <RemoveExamDateRow />
@@ -92,6 +91,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           },
         ]}
       />
+      {plan.fullBankDailyCount !== null && <FullPaceLink dailyCount={plan.fullBankDailyCount} />}
+      <SetupCard />
       <ShortcutGrid />
       <SectionHeader
         title={t('home.chapters')}

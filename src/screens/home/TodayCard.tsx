@@ -4,54 +4,75 @@ import { useTodayText } from './useTodayText';
 import { HeroCard, type HeroAction } from '../../components/home/HeroCard';
 import { useTranslation } from '../../components/translation';
 import { showToast } from '../../state/actions/toast';
-import { useEntitlementFlags, useFullBank } from '../../state/hooks';
+import { canResume, findActiveSet } from '../../state/activeSet';
 import { useStores } from '../../state/storesContext';
 import { calculateRatio } from '../../utils/math';
-import type { ExamPlan } from '../../utils/progress/examPlan';
+import type { DailyPlan } from '../../utils/plan/dailyPlan';
+import type { PlanInput } from '../../utils/plan/planInput';
+import { chooseSheetType } from '../../utils/study/reviewSheet';
 import type { QuestionCounts } from '../../utils/study/reviewState';
-import type { StudySnapshot } from '../../utils/study/studySource';
 import { useStackNavigation } from '../navigation/routes';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-type TodayCardProps = { snapshot: StudySnapshot; counts: QuestionCounts; examPlan: ExamPlan };
+const REVIEW_SOURCE = { type: 'review' } as const;
 
-export function TodayCard({ snapshot, counts, examPlan }: TodayCardProps): ReactElement {
+type TodayCardProps = { planInput: PlanInput; plan: DailyPlan; counts: QuestionCounts };
+
+export function TodayCard({ planInput, plan, counts }: TodayCardProps): ReactElement {
+  const { snapshot, fullBank, unlockAll } = planInput;
   const { totalCount, seenCount, dueCount } = counts;
   const { t } = useTranslation();
   const stores = useStores();
   const navigation = useStackNavigation();
   const { startQuiz, startNextQuiz } = useStudyNavigation();
-  const { unlockAll } = useEntitlementFlags();
-  const bankSize = useFullBank().questions.length;
-  const { overline, headline, captions, nothingDueMessage } = useTodayText(
-    snapshot,
-    dueCount,
-    examPlan,
-  );
+  const { overline, headline, captions, nothingDueMessage } = useTodayText(planInput, plan);
 
-  const reviewAction: HeroAction = {
-    label: t('home.todaysReview'),
-    onPress: () =>
-      dueCount > 0
-        ? startQuiz({ type: 'review' })
-        : showToast(stores, { tone: 'info', text: nothingDueMessage }),
-  };
+  async function startReview(): Promise<void> {
+    // A review set can still hold repeats of its misses when nothing is due any more.
+    const activeSet = findActiveSet(stores);
+    if (dueCount > 0 || (activeSet && canResume(activeSet, { source: REVIEW_SOURCE }))) {
+      await startQuiz(REVIEW_SOURCE);
+    } else {
+      showToast(stores, { tone: 'info', text: nothingDueMessage });
+    }
+  }
+
+  function openReviewSheet(): void {
+    const bookmarkedIds = [...stores.bookmarks.getState().bookmarks.keys()];
+    navigation.navigate('ReviewSheet', { sheetType: chooseSheetType(snapshot, bookmarkedIds) });
+  }
+
+  const [nextStep] = plan.steps;
+  const isExamDay = plan.remainingDayCount === 0;
 
   function getStudyAction(): HeroAction {
+    if (isExamDay) return { label: t('reviewSheet.title'), onPress: openReviewSheet };
+    if (nextStep?.type === 'weak') {
+      return { label: t('plan.practiceWeak'), onPress: () => startQuiz({ type: 'weak' }) };
+    }
+    if (nextStep?.type === 'paper') {
+      return {
+        label: t('plan.openPaper', { paperId: nextStep.paperId }),
+        onPress: () => navigation.navigate('ExamSetup'),
+      };
+    }
     if (seenCount < totalCount) return { label: t('chapter.startNew'), onPress: startNextQuiz };
     return unlockAll
       ? { label: t('home.testYourself'), onPress: () => navigation.navigate('ExamSetup') }
       : { label: t('home.unlockMore'), onPress: () => navigation.navigate('Unlock') };
   }
 
+  const reviewAction: HeroAction = { label: t('home.todaysReview'), onPress: startReview };
+  const isReviewNext = nextStep ? nextStep.type === 'review' : dueCount > 0 && !isExamDay;
+
   return (
     <HeroCard
       overline={overline}
       headline={headline}
       captions={captions}
-      fillRatio={calculateRatio(seenCount, bankSize)}
-      primaryAction={dueCount > 0 ? reviewAction : getStudyAction()}
-      secondaryAction={dueCount > 0 ? getStudyAction() : reviewAction}
+      fillRatio={calculateRatio(seenCount, fullBank.questions.length)}
+      primaryAction={isReviewNext ? reviewAction : getStudyAction()}
+      secondaryAction={isReviewNext ? getStudyAction() : reviewAction}
     />
   );
 }

@@ -1,102 +1,80 @@
 import type { TFunction } from 'i18next';
 
+import { formatSteps } from './formatSteps';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
-import { useEntitlementFlags } from '../../state/hooks';
 import { getReviewableQuestions } from '../../utils/content/bank';
-import { parseLocalDay } from '../../utils/localDay';
-import type { ExamPlan } from '../../utils/progress/examPlan';
+import type { DailyPlan, PlanStep } from '../../utils/plan/dailyPlan';
+import type { PlanInput } from '../../utils/plan/planInput';
 import { findEarliestDueDate, findReviewStates } from '../../utils/study/reviewState';
-import { NEW_SET_SIZE, type StudySnapshot } from '../../utils/study/studySource';
+import { NEW_SET_SIZE } from '../../utils/study/studySource';
 
-/** An allowance for reading the question and its explanation. */
-const SECONDS_PER_QUESTION = 24;
+type Summary = { headline: string; captions: string[] };
 
-type TodayText = {
+type TodayText = Summary & {
   overline: string;
-  headline: string;
-  captions: string[];
   /** The reply to "Today's review" when nothing is due. */
   nothingDueMessage: string;
 };
 
-export function useTodayText(
-  { bank, reviewStates, today }: StudySnapshot,
-  dueCount: number,
-  examPlan: ExamPlan,
-): TodayText {
+export function useTodayText(planInput: PlanInput, plan: DailyPlan): TodayText {
   const { t } = useTranslation();
-  const { formatDate, formatDueDay } = useDateFormatter();
-  const { unlockAll } = useEntitlementFlags();
+  const { formatDueDay } = useDateFormatter();
+  const { snapshot, examDate, answerCountsByDay } = planInput;
+  const { bank, reviewStates, today } = snapshot;
+  const { remainingDayCount, steps, minuteCount, deferredSteps } = plan;
   const nextDueDate = findEarliestDueDate(
     findReviewStates(getReviewableQuestions(bank), reviewStates),
   );
-  const countdown = describeCountdown(examPlan, t);
-  const advice = describeAdvice(examPlan, dueCount, unlockAll, t);
-  const overline = countdown ?? formatDate(parseLocalDay(today), 'weekdayMonthDay');
+  const nextDueDay = nextDueDate && formatDueDay(nextDueDate, today);
+  const hasDeferredReviews = deferredSteps.some(({ type }) => type === 'review');
 
-  if (!nextDueDate) {
-    const minuteCount = estimateMinuteCount(NEW_SET_SIZE);
+  function getOverline(): string {
+    if (remainingDayCount) return t('examDate.daysLeft', { count: remainingDayCount });
+    return examDate && examDate < today ? t('examDate.past') : t('home.examName');
+  }
+
+  function getSummary(): Summary {
+    const [nextStep, ...laterSteps] = steps;
+    if (remainingDayCount === 0) {
+      return { headline: t('plan.examDay'), captions: [t('plan.examDayAdvice')] };
+    }
+    if (!nextStep) {
+      return {
+        headline: answerCountsByDay.has(today) ? t('home.doneForToday') : t('home.nothingDue'),
+        captions: hasDeferredReviews ? [] : [t('question.nextReview', { day: nextDueDay })],
+      };
+    }
+    if (!nextDueDay && remainingDayCount === null) {
+      return {
+        headline: t('home.firstSet'),
+        captions: [t('home.firstSetDuration', { setSize: NEW_SET_SIZE, minuteCount })],
+      };
+    }
     return {
-      overline: unlockAll ? overline : (countdown ?? t('home.freeChapter')),
-      headline: t('home.firstSet'),
-      captions: [advice ?? t('home.firstSetDuration', { setSize: NEW_SET_SIZE, minuteCount })],
-      nothingDueMessage: t('home.nothingDueYet'),
+      headline: formatHeadline(nextStep, hasDeferredReviews, t),
+      captions:
+        laterSteps.length === 0
+          ? [t('home.duration', { count: minuteCount })]
+          : [
+              t('plan.laterSteps', { steps: formatSteps(laterSteps, t) }),
+              t('plan.totalDuration', { count: minuteCount }),
+            ],
     };
   }
 
-  const day = formatDueDay(nextDueDate, today);
-  const nothingDueMessage = t('home.nothingDueUntil', { day });
-  if (dueCount === 0) {
-    const captions = [t('question.nextReview', { day }), ...(advice ? [advice] : [])];
-    const isPlanMet = examPlan.phase === 'learning' && examPlan.remainingNewCount === 0;
-    const headline = isPlanMet ? t('home.doneForToday') : t('home.nothingDue');
-    return { overline, headline, captions, nothingDueMessage };
-  }
   return {
-    overline,
-    headline: t('home.reviewsDue', { count: dueCount }),
-    captions: [advice ?? t('home.duration', { count: estimateMinuteCount(dueCount) })],
-    nothingDueMessage,
+    overline: getOverline(),
+    ...getSummary(),
+    nothingDueMessage: nextDueDay
+      ? t('home.nothingDueUntil', { day: nextDueDay })
+      : t('home.nothingDueYet'),
   };
 }
 
-function describeCountdown(examPlan: ExamPlan, t: TFunction): string | undefined {
-  switch (examPlan.phase) {
-    case 'learning':
-    case 'finalDays':
-      return t('examDate.daysLeft', { count: examPlan.remainingDayCount });
-    case 'examDay':
-      return t('examDate.examDay');
-    case 'past':
-      return t('examDate.past');
-    case 'unset':
-      return undefined;
-  }
-}
-
-function describeAdvice(
-  examPlan: ExamPlan,
-  dueCount: number,
-  unlockAll: boolean,
-  t: TFunction,
-): string | undefined {
-  switch (examPlan.phase) {
-    case 'learning': {
-      const newCount = examPlan.remainingNewCount;
-      if (newCount === 0) return t(unlockAll ? 'examDate.onPace' : 'examDate.onPaceInFreeChapter');
-      return t(dueCount > 0 ? 'examDate.newAfterReviews' : 'examDate.newToday', { newCount });
-    }
-    case 'finalDays':
-      return t('examDate.finalDaysAdvice');
-    case 'examDay':
-      return t('examDate.examDayAdvice');
-    case 'past':
-    case 'unset':
-      return undefined;
-  }
-}
-
-function estimateMinuteCount(questionCount: number): number {
-  return Math.ceil((questionCount * SECONDS_PER_QUESTION) / 60);
+function formatHeadline(step: PlanStep, hasDeferredReviews: boolean, t: TFunction): string {
+  if (step.type === 'paper') return t('plan.headline.paper', { paperId: step.paperId });
+  // "100 reviews due" would contradict the larger due count beside it.
+  const key = step.type === 'review' && hasDeferredReviews ? 'partialReview' : step.type;
+  return t(`plan.headline.${key}`, { count: step.questionCount });
 }

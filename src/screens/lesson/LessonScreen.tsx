@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { LessonAction } from './LessonAction';
 import { LessonEnding } from './LessonEnding';
@@ -8,7 +8,9 @@ import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
+import { recordOpenedLesson } from '../../state/actions/settings';
 import { useUnlockedBank } from '../../state/hooks';
+import { useStores } from '../../state/storesContext';
 import { findLesson } from '../../utils/content/lesson';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -19,6 +21,8 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement | n
   const lesson = findLesson(useUnlockedBank(), lessonId);
   const [isSelfTestActive, setIsSelfTestActive] = useState(false);
   const [isBannerTitleVisible, setIsBannerTitleVisible] = useState(sectionId === undefined);
+  const stores = useStores();
+  useEffect(() => void recordOpenedLesson(stores, lessonId), [stores, lessonId]);
   if (!lesson) return null;
 
   const header = (

@@ -12,6 +12,7 @@ import { useLockedCount } from '../../state/locking';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { findQuestions } from '../../utils/content/bank';
 import { getBookmarkedIds } from '../../utils/study/bookmark';
+import { ReviewSheetLink } from '../reviewSheet/ReviewSheetLink';
 import { EmptyListScreen } from '../shared/EmptyListScreen';
 import { LockedCountLink, type LockedItems } from '../shared/LockedCountLink';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -50,9 +51,12 @@ export function BookmarksScreen(): ReactElement {
       <CardList
         items={questions}
         header={
-          <Text variant="caption" color="textMuted">
-            {t('bookmarks.summary', { count: questions.length })}
-          </Text>
+          <>
+            <ReviewSheetLink sheetType="bookmarks" />
+            <Text variant="caption" color="textMuted">
+              {t('bookmarks.summary', { count: questions.length })}
+            </Text>
+          </>
         }
         footer={<LockedCountLink {...lockedItems} />}
         renderRow={(question) => (

@@ -27,6 +27,7 @@ import { BookmarksScreen } from '../library/BookmarksScreen';
 import { QuestionScreen } from '../library/QuestionScreen';
 import { ProgressScreen } from '../progress/ProgressScreen';
 import { UnlockScreen } from '../purchase/UnlockScreen';
+import { ReviewSheetScreen } from '../reviewSheet/ReviewSheetScreen';
 import { SearchScreen } from '../search/SearchScreen';
 import { AboutScreen } from '../settings/AboutScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
@@ -90,6 +91,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Term" component={TermScreen} options={SHEET_OPTIONS} />
         <Stack.Screen name="RandomSetup" component={RandomSetupScreen} />
         <Stack.Screen name="WeakSpots" component={WeakSpotsScreen} />
+        <Stack.Screen name="ReviewSheet" component={ReviewSheetScreen} />
         <Stack.Screen name="Quiz" component={QuizScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="Question" component={QuestionScreen} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
 import type { ExamResult } from '../../utils/exam/mockExam';
+import type { ReviewSheetType } from '../../utils/study/reviewSheet';
 import type { StudySet } from '../../utils/study/studySet';
 
 export type RouteParams = {
@@ -14,6 +15,7 @@ export type RouteParams = {
   Term: { termId: string };
   RandomSetup: undefined;
   WeakSpots: undefined;
+  ReviewSheet: { sheetType: ReviewSheetType };
   Quiz: undefined;
   Result: { studySet: StudySet };
   /** `listedIds` is the list that opened the question, which it can step through. */

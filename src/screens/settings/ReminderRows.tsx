@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Switch } from 'react-native';
 
-import { usePlatformComponents } from '../../components/platform/platformComponents';
+import {
+  usePlatformComponents,
+  type DateTimePickerProps,
+} from '../../components/platform/platformComponents';
 import { IconRow } from '../../components/primitives/IconRow';
 import { Notice } from '../../components/primitives/Notice';
 import { usePressGuard } from '../../components/primitives/pressGuardContext';
@@ -46,19 +49,37 @@ export function ReminderToggleRow(): ReactElement {
   );
 }
 
-export function ReminderTimeRow(): ReactElement {
+type ReminderTimePickerProps = Pick<DateTimePickerProps, 'children'> & { onSave?: () => void };
+
+export function ReminderTimePicker({ onSave, children }: ReminderTimePickerProps): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
   const { DateTimePicker } = usePlatformComponents();
   const { reminderTime } = useSettings();
   const today = useToday();
+
+  async function saveTime(date: Date): Promise<void> {
+    const commitResult = await updateSettings(stores, { reminderTime: formatReminderTime(date) });
+    if (commitResult !== 'failed') onSave?.();
+  }
+
   return (
     <DateTimePicker
       mode="time"
       title={t('reminder.timeTitle')}
       value={getFireDate(today, reminderTime)}
-      onConfirm={(date) => updateSettings(stores, { reminderTime: formatReminderTime(date) })}
+      onConfirm={saveTime}
     >
+      {children}
+    </DateTimePicker>
+  );
+}
+
+export function ReminderTimeRow(): ReactElement {
+  const { t } = useTranslation();
+  const { reminderTime } = useSettings();
+  return (
+    <ReminderTimePicker>
       {(openPicker) => (
         <IconRow
           hasChevron
@@ -68,7 +89,7 @@ export function ReminderTimeRow(): ReactElement {
           onPress={openPicker}
         />
       )}
-    </DateTimePicker>
+    </ReminderTimePicker>
   );
 }
 

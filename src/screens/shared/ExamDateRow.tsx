@@ -1,34 +1,49 @@
 import type { ReactElement } from 'react';
 
-import { usePlatformComponents } from '../../components/platform/platformComponents';
+import {
+  usePlatformComponents,
+  type DateTimePickerProps,
+} from '../../components/platform/platformComponents';
 import { IconRow } from '../../components/primitives/IconRow';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
-import { updateSettings } from '../../state/actions/settings';
+import { saveExamDate, updateSettings } from '../../state/actions/settings';
 import { useSettings, useToday } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';
 import { addLocalDays, getLocalDay, parseLocalDay } from '../../utils/localDay';
 
 const SUGGESTED_DAYS_AHEAD = 30;
 
-export function ExamDateRow(): ReactElement {
+export function ExamDatePicker({ children }: Pick<DateTimePickerProps, 'children'>): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
   const { DateTimePicker } = usePlatformComponents();
-  const { formatDay } = useDateFormatter();
   const { examDate } = useSettings();
   const today = useToday();
-  const isPast = examDate !== null && examDate < today;
-  const initialDay = examDate && !isPast ? examDate : addLocalDays(today, SUGGESTED_DAYS_AHEAD);
-  const value = examDate ? formatDay(examDate, today) : t('examDate.notSet');
+  const initialDay =
+    examDate && examDate >= today ? examDate : addLocalDays(today, SUGGESTED_DAYS_AHEAD);
   return (
     <DateTimePicker
       mode="date"
       title={t('examDate.title')}
       value={parseLocalDay(initialDay)}
       minimumDate={parseLocalDay(today)}
-      onConfirm={(date) => updateSettings(stores, { examDate: getLocalDay(date) })}
+      onConfirm={(date) => saveExamDate(stores, getLocalDay(date))}
     >
+      {children}
+    </DateTimePicker>
+  );
+}
+
+export function ExamDateRow(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useDateFormatter();
+  const { examDate } = useSettings();
+  const today = useToday();
+  const isPast = examDate !== null && examDate < today;
+  const value = examDate ? formatDay(examDate, today) : t('examDate.notSet');
+  return (
+    <ExamDatePicker>
       {(openPicker) => (
         <IconRow
           hasChevron
@@ -38,7 +53,7 @@ export function ExamDateRow(): ReactElement {
           onPress={openPicker}
         />
       )}
-    </DateTimePicker>
+    </ExamDatePicker>
   );
 }
 

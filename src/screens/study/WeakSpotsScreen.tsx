@@ -11,6 +11,7 @@ import { useFullBank, useStudySnapshot } from '../../state/hooks';
 import { useLockedCount } from '../../state/locking';
 import { findQuestions } from '../../utils/content/bank';
 import { getWeakIds, WEAK_SET_SIZE } from '../../utils/study/studySource';
+import { ReviewSheetLink } from '../reviewSheet/ReviewSheetLink';
 import { EmptyListScreen } from '../shared/EmptyListScreen';
 import { LockedCountLink, type LockedItems } from '../shared/LockedCountLink';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -51,9 +52,12 @@ export function WeakSpotsScreen(): ReactElement {
       <CardList
         items={questions}
         header={
-          <Text variant="caption" color="textMuted">
-            {t('weakSpots.summary', { count: questions.length })}
-          </Text>
+          <>
+            <ReviewSheetLink sheetType="weak" />
+            <Text variant="caption" color="textMuted">
+              {t('weakSpots.summary', { count: questions.length })}
+            </Text>
+          </>
         }
         footer={<LockedCountLink {...lockedItems} />}
         renderRow={(question) => (

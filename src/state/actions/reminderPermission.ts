@@ -2,7 +2,7 @@ import { updateSettings } from './settings';
 import { reportFailure, showToast } from './toast';
 import type { Stores } from '../stores';
 
-/** The only caller of requestPermission: the prompt appears when the toggle goes on. */
+/** The only caller of requestPermission: the prompt appears when the reminder is turned on. */
 export async function setReminderEnabled(stores: Stores, isEnabled: boolean): Promise<void> {
   if (!isEnabled) {
     await updateSettings(stores, { reminderEnabled: false });

@@ -10,6 +10,8 @@ const table: Table<Settings> = {
     notificationPermission: 'scalar',
     examDate: 'scalar',
     language: 'scalar',
+    isSetupDismissed: 'boolean',
+    isFirstLessonOpened: 'boolean',
   },
 };
 

@@ -42,9 +42,11 @@ export function findLesson(bank: Bank, lessonId: string): Lesson | undefined {
 }
 
 export function calculateReadingMinutes(lesson: Lesson, language: Language): number {
-  const markup = listLessonTexts(lesson)
-    .map((text) => text[language])
-    .join('');
+  return calculateTextMinutes(listLessonTexts(lesson), language);
+}
+
+export function calculateTextMinutes(texts: readonly LocalizedText[], language: Language): number {
+  const markup = texts.map((text) => text[language]).join('');
   return Math.ceil(stripMarkup(markup).length / CHARACTERS_PER_MINUTE[language]);
 }
 

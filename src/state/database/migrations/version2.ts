@@ -44,6 +44,11 @@ export const VERSION_2_SQL = `
     CHECK (omissionCount >= 0);
   ALTER TABLE Entitlement ADD COLUMN firstOmittedAt TEXT;
 
+  ALTER TABLE Settings ADD COLUMN isSetupDismissed INTEGER NOT NULL DEFAULT 0
+    CHECK (isSetupDismissed IN (0, 1));
+  ALTER TABLE Settings ADD COLUMN isFirstLessonOpened INTEGER NOT NULL DEFAULT 0
+    CHECK (isFirstLessonOpened IN (0, 1));
+
   CREATE TABLE PendingPurchase (
     productId TEXT PRIMARY KEY CHECK (productId IN ('unlock_all', 'unlock_all_no_ads')),
     startedAt TEXT NOT NULL

@@ -1,0 +1,173 @@
+import {
+  calculateNewQuestionPace,
+  FINAL_DAY_COUNT,
+  MAX_REGULAR_DAILY_COUNT,
+} from './newQuestionPace';
+import { findLatestSitting, schedulePapers } from './paperSchedule';
+import { getFirstStudyDay, type PlanInput } from './planInput';
+import { getReviewableQuestions, type PaperId } from '../content/bank';
+import { EXAM_FORMATS } from '../exam/mockExam';
+import { addLocalDays, countDaysBetween } from '../localDay';
+import { sumNumbers } from '../math';
+import { getMasteryStatus } from '../study/mastery';
+import { isDue } from '../study/reviewState';
+import type { StudySnapshot } from '../study/studySource';
+
+/** An allowance for reading the question and its explanation. */
+const SECONDS_PER_QUESTION = 24;
+/** 45 minutes. A day with more questions is overloaded. */
+const MAX_QUESTION_COUNT = 112;
+/** 40 minutes, in whole sets. */
+const OVERLOADED_DAY_LIMIT = 100;
+/** One review set beside the paper's hour. */
+const PAPER_DAY_LIMIT = 20;
+
+const QUESTION_STEP_TYPES = ['review', 'weak', 'new'] as const;
+
+type QuestionStepType = (typeof QUESTION_STEP_TYPES)[number];
+
+type StepCounts = Record<QuestionStepType, number>;
+
+export type PlanStep =
+  { type: QuestionStepType; questionCount: number } | { type: 'paper'; paperId: PaperId };
+
+export type DailyPlan = {
+  /** 0 on exam day. Null without an exam date, and after it. */
+  remainingDayCount: number | null;
+  /** What is left to do today, in order. */
+  steps: PlanStep[];
+  /** The duration of `steps`. */
+  minuteCount: number;
+  /** What does not fit in the day. */
+  deferredSteps: PlanStep[];
+  catchUpCause: 'lapse' | 'lateStart' | null;
+  /** The new questions a day that every chapter would need. Null unless the lock hides some. */
+  fullBankDailyCount: number | null;
+};
+
+const EXAM_DAY_PLAN: DailyPlan = {
+  remainingDayCount: 0,
+  steps: [],
+  minuteCount: 0,
+  deferredSteps: [],
+  catchUpCause: null,
+  fullBankDailyCount: null,
+};
+
+export function calculateDailyPlan(input: PlanInput): DailyPlan {
+  const { snapshot, examDate } = input;
+  const { today } = snapshot;
+  if (examDate === today) return EXAM_DAY_PLAN;
+  const remainingDayCount = examDate && examDate > today ? countDaysBetween(today, examDate) : null;
+  const { steps, deferredSteps, isOverloaded } = selectSteps(input, remainingDayCount);
+  return {
+    remainingDayCount,
+    steps,
+    minuteCount: Math.ceil(sumNumbers(steps.map(estimateSeconds)) / 60),
+    deferredSteps,
+    catchUpCause: findCatchUpCause(input, remainingDayCount, isOverloaded),
+    fullBankDailyCount: calculateFullBankDailyCount(input, remainingDayCount),
+  };
+}
+
+function selectSteps(
+  input: PlanInput,
+  remainingDayCount: number | null,
+): Pick<DailyPlan, 'steps' | 'deferredSteps'> & { isOverloaded: boolean } {
+  const { snapshot, examResults } = input;
+  const paper = schedulePapers(input).find(({ day }) => day === snapshot.today);
+  const sitting = findLatestSitting(examResults);
+  const satPaperId = sitting?.day === snapshot.today ? sitting.paperId : null;
+  const isPaperDay = satPaperId !== null || paper?.isOverdue === false;
+
+  const { answeredCount, dueCount, weakCount } = countSeenQuestions(snapshot, satPaperId);
+  const pace = calculateNewQuestionPace(snapshot.bank.questions, snapshot, remainingDayCount);
+  const newCount = Math.max(0, pace.dailyCount - pace.seenTodayCount);
+  const pendingCounts = { review: dueCount, weak: weakCount, new: newCount };
+  const isOverloaded = answeredCount + dueCount + weakCount + newCount > MAX_QUESTION_COUNT;
+
+  let counts = pendingCounts;
+  if (isPaperDay) {
+    counts = limitCounts(pendingCounts, PAPER_DAY_LIMIT - answeredCount, 0);
+  } else if (isOverloaded) {
+    // Before an exam, a backlog of reviews must not keep whole chapters unseen.
+    const reservedNewCount = remainingDayCount ? MAX_REGULAR_DAILY_COUNT - pace.seenTodayCount : 0;
+    counts = limitCounts(pendingCounts, OVERLOADED_DAY_LIMIT - answeredCount, reservedNewCount);
+  }
+
+  const steps = listQuestionSteps((type) => counts[type]);
+  const deferredSteps = listQuestionSteps((type) => pendingCounts[type] - counts[type]);
+  if (paper) {
+    const paperStep: PlanStep = { type: 'paper', paperId: paper.paperId };
+    if (isPaperDay) steps.unshift(paperStep);
+    else if (isOverloaded) deferredSteps.push(paperStep);
+    else steps.push(paperStep);
+  }
+  return { steps, deferredSteps, isOverloaded };
+}
+
+/** Counts each question once: as due, else as answered today, else as weak. */
+function countSeenQuestions(
+  snapshot: StudySnapshot,
+  excludedPaperId: PaperId | null,
+): Record<'answeredCount' | 'dueCount' | 'weakCount', number> {
+  const { bank, reviewStates, histories, today } = snapshot;
+  const counts = { answeredCount: 0, dueCount: 0, weakCount: 0 };
+  for (const { id, paperId } of getReviewableQuestions(bank)) {
+    const state = reviewStates.get(id);
+    if (state && isDue(state, today)) {
+      counts.dueCount += 1;
+    } else if (histories.get(id)?.lastAnsweredDay === today) {
+      if (paperId !== excludedPaperId) counts.answeredCount += 1;
+    } else if (state && getMasteryStatus(id, snapshot) === 'weak') {
+      counts.weakCount += 1;
+    }
+  }
+  return counts;
+}
+
+/** Fills `limit` in step order, after setting aside up to `reservedNewCount` for new questions. */
+function limitCounts(counts: StepCounts, limit: number, reservedNewCount: number): StepCounts {
+  const capacity = Math.max(0, limit);
+  const seenCapacity = capacity - Math.max(0, Math.min(reservedNewCount, counts.new, capacity));
+  const review = Math.min(counts.review, seenCapacity);
+  const weak = Math.min(counts.weak, seenCapacity - review);
+  return { review, weak, new: Math.min(counts.new, capacity - review - weak) };
+}
+
+function listQuestionSteps(getQuestionCount: (type: QuestionStepType) => number): PlanStep[] {
+  return QUESTION_STEP_TYPES.map((type) => ({
+    type,
+    questionCount: getQuestionCount(type),
+  })).filter(({ questionCount }) => questionCount > 0);
+}
+
+function estimateSeconds(step: PlanStep): number {
+  return step.type === 'paper'
+    ? EXAM_FORMATS.full.minuteCount * 60
+    : step.questionCount * SECONDS_PER_QUESTION;
+}
+
+function findCatchUpCause(
+  { snapshot, answerCountsByDay }: PlanInput,
+  remainingDayCount: number | null,
+  isOverloaded: boolean,
+): DailyPlan['catchUpCause'] {
+  if (getFirstStudyDay(snapshot) < snapshot.today) {
+    const isLapse = isOverloaded && !answerCountsByDay.has(addLocalDays(snapshot.today, -1));
+    return isLapse ? 'lapse' : null;
+  }
+  return remainingDayCount !== null && remainingDayCount <= FINAL_DAY_COUNT ? 'lateStart' : null;
+}
+
+function calculateFullBankDailyCount(
+  { snapshot, fullBank, unlockAll }: PlanInput,
+  remainingDayCount: number | null,
+): number | null {
+  if (unlockAll || remainingDayCount === null) return null;
+  const hasLockedUnseenQuestion = fullBank.questions.some(
+    ({ id }) => !snapshot.bank.questionsById.has(id) && !snapshot.reviewStates.has(id),
+  );
+  if (!hasLockedUnseenQuestion) return null;
+  return calculateNewQuestionPace(fullBank.questions, snapshot, remainingDayCount).dailyCount;
+}

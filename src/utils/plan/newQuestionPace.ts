@@ -1,0 +1,29 @@
+import type { Question } from '../content/bank';
+import { findReviewStates } from '../study/reviewState';
+import { NEW_SET_SIZE, type StudySnapshot } from '../study/studySource';
+
+/** The days before the exam that the plan keeps free of new questions, if the pace allows. */
+export const FINAL_DAY_COUNT = 3;
+/** Rather than exceed this daily count, the plan uses the final days too. */
+export const MAX_REGULAR_DAILY_COUNT = 50;
+
+type NewQuestionPace = { dailyCount: number; seenTodayCount: number };
+
+/** `dailyCount` comes from the start of the day, so today's answers do not change it. */
+export function calculateNewQuestionPace(
+  questions: readonly Question[],
+  { reviewStates, today }: StudySnapshot,
+  remainingDayCount: number | null,
+): NewQuestionPace {
+  const states = findReviewStates(questions, reviewStates);
+  const seenTodayCount = states.filter((state) => state.firstAnsweredDay === today).length;
+  const unseenCount = questions.length - states.length + seenTodayCount;
+  return { dailyCount: calculateDailyCount(unseenCount, remainingDayCount), seenTodayCount };
+}
+
+function calculateDailyCount(unseenCount: number, remainingDayCount: number | null): number {
+  if (remainingDayCount === null) return Math.min(unseenCount, NEW_SET_SIZE);
+  const regularCount = Math.ceil(unseenCount / Math.max(1, remainingDayCount - FINAL_DAY_COUNT));
+  const minimumCount = Math.ceil(unseenCount / remainingDayCount);
+  return Math.max(minimumCount, Math.min(regularCount, MAX_REGULAR_DAILY_COUNT));
+}
