@@ -65,7 +65,7 @@ export const purchaseWalkthroughs: Record<string, Walkthrough> = {
     await app.pressButton(t('settings.title'));
     await app.pressRow(t('purchases.restore'));
     await captureState('settings-pending');
-    await app.pressRow(t('unlock.products.unlock_all.title'));
+    await app.pressRow(t('unlock.products.unlock_all_no_ads.title'));
     await pressBuy(app, 'unlock_all_no_ads', '¥900');
     await captureState('unlock-buy-again');
     await app.pressButton(t('unlock.buyAnyway'));
