@@ -122,7 +122,7 @@ export class PreviewApp {
   async getDisplayedQuestion(): Promise<Question> {
     await this.getChoiceList().waitFor();
     const headings = await this.page.getByRole('heading').allTextContents();
-    const question = this.bank.questions.find((entry) =>
+    const question = [...this.bank.questionsById.values()].find((entry) =>
       headings.includes(stripMarkup(entry[this.language].stem)),
     );
     if (!question) throw new Error(`No stem among the headings: ${headings.join(' | ')}`);

@@ -9,6 +9,7 @@ export const examWalkthroughs: Record<string, Walkthrough> = {
       adStatus: 'house',
     });
     await app.pressButton(t('exam.title'));
+    await app.pressControl(page.getByRole('radio', { name: t('exam.types.full') }));
     await captureState('exam-setup');
     await app.pressButton(t('exam.start'));
     await app.answerQuestions(4, true);

@@ -1,5 +1,6 @@
 import { useScreenStore, useStores } from './storesContext';
-import type { Question } from '../utils/content/bank';
+import type { PaperId, Question } from '../utils/content/bank';
+import { countViewedQuestions } from '../utils/exam/papers';
 
 /** The only way for a screen to read a question of an unsubmitted paper. */
 export function useCurrentExamQuestion(): Question | undefined {
@@ -8,4 +9,11 @@ export function useCurrentExamQuestion(): Question | undefined {
     const item = exam?.items[exam.currentIndex];
     return item && stores.bank.questionsById.get(item.questionId);
   });
+}
+
+export function useViewedQuestionCount(paperId: PaperId): number {
+  const stores = useStores();
+  return useScreenStore(stores.exam, (state) =>
+    countViewedQuestions(paperId, stores.bank, state.viewedPaperQuestionIds),
+  );
 }

@@ -2,12 +2,12 @@ import { getFullBank, getUnlockedBank } from './selectors';
 import { useScreenStore, useStores } from './storesContext';
 import type { Bank } from '../utils/content/bank';
 import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
-import { getTimeLimitMs } from '../utils/exam/mockExam';
+import { addExamAnswerCounts, getTimeLimitMs } from '../utils/exam/mockExam';
 import type { LocalDay } from '../utils/localDay';
 import { sumNumbers } from '../utils/math';
 import type { Settings } from '../utils/settings';
 import { correctDueDates } from '../utils/study/clockCorrection';
-import { getCurrentStreak } from '../utils/study/streak';
+import { getCurrentStreak, type StreakHistory } from '../utils/study/streak';
 import type { StudySnapshot } from '../utils/study/studySource';
 
 export function useToday(): LocalDay {
@@ -41,9 +41,17 @@ export function useStudySnapshot(): StudySnapshot {
   return { bank, reviewStates: correctDueDates(reviewStates, today), histories, today };
 }
 
+/** Includes the days of the unfinished exam, whose answers are logged only at submission. */
+export function useStreakHistory(): StreakHistory {
+  const stores = useStores();
+  const progress = useScreenStore(stores.progress, (state) => state);
+  const exam = useScreenStore(stores.exam, (state) => state.exam);
+  if (!exam) return progress;
+  return { ...progress, answerCountsByDay: addExamAnswerCounts(progress.answerCountsByDay, exam) };
+}
+
 export function useCurrentStreak(): number {
-  const progress = useScreenStore(useStores().progress, (state) => state);
-  return getCurrentStreak(progress, useToday());
+  return getCurrentStreak(useStreakHistory(), useToday());
 }
 
 export function useAnswerCount(): number {

@@ -8,6 +8,7 @@ import { selectQuestionHistories } from './database/questionHistories';
 import { selectReviewStates } from './database/reviewStates';
 import { selectStreak } from './database/streak';
 import { selectStudySet } from './database/studySet';
+import { selectViewedPaperQuestionIds } from './database/viewedPaperQuestions';
 import type { Bank } from '../utils/content/bank';
 import { restrictExamToBank, type ExamResult, type MockExam } from '../utils/exam/mockExam';
 import type { LocalDay } from '../utils/localDay';
@@ -28,7 +29,12 @@ export type StudyState = {
     answerCountsByDay: ReadonlyMap<LocalDay, number>;
   };
   studySet: { studySet: StudySet | null };
-  exam: { exam: MockExam | null; elapsedMs: number; results: ExamResult[] };
+  exam: {
+    exam: MockExam | null;
+    elapsedMs: number;
+    results: ExamResult[];
+    viewedPaperQuestionIds: string[];
+  };
   memos: {
     memos: ReadonlyMap<string, Memo>;
     drafts: ReadonlyMap<string, MemoDraft>;
@@ -52,6 +58,7 @@ export async function readStudyState(connection: SqlConnection, bank: Bank): Pro
       exam: exam && restrictExamToBank(exam, bank),
       elapsedMs,
       results: await selectExamResults(connection),
+      viewedPaperQuestionIds: await selectViewedPaperQuestionIds(connection),
     },
     memos: { memos: indexByQuestionId(await selectMemos(connection)), drafts: new Map() },
     bookmarks: { bookmarks: indexByQuestionId(await selectBookmarks(connection)) },

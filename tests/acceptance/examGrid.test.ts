@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Modal, ScrollView } from 'react-native';
 
-import { listIdRange } from '../support/fixedContent';
 import {
   answerQuestion,
   answerQuestions,
@@ -15,11 +14,7 @@ import { advanceTime, waitForIdle } from '../support/renderApp';
 
 const ROW_HEIGHT = 52;
 const VIEWPORT_HEIGHT = 3 * ROW_HEIGHT;
-const FULL_EXAM = {
-  type: 'full',
-  questionIds: [...listIdRange(1, 1, 50), ...listIdRange(2, 1, 50)] as string[],
-  ownedProductId: 'unlock_all',
-} as const;
+const OWNED_PAPER = { paperId: 1, ownedProductId: 'unlock_all' } as const;
 
 /** Lays the grid out, and returns the index of the row that it centers. A row has five cells. */
 async function getCenteredRowIndex() {
@@ -31,7 +26,7 @@ async function getCenteredRowIndex() {
 
 describe('opening the grid', () => {
   it('centers the current question', async () => {
-    await renderExam({ ...FULL_EXAM, correctCount: 20, currentIndex: 72 });
+    await renderExam({ ...OWNED_PAPER, correctCount: 20, currentIndex: 72 });
 
     await pressButton('All questions');
 
@@ -39,7 +34,7 @@ describe('opening the grid', () => {
   });
 
   it('centers the first blank when submitting', async () => {
-    await renderExam({ ...FULL_EXAM, correctCount: 61, currentIndex: 99 });
+    await renderExam({ ...OWNED_PAPER, correctCount: 61, currentIndex: 99 });
 
     await pressButton('Submit');
 
@@ -47,7 +42,7 @@ describe('opening the grid', () => {
   });
 
   it('centers a flag that precedes the first blank when submitting', async () => {
-    await renderExam({ ...FULL_EXAM, correctCount: 61, currentIndex: 33 });
+    await renderExam({ ...OWNED_PAPER, correctCount: 61, currentIndex: 33 });
     await pressButton('Flag to check later');
     await pressButton('Next');
     await pressButton('Next');

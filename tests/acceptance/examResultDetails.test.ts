@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createExamResult } from '../support/examResults';
 import { listIdRange } from '../support/fixedContent';
@@ -87,6 +87,17 @@ describe('the lessons of a result', () => {
     expect(rows[0]).toHaveTextContent(/Lesson 1-5Teaches 3 questions/);
     expect(rows[1]).toHaveTextContent(/Lesson 1-2Teaches 2 questions/);
     expect(rows[2]).toHaveTextContent(/Lesson 1-1Teaches 1 question /);
+  });
+
+  it('lead with the weaker chapter in a tie, and open on a press', async () => {
+    const questionIds = ['c1-001', 'c3-011', 'c3-021'];
+    await renderExam({ questionIds, wrongCount: 3, ownedProductId: 'unlock_all' });
+    await submitExam();
+
+    fireEvent.press(screen.getAllByRole('button', { name: /^Lesson/ })[0]!);
+    await waitForIdle();
+
+    expect(screen.getByText('Introduction 3-2')).toBeOnTheScreen();
   });
 
   it('are absent after a perfect score', async () => {

@@ -142,7 +142,7 @@ describe('the answers of a submitted mock exam', () => {
     expect(screen.getByLabelText('4 day streak')).toBeOnTheScreen();
   });
 
-  it('logs them on the day of submission', async () => {
+  it('logs those of version 1, which have no time, on the day of submission', async () => {
     const { database } = await renderExam({ correctCount: 20 });
     await resumeAppAt(`${TOMORROW}T07:00`);
 

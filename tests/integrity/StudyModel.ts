@@ -8,9 +8,12 @@ const DAY_MS = 86_400_000;
 
 export type ModelAnswer = { questionId: string; isCorrect: boolean };
 
-type LogEntry = ModelAnswer & {
-  localDay: string;
-  timeMs: number;
+type TimedAnswer = ModelAnswer & { localDay: string; timeMs: number };
+
+type LogEntry = TimedAnswer & {
+  /** Differs from `localDay` for an answer that waited in an exam. */
+  loggedDay: string;
+  isSuperseded: boolean;
   isAfterFutureAnswer: boolean;
   isExam: boolean;
 };
@@ -41,7 +44,7 @@ export class StudyModel {
   /** The unanswered questions of the current set. */
   queue: { questionId: string; isRepeat: boolean }[] = [];
   /** The answers of the unfinished exam, or null if there is no exam. */
-  examAnswers: ModelAnswer[] | null = null;
+  examAnswers: TimedAnswer[] | null = null;
 
   private dayFormat = createDayFormat(INITIAL_TIME_ZONE);
 
@@ -57,14 +60,23 @@ export class StudyModel {
     return isPaidQuestion(questionId) && this.ownedProductIds.size === 0;
   }
 
-  appendAnswers(answers: ModelAnswer[], { isExam = false } = {}) {
-    const entries = answers.map((answer) => ({
-      ...answer,
-      localDay: this.getToday(),
-      timeMs: Date.now(),
-      isAfterFutureAnswer: this.isFutureDated(answer.questionId),
-      isExam,
-    }));
+  addCurrentTime(answer: ModelAnswer): TimedAnswer {
+    return { ...answer, localDay: this.getToday(), timeMs: Date.now() };
+  }
+
+  appendAnswers(answers: TimedAnswer[], { isExam = false } = {}) {
+    const entries = answers
+      .map((answer) => (answer.timeMs > Date.now() ? this.addCurrentTime(answer) : answer))
+      .map((answer) => {
+        const latestTimeMs = this.findLatestEntry(answer.questionId)?.timeMs ?? 0;
+        return {
+          ...answer,
+          loggedDay: this.getToday(),
+          isSuperseded: answer.timeMs < latestTimeMs && latestTimeMs <= Date.now(),
+          isAfterFutureAnswer: this.isFutureDated(answer.questionId),
+          isExam,
+        };
+      });
     this.data = { ...this.data, answerLog: [...this.data.answerLog, ...entries] };
   }
 
@@ -111,9 +123,15 @@ export class StudyModel {
     return Math.max(...[-1, 0, 1, 2].map((offset) => countRun(today + offset)));
   }
 
+  private findLatestEntry(questionId: string) {
+    return this.data.answerLog.findLast(
+      (entry) => entry.questionId === questionId && !entry.isSuperseded,
+    );
+  }
+
   /** Whether the question's last answer is dated more than two days after today. */
   private isFutureDated(questionId: string) {
-    const lastEntry = this.data.answerLog.findLast((entry) => entry.questionId === questionId);
+    const lastEntry = this.findLatestEntry(questionId);
     if (!lastEntry) return false;
     return getEpochDay(this.dayFormat.format(lastEntry.timeMs)) > getEpochDay(this.getToday()) + 2;
   }
@@ -121,16 +139,17 @@ export class StudyModel {
   /** Replays SM-2 over the first answer of each local day. */
   private getDueEpochDay(questionId: string) {
     if (this.isFutureDated(questionId)) return getEpochDay(this.getToday());
-    const gradedDays = new Set<string>();
+    const answeredDays = new Set<string>();
     let easinessPercent = 250;
     let repetitions = 0;
     let intervalDays = 0;
     let dueEpochDay = Infinity;
     for (const entry of this.data.answerLog) {
       if (entry.questionId !== questionId) continue;
-      if (entry.isAfterFutureAnswer) dueEpochDay = getEpochDay(entry.localDay) + intervalDays;
-      if (gradedDays.has(entry.localDay)) continue;
-      gradedDays.add(entry.localDay);
+      if (entry.isAfterFutureAnswer) dueEpochDay = getEpochDay(entry.loggedDay) + intervalDays;
+      if (answeredDays.has(entry.localDay)) continue;
+      answeredDays.add(entry.localDay);
+      if (entry.isSuperseded) continue;
       repetitions = entry.isCorrect ? repetitions + 1 : 0;
       if (!entry.isCorrect) easinessPercent = Math.max(130, easinessPercent - 54);
       if (repetitions > 2) intervalDays = Math.round((intervalDays * easinessPercent) / 100);

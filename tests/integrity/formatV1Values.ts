@@ -89,6 +89,7 @@ export const EXPECTED_STUDY_DATA = {
       ],
     },
   ],
+  viewedPaperQuestionIds: [],
   answerLog: [
     ['c1-999', 2, true, '2027-10-07T23:00:00.000Z', '2027-10-08', 'bookmarks'],
     ['c1-001', 2, true, '2027-10-08T23:00:00.000Z', '2027-10-09', 'chapter'],
@@ -129,7 +130,9 @@ const BLANK_EXAM_ITEM_CHOICE_ORDERS = {
 
 export const EXPECTED_UNFINISHED_EXAM = {
   type: 'short',
+  paperId: null,
   currentIndex: 2,
+  previouslyViewedCount: 0,
   items: [
     { questionId: 'c6-031', choiceOrder: [1, 2, 0, 3], chosenIndex: 3, isFlagged: false },
     { questionId: 'c5-034', choiceOrder: [0, 2, 3, 1], chosenIndex: null, isFlagged: true },

@@ -59,7 +59,7 @@ export async function answerQuestions(context: CommandContext, outcomes: boolean
     const { questionId, isRepeat } = queueEntry;
     const queueIndex = app.stores.studySet.getState().studySet!.answers.length;
     await recordAnswer(app.stores, queueIndex, getChosenIndex({ questionId, isCorrect }));
-    model.appendAnswers([{ questionId, isCorrect }]);
+    model.appendAnswers([model.addCurrentTime({ questionId, isCorrect })]);
     if (!isCorrect && !isRepeat) model.queue.push({ questionId, isRepeat: true });
     if (isPaidQuestion(questionId)) recordCoverage('answer to a paid question');
     if (model.getStreak() > 1) recordCoverage('answer with a streak over 1');
@@ -71,10 +71,12 @@ export async function startMockExam(context: CommandContext, type: ExamType, out
   if ((await startExam(app.stores, type)) !== 'changed') return;
   const questionIds = getExamQuestionIds(app.stores);
   assertUnlocked(model, questionIds);
-  model.examAnswers = outcomes.map((isCorrect, index) => ({
-    questionId: questionIds[index]!,
-    isCorrect,
-  }));
+  model.examAnswers = outcomes.map((isCorrect, index) =>
+    model.addCurrentTime({
+      questionId: questionIds[index]!,
+      isCorrect,
+    }),
+  );
   for (const [itemIndex, answer] of model.examAnswers.entries()) {
     await updateExamItem(app.stores, itemIndex, { chosenIndex: getChosenIndex(answer) });
   }

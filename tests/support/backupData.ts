@@ -63,6 +63,7 @@ export const SAMPLE_STUDY_DATA: StudyData = {
       ],
     },
   ],
+  viewedPaperQuestionIds: [],
   answerLog: [
     createLoggedAnswer('c1-001'),
     createLoggedAnswer('c1-002', { chosenIndex: 1, correct: false }),

@@ -1,13 +1,16 @@
+import { listPaperQuestionIds } from './fixedContent';
 import { getWrongIndex, pressButton } from './interactions';
 import { launchApp } from './renderApp';
 import { getQuestion, listQuestionIds } from './testContent';
 import { createTestDevice, type DeviceOptions } from './testDevice';
 import { replaceMockExam } from '../../src/state/database/mockExam';
+import type { PaperId } from '../../src/utils/content/bank';
 import type { ExamType } from '../../src/utils/exam/mockExam';
 
 type ExamOptions = {
+  paperId?: PaperId;
   type?: ExamType;
-  /** By default the first 20 questions of chapter 1. */
+  /** By default the paper's questions, else the first 20 of chapter 1. */
   questionIds?: string[];
   /** The items are ordered correct, wrong, blank. */
   correctCount?: number;
@@ -18,8 +21,9 @@ type ExamOptions = {
 
 /** Stores an unfinished exam, opens the app and resumes the exam from Home. */
 export async function renderExam({
-  type = 'short',
-  questionIds = listQuestionIds(1, 20),
+  paperId,
+  type = paperId ? 'full' : 'short',
+  questionIds = paperId ? listPaperQuestionIds(paperId) : listQuestionIds(1, 20),
   correctCount = 0,
   wrongCount = 0,
   currentIndex = 0,
@@ -39,7 +43,8 @@ export async function renderExam({
     isFlagged: false,
   }));
   const device = await createTestDevice({ studyData: {}, ...deviceOptions });
-  await replaceMockExam(device.database.openConnection(), { type, items, currentIndex }, elapsedMs);
+  const exam = { type, paperId: paperId ?? null, items, currentIndex, previouslyViewedCount: 0 };
+  await replaceMockExam(device.database.openConnection(), exam, elapsedMs);
   await launchApp(device);
   await resumeExam();
   return device;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { calculateScore, type ExamResult } from '../../utils/exam/mockExam';
-import { Chip } from '../primitives/Chip';
+import { formatExamTitle } from './formatExamTitle';
+import { ScoreChip } from './ScoreChip';
+import { calculateScore, getExamId, type ExamResult } from '../../utils/exam/mockExam';
 import { ListRow } from '../primitives/ListRow';
 import { SplitLine } from '../primitives/SplitLine';
 import { Text } from '../primitives/Text';
@@ -17,16 +18,11 @@ export function ExamResultRow({ result, onPress }: ExamResultRowProps): ReactEle
   return (
     <ListRow hasChevron onPress={onPress}>
       <SplitLine>
-        <Text variant="bodyStrong">{t(`exam.types.${result.type}`)}</Text>
-        {isPassed ? (
-          <Chip
-            label={t('exam.passedScore', { percent })}
-            background="successMuted"
-            foreground="success"
-          />
-        ) : (
-          <Chip label={`${percent}%`} background="accentMuted" foreground="accentText" />
-        )}
+        <Text variant="bodyStrong">{formatExamTitle(getExamId(result), t)}</Text>
+        <ScoreChip
+          isPassed={isPassed}
+          label={isPassed ? t('exam.passedScore', { percent }) : `${percent}%`}
+        />
       </SplitLine>
       <Text variant="caption" color="textMuted">
         {formatDate(new Date(result.submittedAt), 'dateTime')}

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExamSummary } from './ExamSummary';
 import { RecommendedLessons } from './RecommendedLessons';
+import { StartExamButton } from './StartExamButton';
 import { ChapterScoreRow } from '../../components/exam/ChapterScoreRow';
+import { formatExamTitle } from '../../components/exam/formatExamTitle';
 import { ResultItemRow } from '../../components/exam/ResultItemRow';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
@@ -21,7 +23,7 @@ import { useLockedCount } from '../../state/locking';
 import { useStores } from '../../state/storesContext';
 import { findQuestions } from '../../utils/content/bank';
 import { listMissedThenFlagged, listResultItems } from '../../utils/exam/examResult';
-import { calculateChapterScores } from '../../utils/exam/mockExam';
+import { calculateChapterScores, getExamId } from '../../utils/exam/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
 import { LockedCountLink } from '../shared/LockedCountLink';
@@ -59,6 +61,13 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
           <ChapterScoreRow key={chapter.id} chapter={chapter} score={score} />
         ))}
       </RowCard>
+      {result.paperId !== null && (
+        <StartExamButton
+          examId={result.paperId}
+          variant="secondary"
+          label={t('exam.retakePaper', { paperId: result.paperId })}
+        />
+      )}
       <LockedCountLink type="misses" count={lockedMissCount} />
       {allItems.length > 0 && <SectionHeader title={t('exam.answers')} />}
       {hasFilter && (
@@ -81,7 +90,7 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t(`exam.types.${result.type}`)} />}
+      header={<ScreenHeader title={formatExamTitle(getExamId(result), t)} />}
       footer={
         <ButtonRow>
           <Button

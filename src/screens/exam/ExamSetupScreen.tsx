@@ -1,28 +1,32 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PaperOption } from './PaperOption';
+import { StartExamButton } from './StartExamButton';
+import { ExamOption } from '../../components/exam/ExamOption';
 import { ExamResultRow } from '../../components/exam/ExamResultRow';
-import { Button } from '../../components/primitives/Button';
+import { FirstSittingRow } from '../../components/exam/FirstSittingRow';
+import { RowCard } from '../../components/primitives/Card';
 import { CardList } from '../../components/primitives/CardList';
 import { CheckList } from '../../components/primitives/CheckList';
-import { DestructiveDialog } from '../../components/primitives/DestructiveDialog';
-import { Icon } from '../../components/primitives/Icon';
-import { OptionCard } from '../../components/primitives/OptionCard';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Text } from '../../components/primitives/Text';
 import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
-import { startExam } from '../../state/actions/mockExam';
-import { useEntitlementFlags } from '../../state/hooks';
+import { useEntitlementFlags, useToday } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
+import { PAPER_IDS } from '../../utils/content/bank';
 import {
   EXAM_FORMATS,
   EXAM_TYPES,
   isExamLocked,
+  isPaperId,
   PASS_PERCENT,
-  type ExamType,
+  type ExamId,
+  type ExamResult,
 } from '../../utils/exam/mockExam';
+import { chooseExamId, findFirstSitting, listUnsatPaperIds } from '../../utils/exam/papers';
 import type { ScreenProps } from '../navigation/routes';
 import { ResumeExamCard } from '../shared/ResumeExamCard';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -30,37 +34,66 @@ import { ScreenHeader } from '../shared/ScreenHeader';
 export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
+  const today = useToday();
   const { unlockAll } = useEntitlementFlags();
-  const hasUnfinishedExam = useScreenStore(stores.exam, (state) => state.exam !== null);
+  const unfinishedPaperId = useScreenStore(stores.exam, (state) => state.exam?.paperId);
   const results = useScreenStore(stores.exam, (state) => state.results);
-  const [selectedType, setSelectedType] = useState<ExamType>(unlockAll ? 'full' : 'short');
-  const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = (): void => setIsConfirming(false);
-
-  async function openNewExam(): Promise<void> {
-    closeDialog();
-    if ((await startExam(stores, selectedType)) === 'changed') navigation.navigate('Exam');
-  }
+  const [pressedExamId, setPressedExamId] = useState<ExamId>();
+  const selectedExamId = chooseExamId(
+    pressedExamId ?? unfinishedPaperId ?? null,
+    results,
+    unlockAll,
+  );
+  const firstSittings = PAPER_IDS.flatMap((paperId) => findFirstSitting(results, paperId) ?? []);
+  const unsatPaperIds = listUnsatPaperIds(results);
+  const openResult = (result: ExamResult): void => navigation.navigate('ExamResult', { result });
 
   const listHeader = (
     <>
       <ResumeExamCard />
-      <SectionHeader title={t('exam.chooseLength')} />
-      <View role="radiogroup" aria-label={t('exam.chooseLength')} style={styles.options}>
-        {EXAM_TYPES.map((type) => (
-          <OptionCard
-            key={type}
-            title={t(`exam.types.${type}`)}
-            description={t('exam.format', EXAM_FORMATS[type])}
-            isSelected={type === selectedType}
-            trailing={
-              isExamLocked(type, unlockAll) && (
-                <Icon name="lock-closed" color="textMuted" size={18} />
-              )
-            }
-            onPress={() => setSelectedType(type)}
-          />
-        ))}
+      <SectionHeader title={t('exam.papers')} detail={t('exam.format', EXAM_FORMATS.full)} />
+      <Text variant="caption" color="textMuted" style={styles.introduction}>
+        {t('exam.papersIntroduction')}
+      </Text>
+      {firstSittings.length > 0 && (
+        <RowCard>
+          {firstSittings.map((result) => (
+            <FirstSittingRow
+              key={result.paperId}
+              result={result}
+              today={today}
+              onPress={() => openResult(result)}
+            />
+          ))}
+        </RowCard>
+      )}
+      {unsatPaperIds.length > 0 && (
+        <View role="radiogroup" aria-label={t('exam.papers')} style={styles.options}>
+          {unsatPaperIds.map((paperId) => (
+            <PaperOption
+              key={paperId}
+              paperId={paperId}
+              isInProgress={paperId === unfinishedPaperId}
+              isSelected={paperId === selectedExamId}
+              onSelect={setPressedExamId}
+            />
+          ))}
+        </View>
+      )}
+      <SectionHeader title={t('exam.drawnExams')} />
+      <View role="radiogroup" aria-label={t('exam.drawnExams')}>
+        <RowCard>
+          {EXAM_TYPES.map((type) => (
+            <ExamOption
+              key={type}
+              examId={type}
+              description={t('exam.format', EXAM_FORMATS[type])}
+              isSelected={type === selectedExamId}
+              isLocked={isExamLocked(type, unlockAll)}
+              onSelect={setPressedExamId}
+            />
+          ))}
+        </RowCard>
       </View>
       <SectionHeader title={t('exam.rulesTitle')} />
       <CheckList
@@ -74,12 +107,14 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
     </>
   );
 
-  const footer = isExamLocked(selectedType, unlockAll) ? (
-    <Button label={t('exam.unlockFull')} onPress={() => navigation.navigate('Unlock')} />
-  ) : (
-    <Button
-      label={t('exam.start')}
-      onPress={hasUnfinishedExam ? () => setIsConfirming(true) : openNewExam}
+  const footer = (
+    <StartExamButton
+      examId={selectedExamId}
+      label={
+        isPaperId(selectedExamId)
+          ? t('exam.startPaper', { paperId: selectedExamId })
+          : t('exam.start')
+      }
     />
   );
 
@@ -88,25 +123,13 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
       <CardList
         items={[...results].reverse()}
         header={listHeader}
-        renderRow={(result) => (
-          <ExamResultRow
-            result={result}
-            onPress={() => navigation.navigate('ExamResult', { result })}
-          />
-        )}
+        renderRow={(result) => <ExamResultRow result={result} onPress={() => openResult(result)} />}
       />
-      {isConfirming && (
-        <DestructiveDialog
-          title={t('exam.replaceTitle')}
-          confirmLabel={t('exam.replaceConfirm')}
-          onCancel={closeDialog}
-          onConfirm={openNewExam}
-        >
-          <Text>{t('exam.replaceMessage')}</Text>
-        </DestructiveDialog>
-      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  introduction: { marginTop: -spacing.sm },
+  options: { gap: spacing.sm },
+});

@@ -5,14 +5,14 @@ import { Card } from '../../components/primitives/Card';
 import { SplitLine } from '../../components/primitives/SplitLine';
 import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
-import { useScreenStore, useStores } from '../../state/storesContext';
+import { useStreakHistory } from '../../state/hooks';
 import type { LocalDay } from '../../utils/localDay';
 import { CALENDAR_WEEK_COUNT, listCalendarDays } from '../../utils/progress/progressStatistics';
 import { getLongestStreak } from '../../utils/study/streak';
 
 export function StudyCalendarCard({ today }: { today: LocalDay }): ReactElement {
   const { t } = useTranslation();
-  const { answerCountsByDay, streak } = useScreenStore(useStores().progress, (state) => state);
+  const { answerCountsByDay, streak } = useStreakHistory();
   const days = listCalendarDays(answerCountsByDay, today);
   const studyDayCount = days.filter(({ count }) => count > 0).length;
   return (

@@ -1,39 +1,50 @@
 import { commitChange, type CommitResult } from './commitChange';
 import { writeAnswers } from './writeAnswers';
+import { listExamAnswers, scoreExam } from '../../utils/exam/examResult';
 import {
   createMockExam,
   isExamLocked,
-  scoreItems,
+  isPaperId,
+  type ExamId,
   type ExamItem,
   type ExamResult,
-  type ExamType,
   type MockExam,
 } from '../../utils/exam/mockExam';
-import { createAnswer } from '../../utils/study/answer';
+import { createPaperExam } from '../../utils/exam/papers';
+import { getLocalDay } from '../../utils/localDay';
+import type { SqlConnection } from '../database/connection';
 import { insertExamResult } from '../database/examResults';
 import { replaceMockExam } from '../database/mockExam';
-import { countLockedQuestions, getEntitlementFlags, getStudySnapshot } from '../selectors';
+import { upsertViewedPaperQuestion } from '../database/viewedPaperQuestions';
+import { countLockedQuestions, getEntitlementFlags, getUnlockedBank } from '../selectors';
 import type { Stores } from '../stores';
 
-/** Replaces the unfinished exam. Changes nothing if `type` is locked. */
-export function startExam(stores: Stores, type: ExamType): Promise<CommitResult> {
-  const { clock, random } = stores.services;
+/** Replaces the unfinished exam. Changes nothing if `examId` is locked. */
+export function startExam(stores: Stores, examId: ExamId): Promise<CommitResult> {
+  const { random } = stores.services;
   return commitChange(stores, async (connection) => {
-    if (isExamLocked(type, getEntitlementFlags(stores).unlockAll)) return null;
-    const exam = createMockExam(type, getStudySnapshot(stores, clock.getNow()).bank, random);
+    const { unlockAll } = getEntitlementFlags(stores);
+    if (isExamLocked(examId, unlockAll)) return null;
+    const exam = isPaperId(examId)
+      ? createPaperExam(examId, stores.bank, stores.exam.getState().viewedPaperQuestionIds, random)
+      : createMockExam(examId, getUnlockedBank(stores, unlockAll), random);
     await replaceMockExam(connection, exam);
-    return () => stores.exam.setState({ exam, elapsedMs: 0 });
+    const viewedPaperQuestionIds = await writeViewedQuestion(connection, stores, exam);
+    return () => stores.exam.setState({ exam, elapsedMs: 0, viewedPaperQuestionIds });
   });
 }
 
 export function updateExamItem(
   stores: Stores,
   itemIndex: number,
-  changes: Partial<Pick<ExamItem, 'chosenIndex' | 'isFlagged'>>,
+  changes: { chosenIndex: number } | { isFlagged: boolean },
 ): Promise<void> {
+  const now = stores.services.clock.getNow();
+  const answerTime = { answeredAt: now.toISOString(), localDay: getLocalDay(now) };
+  const fields: Partial<ExamItem> = 'chosenIndex' in changes ? { ...changes, answerTime } : changes;
   return updateExam(stores, (exam) => ({
     ...exam,
-    items: exam.items.map((item, index) => (index === itemIndex ? { ...item, ...changes } : item)),
+    items: exam.items.map((item, index) => (index === itemIndex ? { ...item, ...fields } : item)),
   }));
 }
 
@@ -52,23 +63,16 @@ export async function submitExam(stores: Stores): Promise<ExamResult | null> {
     if (countLockedQuestions(stores, getEntitlementFlags(stores).unlockAll, questionIds) > 0)
       return null;
 
-    const { bank, reviewStates } = getStudySnapshot(stores, now);
-    const answers = exam.items.flatMap(({ questionId, chosenIndex }) => {
-      const question = bank.questionsById.get(questionId);
-      return question && chosenIndex !== null
-        ? createAnswer(question, chosenIndex, 'exam', now)
-        : [];
-    });
-    const result: ExamResult = {
-      type: exam.type,
-      paperId: null,
-      submittedAt: now.toISOString(),
-      durationMs: elapsedMs,
-      items: scoreItems(exam, bank),
-      flaggedQuestionIds: exam.items.flatMap((item) => (item.isFlagged ? item.questionId : [])),
-      practicedCount: exam.items.filter((item) => reviewStates.has(item.questionId)).length,
-    };
-    const progress = await writeAnswers(connection, stores.progress.getState(), answers, bank, now);
+    const { reviewStates } = stores.progress.getState();
+    const result = scoreExam(exam, stores.bank, reviewStates, elapsedMs, now);
+    const answers = listExamAnswers(exam, stores.bank, now);
+    const progress = await writeAnswers(
+      connection,
+      stores.progress.getState(),
+      answers,
+      stores.bank,
+      now,
+    );
     await insertExamResult(connection, result);
     await replaceMockExam(connection, null);
 
@@ -86,6 +90,20 @@ async function updateExam(stores: Stores, changeExam: (exam: MockExam) => MockEx
     if (!previousExam) return null;
     const exam = changeExam(previousExam);
     await replaceMockExam(connection, exam, elapsedMs);
-    return () => stores.exam.setState({ exam });
+    const viewedPaperQuestionIds = await writeViewedQuestion(connection, stores, exam);
+    return () => stores.exam.setState({ exam, viewedPaperQuestionIds });
   });
+}
+
+/** Records the current question of a paper as viewed, and returns the ids to publish. */
+async function writeViewedQuestion(
+  connection: SqlConnection,
+  stores: Stores,
+  { paperId, items, currentIndex }: MockExam,
+): Promise<string[]> {
+  const viewedIds = stores.exam.getState().viewedPaperQuestionIds;
+  const questionId = items[currentIndex]?.questionId;
+  if (!paperId || !questionId || viewedIds.includes(questionId)) return viewedIds;
+  await upsertViewedPaperQuestion(connection, questionId);
+  return [...viewedIds, questionId].sort();
 }

@@ -4,7 +4,14 @@ import type { MockExam } from '../../utils/exam/mockExam';
 
 const table: Table<MockExam & { elapsedMs: number }> = {
   name: 'MockExam',
-  columns: { type: 'scalar', items: 'json', currentIndex: 'scalar', elapsedMs: 'scalar' },
+  columns: {
+    type: 'scalar',
+    paperId: 'scalar',
+    items: 'json',
+    currentIndex: 'scalar',
+    previouslyViewedCount: 'scalar',
+    elapsedMs: 'scalar',
+  },
 };
 
 export async function selectMockExam(

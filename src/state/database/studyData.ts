@@ -8,6 +8,7 @@ import { replaceReviewStates, selectReviewStates } from './reviewStates';
 import { replaceSettings, selectSettings } from './settings';
 import { replaceStreak, selectStreak } from './streak';
 import { replaceStudySet } from './studySet';
+import { replaceViewedPaperQuestions, selectViewedPaperQuestionIds } from './viewedPaperQuestions';
 import type { ProgressListener } from '../../utils/backup/progressListener';
 import type { StudyData } from '../../utils/study/studyData';
 
@@ -22,6 +23,7 @@ export async function readStudyData(
     memos: await selectMemos(connection),
     bookmarks: await selectBookmarks(connection),
     examResults: await selectExamResults(connection),
+    viewedPaperQuestionIds: await selectViewedPaperQuestionIds(connection),
     answerLog: await selectAnswerLog(connection, onProgress),
   };
 }
@@ -41,5 +43,6 @@ export async function writeStudyData(
   await replaceMemos(connection, studyData.memos);
   await replaceBookmarks(connection, studyData.bookmarks);
   await replaceExamResults(connection, studyData.examResults);
+  await replaceViewedPaperQuestions(connection, studyData.viewedPaperQuestionIds);
   await replaceAnswerLog(connection, studyData.answerLog, onProgress);
 }

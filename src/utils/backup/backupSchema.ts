@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { backupSchemaV1, type BackupV1 } from './backupSchemaV1';
-import { examResultSchemaV2, upgradeExamResultV1 } from './examResultSchema';
+import { examResultSchemaV2, questionIdsSchema, upgradeExamResultV1 } from './examResultSchema';
 import type { StudyData } from '../study/studyData';
 
 export type Backup = StudyData & { createdAt: string };
@@ -9,6 +9,7 @@ export type Backup = StudyData & { createdAt: string };
 const backupSchemaV2 = v.object({
   ...backupSchemaV1.entries,
   examResults: v.array(examResultSchemaV2),
+  viewedPaperQuestionIds: questionIdsSchema,
 });
 
 /** Entry N - 1 validates a file of `formatVersion` N, and upgrades it to the latest version. */
@@ -21,5 +22,6 @@ function upgradeBackupV1(backup: BackupV1): Backup {
   return {
     ...backup,
     examResults: backup.examResults.map(upgradeExamResultV1),
+    viewedPaperQuestionIds: [],
   };
 }

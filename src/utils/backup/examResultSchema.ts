@@ -3,11 +3,13 @@ import * as v from 'valibot';
 import { backupSchemaV1, type BackupV1 } from './backupSchemaV1';
 import type { ExamResult } from '../exam/mockExam';
 
+export const questionIdsSchema = v.array(v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/)));
+
 export const examResultSchemaV2: v.GenericSchema<unknown, ExamResult> = v.pipe(
   v.object({
     ...backupSchemaV1.entries.examResults.item.entries,
     paperId: v.nullable(v.picklist([1, 2, 3])),
-    flaggedQuestionIds: v.array(v.string()),
+    flaggedQuestionIds: questionIdsSchema,
     practicedCount: v.nullable(v.pipe(v.number(), v.safeInteger(), v.minValue(0))),
   }),
   v.forward(

@@ -1,6 +1,14 @@
-import { getTimeLimitMs, type ExamResult, type ScoredItem } from './mockExam';
+import {
+  getTimeLimitMs,
+  scoreItems,
+  type ExamResult,
+  type MockExam,
+  type ScoredItem,
+} from './mockExam';
 import type { Bank, Question } from '../content/bank';
 import type { Lesson } from '../content/lesson';
+import { createAnswer, type Answer } from '../study/answer';
+import type { ReviewStates } from '../study/reviewState';
 
 export type ResultItem = ScoredItem & {
   question: Question;
@@ -12,6 +20,39 @@ export type ResultItem = ScoredItem & {
 export type LessonRecommendation = { lesson: Lesson; missedCount: number };
 
 const RECOMMENDED_LESSON_COUNT = 3;
+
+export function scoreExam(
+  exam: MockExam,
+  bank: Bank,
+  reviewStates: ReviewStates,
+  durationMs: number,
+  now: Date,
+): ExamResult {
+  const { type, paperId, items } = exam;
+  return {
+    type,
+    paperId,
+    submittedAt: now.toISOString(),
+    durationMs,
+    items: scoreItems(exam, bank),
+    flaggedQuestionIds: items.flatMap((item) => (item.isFlagged ? item.questionId : [])),
+    practicedCount: paperId
+      ? exam.previouslyViewedCount
+      : items.filter((item) => reviewStates.has(item.questionId)).length,
+  };
+}
+
+/** Skips the blanks. An item is dated `now` if its `answerTime` is absent or in the future. */
+export function listExamAnswers(exam: MockExam, bank: Bank, now: Date): Answer[] {
+  return exam.items.flatMap(({ questionId, chosenIndex, answerTime }) => {
+    const question = bank.questionsById.get(questionId);
+    if (!question || chosenIndex === null) return [];
+    const answer = createAnswer(question, chosenIndex, 'exam', now);
+    return answerTime && answerTime.answeredAt <= answer.answeredAt
+      ? { ...answer, ...answerTime }
+      : answer;
+  });
+}
 
 export function isTimedOut({ type, durationMs }: ExamResult): boolean {
   return durationMs >= getTimeLimitMs(type);
@@ -39,7 +80,7 @@ export function listMissedThenFlagged(items: readonly ResultItem[]): ResultItem[
   ];
 }
 
-/** Returns the lessons that teach the most of `missedQuestions`. Ties keep the study order. */
+/** Returns the lessons that teach the most of `missedQuestions`. A tie goes to the weaker chapter. */
 export function recommendLessons(
   missedQuestions: readonly Question[],
   bank: Bank,
@@ -47,12 +88,18 @@ export function recommendLessons(
   const missedLessons = missedQuestions.map(
     ({ sectionId }) => bank.sectionsById.get(sectionId)?.lesson,
   );
+  const countChapterMisses = ({ topic }: Lesson): number =>
+    missedQuestions.filter(({ chapter }) => chapter === topic.chapterId).length;
   return bank.lessons
     .map((lesson) => ({
       lesson,
       missedCount: missedLessons.filter((other) => other === lesson).length,
     }))
     .filter(({ missedCount }) => missedCount > 0)
-    .sort((first, second) => second.missedCount - first.missedCount)
+    .sort(
+      (first, second) =>
+        second.missedCount - first.missedCount ||
+        countChapterMisses(second.lesson) - countChapterMisses(first.lesson),
+    )
     .slice(0, RECOMMENDED_LESSON_COUNT);
 }

@@ -33,7 +33,7 @@ function createAnsweredExam(chosenIndexById: Record<string, number | null>): Moc
     choiceOrder: [3, 2, 1, 0],
     isFlagged: false,
   }));
-  return { type: 'short', items, currentIndex: 0 };
+  return { type: 'short', paperId: null, items, currentIndex: 0, previouslyViewedCount: 0 };
 }
 
 describe('createMockExam', () => {

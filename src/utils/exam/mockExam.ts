@@ -4,14 +4,19 @@ import {
   type Bank,
   type Chapter,
   type PaperId,
+  type Question,
 } from '../content/bank';
+import type { LocalDay } from '../localDay';
 import { shuffleArray, type RandomSource } from '../random';
-import { isCorrectChoice } from '../study/answer';
+import { isCorrectChoice, type Answer } from '../study/answer';
 
 export const EXAM_TYPES = ['full', 'short'] as const;
 export const PASS_PERCENT = 70;
 
 export type ExamType = (typeof EXAM_TYPES)[number];
+
+/** What a candidate can start: a paper, or an exam drawn from the practice questions. */
+export type ExamId = PaperId | ExamType;
 
 export const EXAM_FORMATS: Record<ExamType, { questionCount: number; minuteCount: number }> = {
   full: { questionCount: 100, minuteCount: 60 },
@@ -23,16 +28,25 @@ export type ExamItem = {
   /** Stored, so that a question looks the same when the candidate returns to it. */
   choiceOrder: number[];
   chosenIndex: number | null;
+  /** When `chosenIndex` was chosen. Absent from a blank, and from an answer of version 1. */
+  answerTime?: Pick<Answer, 'answeredAt' | 'localDay'>;
   isFlagged: boolean;
 };
 
-export type MockExam = { type: ExamType; items: ExamItem[]; currentIndex: number };
+export type MockExam = {
+  type: ExamType;
+  /** Null for an exam drawn from the practice questions. A paper's `type` is 'full'. */
+  paperId: PaperId | null;
+  items: ExamItem[];
+  currentIndex: number;
+  /** How many of a paper's questions earlier attempts had displayed. 0 for a drawn exam. */
+  previouslyViewedCount: number;
+};
 
 export type ScoredItem = { questionId: string; chosenIndex: number | null; isCorrect: boolean };
 
 export type ExamResult = {
   type: ExamType;
-  /** Null for an exam drawn from the practice questions. A paper's `type` is 'full'. */
   paperId: PaperId | null;
   submittedAt: string;
   durationMs: number;
@@ -63,17 +77,31 @@ export function createMockExam(type: ExamType, bank: Bank, random: RandomSource)
     )
     .sort((first, second) => first.roundIndex - second.roundIndex)
     .slice(0, EXAM_FORMATS[type].questionCount);
-  const items = shuffleArray(roundRobinQuestions, random).map(({ question }) => ({
+  const items = shuffleArray(roundRobinQuestions, random).map(({ question }) =>
+    createExamItem(question, random),
+  );
+  return { type, paperId: null, items, currentIndex: 0, previouslyViewedCount: 0 };
+}
+
+export function createExamItem(question: Question, random: RandomSource): ExamItem {
+  return {
     questionId: question.id,
     choiceOrder: shuffleChoiceIndexes(random),
     chosenIndex: null,
     isFlagged: false,
-  }));
-  return { type, items, currentIndex: 0 };
+  };
 }
 
-export function isExamLocked(type: ExamType, unlockAll: boolean): boolean {
-  return type === 'full' && !unlockAll;
+export function getExamId({ type, paperId }: MockExam | ExamResult): ExamId {
+  return paperId ?? type;
+}
+
+export function isPaperId(examId: ExamId): examId is PaperId {
+  return typeof examId === 'number';
+}
+
+export function isExamLocked(examId: ExamId, unlockAll: boolean): boolean {
+  return examId !== 'short' && !unlockAll;
 }
 
 export function getTimeLimitMs(type: ExamType): number {
@@ -86,6 +114,18 @@ export function countBlankItems(exam: MockExam): number {
 
 export function listBlankIndexes(exam: MockExam): number[] {
   return exam.items.flatMap((item, itemIndex) => (item.chosenIndex === null ? itemIndex : []));
+}
+
+/** Returns `answerCountsByDay` plus the answers of `exam`, which are not in the log yet. */
+export function addExamAnswerCounts(
+  answerCountsByDay: ReadonlyMap<LocalDay, number>,
+  exam: MockExam,
+): Map<LocalDay, number> {
+  const counts = new Map(answerCountsByDay);
+  for (const { answerTime } of exam.items) {
+    if (answerTime) counts.set(answerTime.localDay, (counts.get(answerTime.localDay) ?? 0) + 1);
+  }
+  return counts;
 }
 
 export function scoreItems(exam: MockExam, bank: Bank): ScoredItem[] {

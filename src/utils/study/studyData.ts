@@ -14,6 +14,8 @@ export type StudyData = {
   memos: Memo[];
   bookmarks: Bookmark[];
   examResults: ExamResult[];
+  /** Outlives an abandoned attempt, so that its paper is not reported as unopened. */
+  viewedPaperQuestionIds: string[];
   answerLog: Answer[];
 };
 
@@ -24,5 +26,6 @@ export const EMPTY_STUDY_DATA: StudyData = {
   memos: [],
   bookmarks: [],
   examResults: [],
+  viewedPaperQuestionIds: [],
   answerLog: [],
 };
