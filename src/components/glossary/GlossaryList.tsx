@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { TermRow } from './TermRow';
 import type { TermGroup } from '../../utils/content/glossary';
 import type { Language } from '../../utils/language';
+import { LanguageScope } from '../contentLanguage';
 import { CardList } from '../primitives/CardList';
 import { Text } from '../primitives/Text';
 import { createStylesHook } from '../theme/theme';
@@ -22,7 +23,9 @@ export function GlossaryList({ groups, language, header }: GlossaryListProps): R
             {item.initial}
           </Text>
         ) : (
-          <TermRow term={item} language={language} />
+          <LanguageScope language={language}>
+            <TermRow term={item} language={language} />
+          </LanguageScope>
         )
       }
     />

@@ -22,7 +22,7 @@ export function TermHeading({ term, language }: TermProps): ReactElement {
           {readings.join(' · ')}
         </Text>
       )}
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" accessibilityLanguage="ja" variant="display" maxFontSizeMultiplier={1.3}>
         {term.text}
       </Text>
     </>
@@ -48,7 +48,12 @@ export function TermDetails({ term, language }: TermProps): ReactElement {
       {facts.length > 0 && (
         <RowCard>
           {facts.map(({ label, value }) => (
-            <View key={label} accessible style={[styles.fact, !isLargeText && styles.inlineFact]}>
+            <View
+              key={label}
+              accessible
+              accessibilityLanguage={language}
+              style={[styles.fact, !isLargeText && styles.inlineFact]}
+            >
               <Text variant="caption" color="textMuted" style={!isLargeText && styles.inlineLabel}>
                 {label}
               </Text>

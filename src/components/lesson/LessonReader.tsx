@@ -1,16 +1,12 @@
 import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LessonBanner } from './LessonBanner';
 import { LessonBlock } from './LessonBlock';
+import { useReadingPosition } from './useReadingPosition';
 import type { Lesson, Section } from '../../utils/content/lesson';
 import type { Language } from '../../utils/language';
+import { LanguageScope } from '../contentLanguage';
 import { MarkedText } from '../markedText/MarkedText';
 import { useContentPadding } from '../primitives/ScrollArea';
 import { Text } from '../primitives/Text';
@@ -39,7 +35,6 @@ export function LessonReader({
 }: LessonReaderProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
   // The first render ends at the initial section, whose offset depends only on what precedes it.
   const isComplete = useDeferredValue(true, false);
   const initialIndex = lesson.sections.findIndex(({ id }) => id === initialSectionId);
@@ -47,35 +42,46 @@ export function LessonReader({
     ? lesson.sections
     : lesson.sections.slice(0, Math.max(0, initialIndex) + 1);
   useAnnouncement(lesson.sections[initialIndex]?.title[language]);
-
-  function scrollToSection({ nativeEvent }: LayoutChangeEvent): void {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-  }
+  const { recordScrollOffset, recordSectionLayout } = useReadingPosition(
+    scrollViewRef,
+    initialIndex,
+    language,
+  );
 
   return (
     <ScrollView
       ref={scrollViewRef}
-      contentContainerStyle={[styles.content, useContentPadding()]}
-      onScroll={({ nativeEvent }) =>
-        onTitleVisibilityChange(nativeEvent.contentOffset.y < TITLE_END_OFFSET)
-      }
+      contentContainerStyle={useContentPadding()}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        recordScrollOffset(contentOffset.y);
+        onTitleVisibilityChange(contentOffset.y < TITLE_END_OFFSET);
+      }}
       scrollEventThrottle={16}
     >
-      <LessonBanner lesson={lesson} language={language} />
-      <MarkedText markup={lesson.introduction[language]} />
-      {sections.map((section, sectionIndex) => (
-        <View
-          key={section.id}
-          style={styles.section}
-          onLayout={sectionIndex === initialIndex ? scrollToSection : undefined}
-        >
-          <SectionContent section={section} lesson={lesson} language={language} />
+      <LanguageScope language={language}>
+        <View style={styles.introduction}>
+          <LessonBanner lesson={lesson} language={language} />
+          <MarkedText markup={lesson.introduction[language]} />
         </View>
-      ))}
-      {/* Without the spacer, the first render's height would clamp the scroll offset. */}
-      {isComplete ? children : <View style={{ height: windowHeight }} />}
+        {sections.map((section, sectionIndex) => (
+          <View
+            key={section.id}
+            style={styles.section}
+            onLayout={({ nativeEvent }) => recordSectionLayout(sectionIndex, nativeEvent.layout)}
+          >
+            <SectionContent section={section} lesson={lesson} language={language} />
+          </View>
+        ))}
+      </LanguageScope>
+      <View
+        style={styles.ending}
+        onLayout={({ nativeEvent }) =>
+          recordSectionLayout(lesson.sections.length, nativeEvent.layout)
+        }
+      >
+        {/* Without the spacer, the first render's height would clamp the scroll offset. */}
+        {isComplete ? children : <View style={{ height: windowHeight }} />}
+      </View>
     </ScrollView>
   );
 }
@@ -96,6 +102,7 @@ function SectionContent({ section, lesson, language }: SectionContentProps): Rea
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-  section: { gap: spacing.md, paddingTop: spacing.md },
+  introduction: { gap: spacing.md },
+  section: { gap: spacing.md, paddingTop: 2 * spacing.md },
+  ending: { gap: spacing.md, paddingTop: spacing.md },
 });

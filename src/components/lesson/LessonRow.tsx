@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { LessonArt } from './LessonArt';
 import { calculateReadingMinutes, type Lesson } from '../../utils/content/lesson';
+import { useContentLanguage } from '../contentLanguage';
 import { Icon } from '../primitives/Icon';
 import { ListRow } from '../primitives/ListRow';
 import { Text } from '../primitives/Text';
@@ -24,7 +25,8 @@ export function LessonRow({
   isLocked = false,
   onPress,
 }: LessonRowProps): ReactElement {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
+  const { explanationLanguage: language } = useContentLanguage();
   const rowTitle = title ?? lesson.title[language];
   return (
     <ListRow

@@ -21,7 +21,7 @@ type MarkedTextProps = { markup: string; variant?: TextVariant; color?: ColorNam
 
 /** Content text with its key phrases and term links. A self-test hides the key phrases. */
 export function MarkedText({ markup, variant = 'body', color }: MarkedTextProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
   const openTerm = useOpenTerm();
   const phrases = parseMarkup(markup);
@@ -83,6 +83,7 @@ export function MarkedText({ markup, variant = 'body', color }: MarkedTextProps)
     };
     return {
       accessible: true,
+      accessibilityLanguage: language,
       role: 'button',
       'aria-label': texts
         .map((text, index) => (hiddenIndexes.includes(index) ? t('selfTest.blank') : text))

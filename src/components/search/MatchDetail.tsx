@@ -5,6 +5,7 @@ import { HighlightedText } from './HighlightedText';
 import { createExcerpt, findDetailField } from '../../utils/contentSearch/excerpt';
 import type { SearchEntry, SearchField } from '../../utils/contentSearch/searchEntry';
 import { listQuerySpellings, type SearchQuery } from '../../utils/contentSearch/searchQuery';
+import { useContentLanguage } from '../contentLanguage';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { spacing, type ColorName } from '../theme/tokens';
@@ -31,14 +32,15 @@ type MatchDetailProps = { entry: SearchEntry; query: SearchQuery };
 
 /** An excerpt of the matching field, labelled so that a wrong choice is not taken for the answer. */
 export function MatchDetail({ entry, query }: MatchDetailProps): ReactElement | null {
-  const { t, language } = useTranslation();
-  const field = findDetailField(entry, query, language);
+  const { t } = useTranslation();
+  const { contentLanguage, explanationLanguage } = useContentLanguage();
+  const field = findDetailField(entry, query, contentLanguage);
   if (!field) return null;
 
   const text = createExcerpt(
     field.text,
     listQuerySpellings(query),
-    EXCERPT_LENGTH_BY_LANGUAGE[language],
+    EXCERPT_LENGTH_BY_LANGUAGE[explanationLanguage],
   );
   const excerpt = <HighlightedText variant="caption" text={text} query={query} />;
   if (field.type === 'prose') return excerpt;

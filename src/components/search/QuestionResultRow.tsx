@@ -4,8 +4,8 @@ import { HighlightedText } from './HighlightedText';
 import { MatchDetail } from './MatchDetail';
 import { getEntryTitle, type QuestionEntry } from '../../utils/contentSearch/searchEntry';
 import type { SearchQuery } from '../../utils/contentSearch/searchQuery';
+import { useContentLanguage } from '../contentLanguage';
 import { QuestionRow } from '../question/QuestionRow';
-import { useTranslation } from '../translation';
 
 type QuestionResultRowProps = {
   entry: QuestionEntry;
@@ -14,12 +14,16 @@ type QuestionResultRowProps = {
 };
 
 export function QuestionResultRow({ entry, query, onPress }: QuestionResultRowProps): ReactElement {
-  const { language } = useTranslation();
+  const { contentLanguage } = useContentLanguage();
   return (
     <QuestionRow
       question={entry.question}
       stem={
-        <HighlightedText variant="bodyMedium" text={getEntryTitle(entry, language)} query={query} />
+        <HighlightedText
+          variant="bodyMedium"
+          text={getEntryTitle(entry, contentLanguage)}
+          query={query}
+        />
       }
       onPress={onPress}
     >

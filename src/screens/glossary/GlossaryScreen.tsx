@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useContentLanguage } from '../../components/contentLanguage';
 import { GlossaryFilter } from '../../components/glossary/GlossaryFilter';
 import { GlossaryList } from '../../components/glossary/GlossaryList';
 import { SelfTestButton, SelfTestContext } from '../../components/markedText/selfTest';
@@ -15,6 +16,7 @@ import { UnlockLink } from '../shared/UnlockLink';
 
 export function GlossaryScreen(): ReactElement {
   const { t, language } = useTranslation();
+  const { explanationLanguage } = useContentLanguage();
   const bank = useUnlockedBank();
   const fullBank = useFullBank();
   const [chapterId, setChapterId] = useState<number | null>(null);
@@ -26,7 +28,7 @@ export function GlossaryScreen(): ReactElement {
     fullBank.sectionsById.get(sectionId)?.lesson.topic.chapterId === chapterId;
   const terms = bank.terms.filter(isInChapter);
   const lockedCount = fullBank.terms.filter(isInChapter).length - terms.length;
-  const groups = groupTerms(terms, language);
+  const groups = groupTerms(terms, explanationLanguage);
   const selectedGroup = groups.find((group) => group.initial === initial);
 
   function selectChapter(selectedChapterId: number | null): void {
@@ -78,7 +80,7 @@ export function GlossaryScreen(): ReactElement {
         <GlossaryList
           key={`${chapterId}-${initial}`}
           groups={selectedGroup ? [selectedGroup] : groups}
-          language={language}
+          language={explanationLanguage}
           header={listHeader}
         />
       </SelfTestContext>

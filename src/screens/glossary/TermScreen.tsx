@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TermQuestionsRow } from './TermQuestionsRow';
+import { LanguageScope, useContentLanguage } from '../../components/contentLanguage';
 import { TermDetails, TermHeading } from '../../components/glossary/TermDetails';
 import { LessonRow } from '../../components/lesson/LessonRow';
 import { RowCard } from '../../components/primitives/Card';
@@ -12,7 +13,8 @@ import { useCloseScreen } from '../shared/useCloseScreen';
 import { useLessonNavigation } from '../shared/useLessonNavigation';
 
 export function TermScreen({ navigation, route }: ScreenProps<'Term'>): ReactElement | null {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
+  const { explanationLanguage: language } = useContentLanguage();
   const closeScreen = useCloseScreen();
   const { replaceWithLesson } = useLessonNavigation();
   const bank = useUnlockedBank();
@@ -31,7 +33,9 @@ export function TermScreen({ navigation, route }: ScreenProps<'Term'>): ReactEle
       header={<TermHeading term={term} language={language} />}
       onClose={closeScreen}
     >
-      <TermDetails term={term} language={language} />
+      <LanguageScope language={language}>
+        <TermDetails term={term} language={language} />
+      </LanguageScope>
       <RowCard>
         {lesson && (
           <LessonRow

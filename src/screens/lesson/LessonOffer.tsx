@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useContentLanguage } from '../../components/contentLanguage';
 import { LessonRow } from '../../components/lesson/LessonRow';
 import { RowCard } from '../../components/primitives/Card';
 import { useTranslation } from '../../components/translation';
@@ -10,7 +11,8 @@ import { useLessonNavigation } from '../shared/useLessonNavigation';
 
 /** Offers the lesson that teaches `question`, until a question of its topic has been answered. */
 export function LessonOffer({ question }: { question: Question }): ReactElement | null {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
+  const { explanationLanguage: language } = useContentLanguage();
   const { openLesson } = useLessonNavigation();
   const { bank, reviewStates } = useStudySnapshot();
   const lesson = bank.sectionsById.get(question.sectionId)?.lesson;

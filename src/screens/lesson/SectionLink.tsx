@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useContentLanguage } from '../../components/contentLanguage';
 import { LessonRow } from '../../components/lesson/LessonRow';
 import { RowCard } from '../../components/primitives/Card';
 import { useTranslation } from '../../components/translation';
@@ -9,7 +10,8 @@ import { useLessonNavigation } from '../shared/useLessonNavigation';
 
 /** Opens the lesson at the section that teaches `question`. */
 export function SectionLink({ question }: { question: Question }): ReactElement | null {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
+  const { explanationLanguage: language } = useContentLanguage();
   const { openLesson } = useLessonNavigation();
   const lessonSection = useUnlockedBank().sectionsById.get(question.sectionId);
   if (!lessonSection) return null;

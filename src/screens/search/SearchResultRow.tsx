@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LanguageScope, useContentLanguage } from '../../components/contentLanguage';
 import { useOpenTerm } from '../../components/glossary/openTermContext';
 import { LessonResultRow } from '../../components/search/LessonResultRow';
 import { QuestionResultRow } from '../../components/search/QuestionResultRow';
@@ -13,11 +14,18 @@ import { useOpenQuestion } from '../shared/useOpenQuestion';
 
 type SearchResultRowProps = { entry: SearchEntry; groupEntries: SearchEntry[]; query: SearchQuery };
 
-export function SearchResultRow({
-  entry,
-  groupEntries,
-  query,
-}: SearchResultRowProps): ReactElement {
+export function SearchResultRow(props: SearchResultRowProps): ReactElement {
+  const { explanationLanguage } = useContentLanguage();
+  // A question's row applies the content language itself.
+  if ('question' in props.entry) return <EntryRow {...props} />;
+  return (
+    <LanguageScope language={explanationLanguage}>
+      <EntryRow {...props} />
+    </LanguageScope>
+  );
+}
+
+function EntryRow({ entry, groupEntries, query }: SearchResultRowProps): ReactElement {
   const navigation = useStackNavigation();
   const openTerm = useOpenTerm();
   const { openLesson } = useLessonNavigation();

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { useTranslation } from '../../components/translation';
+import { useContentLanguage } from '../../components/contentLanguage';
 import { useFullBank, useUnlockedBank } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import {
@@ -62,7 +62,7 @@ export function useSearchResults(
 
 /** Builds the index in short tasks once Search opens, so that neither start-up nor a keystroke does. */
 function useSearchIndex(): SearchIndex | undefined {
-  const { language } = useTranslation();
+  const { contentLanguage: language } = useContentLanguage();
   const stores = useStores();
   const bank = useFullBank();
   const [index, setIndex] = useState<SearchIndex>();

@@ -1,7 +1,7 @@
 import { getEntryTitle, listEntryFields, type SearchEntry, type SearchField } from './searchEntry';
 import type { SearchQuery } from './searchQuery';
 import { containsAnySpelling, type Spelling } from './spelling';
-import type { Language } from '../language';
+import type { ContentLanguage } from '../contentLanguage';
 import { createSearchText, findMatchRanges } from '../search';
 
 const MIN_LEADING_LENGTH = 10;
@@ -11,7 +11,7 @@ const TWO_LETTERS = /[a-z]{2}/i;
 export function findDetailField(
   entry: SearchEntry,
   query: SearchQuery,
-  language: Language,
+  language: ContentLanguage,
 ): SearchField | undefined {
   const memo = 'memo' in entry ? entry.memo : undefined;
   const memoField: SearchField | undefined = memo && { type: 'memo', text: memo.text };

@@ -4,6 +4,7 @@ import { listBlockTexts } from '../content/block';
 import type { Lesson, Section } from '../content/lesson';
 import { stripMarkup } from '../content/markup';
 import { formatTerm, type Term } from '../content/term';
+import { getTextLanguage, type ContentLanguage } from '../contentLanguage';
 import type { Language } from '../language';
 import type { Memo } from '../study/memo';
 
@@ -35,7 +36,8 @@ export type SearchField = {
 };
 
 /** A match in this text ranks above a match in a field. A term has one name on each line. */
-export function getEntryTitle(entry: SearchEntry, language: Language): string {
+export function getEntryTitle(entry: SearchEntry, contentLanguage: ContentLanguage): string {
+  const language = getTextLanguage(contentLanguage, 'explanation');
   switch (entry.type) {
     case 'term':
       return listTermNames(entry.term).join('\n');
@@ -45,12 +47,16 @@ export function getEntryTitle(entry: SearchEntry, language: Language): string {
       return entry.topic.title[language];
     case 'question':
     case 'memo':
-      return stripMarkup(entry.question[language].stem);
+      return stripMarkup(entry.question[getTextLanguage(contentLanguage, 'question')].stem);
   }
 }
 
 /** Returns the content's texts under the title, the most informative first. */
-export function listEntryFields(entry: SearchEntry, language: Language): SearchField[] {
+export function listEntryFields(
+  entry: SearchEntry,
+  contentLanguage: ContentLanguage,
+): SearchField[] {
+  const language = getTextLanguage(contentLanguage, 'explanation');
   switch (entry.type) {
     case 'term':
       return listTermFields(entry.term, language);
@@ -60,7 +66,7 @@ export function listEntryFields(entry: SearchEntry, language: Language): SearchF
       return [];
     case 'question':
     case 'memo':
-      return listQuestionFields(entry.question, language);
+      return listQuestionFields(entry.question, contentLanguage);
   }
 }
 
@@ -80,13 +86,16 @@ function listLessonFields({ lesson, section }: LessonEntry, language: Language):
   }));
 }
 
-function listQuestionFields(question: Question, language: Language): SearchField[] {
-  const { correctIndex, terms, [language]: questionText } = question;
+function listQuestionFields(question: Question, contentLanguage: ContentLanguage): SearchField[] {
+  const { correctIndex, terms } = question;
+  const questionText = question[getTextLanguage(contentLanguage, 'question')];
+  const language = getTextLanguage(contentLanguage, 'explanation');
+  const { explanation, choiceNotes } = question[language];
   const wrongChoices = questionText.choices.filter((_choice, index) => index !== correctIndex);
-  const notes = questionText.choiceNotes.filter((note) => note !== null);
+  const notes = choiceNotes.filter((note) => note !== null);
   return [
     { type: 'answer', text: getChoiceText(questionText, correctIndex) },
-    { type: 'explanation', text: stripMarkup(questionText.explanation) },
+    { type: 'explanation', text: stripMarkup(explanation) },
     ...terms.map((term): SearchField => ({ type: 'term', text: formatTerm(term, language) })),
     ...wrongChoices.map((text): SearchField => ({ type: 'wrongChoice', text })),
     ...notes.map((text): SearchField => ({ type: 'wrongChoiceNote', text })),

@@ -4,13 +4,13 @@ import type { SearchText } from './spelling';
 import { createLookupKey } from './termSpellings';
 import { getReviewableQuestions, type Bank } from '../content/bank';
 import type { Term } from '../content/term';
-import type { Language } from '../language';
+import type { ContentLanguage } from '../contentLanguage';
 import { createSearchText } from '../search';
 import type { Memo } from '../study/memo';
 
 export type SearchIndex = {
   bank: Bank;
-  language: Language;
+  language: ContentLanguage;
   /** Those of each type are in study order. */
   entries: SearchEntry[];
   /** Each corpus has one text for each of `entries`. */
@@ -29,7 +29,7 @@ const memoTextCache = new WeakMap<Memo, SearchText>();
 /** Normalizes the content and `memos`. Yields after each batch, so that input is not blocked. */
 export function* prepareSearchIndex(
   bank: Bank,
-  language: Language,
+  language: ContentLanguage,
   memos: readonly Memo[],
 ): Generator<void, SearchIndex> {
   yield* processInBatches(memos, MEMO_BATCH_SIZE, getMemoSearchText);
@@ -47,7 +47,7 @@ export function getMemoSearchText(memo: Memo): SearchText {
   return searchText;
 }
 
-function* buildIndex(bank: Bank, language: Language): Generator<void, SearchIndex> {
+function* buildIndex(bank: Bank, language: ContentLanguage): Generator<void, SearchIndex> {
   const entries = listEntries(bank);
   const titles: SearchText[] = [];
   const bodies: SearchText[] = [];
@@ -62,7 +62,14 @@ function* buildIndex(bank: Bank, language: Language): Generator<void, SearchInde
       termsByLookupKey.set(key, [...(termsByLookupKey.get(key) ?? []), entry.term]);
     }
   });
-  return { bank, language, entries, titles: createCorpus(titles), bodies: createCorpus(bodies), termsByLookupKey };
+  return {
+    bank,
+    language,
+    entries,
+    titles: createCorpus(titles),
+    bodies: createCorpus(bodies),
+    termsByLookupKey,
+  };
 }
 
 function* processInBatches<Item>(
