@@ -16,3 +16,7 @@ export function resolveLanguage(
 ): Language {
   return languageSetting === 'system' ? getSupportedLanguage(deviceLanguageCode) : languageSetting;
 }
+
+export function getOtherLanguage(language: Language): Language {
+  return language === 'ja' ? 'en' : 'ja';
+}

@@ -37,7 +37,7 @@ describe('a long choice at 200% text on a screen 320 points wide', () => {
       .map((ancestor) => StyleSheet.flatten(ancestor.props.style))
       .flatMap((style) => style?.height ?? style?.maxHeight ?? []);
 
-    expect(choiceText).toHaveStyle({ flex: 1 });
+    expect(choiceText).toHaveStyle({ flexShrink: 1 });
     expect(scrollViewIndex).not.toBe(-1);
     expect(heightLimits).toEqual([]);
   });

@@ -13,14 +13,20 @@ const DRAWINGS = [KojiMold, MisoBarrel, MountainAndCrock, WineAndCheese, Amphora
 
 type ChapterArtProps = { chapterId: number; size: number };
 
-/** The chapter's drawing on a tile of the chapter's color. */
-export function ChapterArt({ chapterId, size }: ChapterArtProps): ReactElement {
+export function ChapterDrawing({ chapterId, size }: ChapterArtProps): ReactElement {
   const Drawing = DRAWINGS[chapterId - 1];
   return (
+    <Svg width={size} height={size} viewBox="0 0 96 96">
+      {Drawing && <Drawing />}
+    </Svg>
+  );
+}
+
+/** The chapter's drawing on a tile of the chapter's color. */
+export function ChapterArt({ chapterId, size }: ChapterArtProps): ReactElement {
+  return (
     <ArtTile chapterId={chapterId} size={size}>
-      <Svg width={size * DRAWING_SCALE} height={size * DRAWING_SCALE} viewBox="0 0 96 96">
-        {Drawing && <Drawing />}
-      </Svg>
+      <ChapterDrawing chapterId={chapterId} size={size * DRAWING_SCALE} />
     </ArtTile>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { Language } from '../../utils/language';
+import { getOtherLanguage, type Language } from '../../utils/language';
 import { createStylesHook } from '../theme/theme';
 import { MIN_TARGET_SIZE } from '../theme/tokens';
 import { useTranslation } from '../translation';
@@ -20,7 +20,7 @@ type LanguageToggleProps = { selectedLanguage: Language; onSelect: (language: La
 export function LanguageToggle({ selectedLanguage, onSelect }: LanguageToggleProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const otherLanguage = selectedLanguage === 'ja' ? 'en' : 'ja';
+  const otherLanguage = getOtherLanguage(selectedLanguage);
   return (
     <Touchable
       aria-label={t(`contentLanguage.switchTo.${otherLanguage}`)}

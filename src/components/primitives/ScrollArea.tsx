@@ -17,7 +17,9 @@ import { spacing } from '../theme/tokens';
 /** The part of the bottom safe area that scrolling content must clear. Screen provides it. */
 export const BottomInsetContext = createContext(0);
 
-const RevealLayoutContext = createContext<((layout: LayoutRectangle) => void) | null>(null);
+type RevealLayout = (layout: Pick<LayoutRectangle, 'y' | 'height'>) => void;
+
+const RevealLayoutContext = createContext<RevealLayout | null>(null);
 
 export function useContentPadding(): ViewStyle {
   const paddingBottom = spacing.lg + useContext(BottomInsetContext);
@@ -38,8 +40,8 @@ export function ScrollArea({ pageIndex, children }: ScrollAreaProps): ReactEleme
     scrollOffsetRef.current = 0;
   }, [pageIndex]);
 
-  const revealLayout = useCallback(
-    ({ y, height }: LayoutRectangle) => {
+  const revealLayout = useCallback<RevealLayout>(
+    ({ y, height }) => {
       if (!viewportHeight) return;
       // A target taller than the viewport is aligned by its top edge.
       const targetOffset = Math.min(y - spacing.xs, y + height + spacing.md - viewportHeight);
@@ -67,28 +69,24 @@ export function ScrollArea({ pageIndex, children }: ScrollAreaProps): ReactEleme
   );
 }
 
-type ScrollTargetProps = {
-  isActive?: boolean;
-  /** How much of the content below the target is revealed with it. */
-  trailingHeight?: number;
-  children: ReactNode;
-};
+/** Returns a function that scrolls down until a range of the content is in view. */
+export function useRevealLayout(): RevealLayout | null {
+  return useContext(RevealLayoutContext);
+}
+
+type ScrollTargetProps = { isActive?: boolean; children: ReactNode };
 
 /**
  * While active, scrolls itself into view when it or the viewport resizes, as the keyboard makes
  * it do. It must be a direct child of the scrolling content, since its layout is parent-relative.
  */
-export function ScrollTarget({
-  isActive = true,
-  trailingHeight = 0,
-  children,
-}: ScrollTargetProps): ReactElement {
-  const revealLayout = useContext(RevealLayoutContext);
+export function ScrollTarget({ isActive = true, children }: ScrollTargetProps): ReactElement {
+  const revealLayout = useRevealLayout();
   const [layout, setLayout] = useState<LayoutRectangle>();
 
   useEffect(() => {
-    if (isActive && layout) revealLayout?.({ ...layout, height: layout.height + trailingHeight });
-  }, [isActive, layout, trailingHeight, revealLayout]);
+    if (isActive && layout) revealLayout?.(layout);
+  }, [isActive, layout, revealLayout]);
 
   return <View onLayout={(event) => setLayout(event.nativeEvent.layout)}>{children}</View>;
 }

@@ -9,7 +9,7 @@ import type { TextVariant } from '../theme/typography';
 
 export const MAX_FONT_SCALE = 2;
 /** Large type scales less, as the systems' own titles do, so that one word still fits a line. */
-const MAX_LARGE_TYPE_FONT_SCALE = 1.5;
+export const MAX_LARGE_TYPE_FONT_SCALE = 1.5;
 const LARGE_TYPE_VARIANTS: TextVariant[] = ['score', 'display', 'headline', 'title'];
 
 type TextProps = Omit<NativeTextProps, 'onPress'> & {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../primitives/Icon';
@@ -48,12 +48,19 @@ const APPEARANCE_BY_STATUS: Record<ChoiceStatus, ChoiceAppearance> = {
   },
 };
 
+const BADGE_SIZE = 30;
+const HORIZONTAL_PADDING = 14;
+
 type ChoiceButtonProps = {
   text: string;
   status: ChoiceStatus;
   letter?: string;
   /** `radio` where the choice can be changed afterwards. */
   role: 'button' | 'radio' | 'group';
+  /** Shown beside `text`, or under it if they do not fit one line. */
+  translation?: ReactNode;
+  /** Shown under the text. Screen readers read it separately, as its language can differ. */
+  note?: ReactNode;
   /** Without it the choice is disabled. */
   onPress?: () => void;
 };
@@ -63,55 +70,68 @@ export function ChoiceButton({
   status,
   letter,
   role,
+  translation,
+  note,
   onPress,
 }: ChoiceButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const { background, border, badge, onBadge, icon } = APPEARANCE_BY_STATUS[status];
   const isGraded = status === 'correct' || status === 'wrong';
+  const cardStyle = [
+    styles.card,
+    { backgroundColor: colors[background], borderColor: colors[border] },
+  ];
   return (
-    <Touchable
-      role={role}
-      aria-label={isGraded ? t(`question.${status}Choice`, { text }) : text}
-      aria-checked={role === 'radio' ? status === 'selected' : undefined}
-      disabled={!onPress}
-      onPress={onPress}
-      style={[styles.choice, { backgroundColor: colors[background], borderColor: colors[border] }]}
-    >
-      <View style={[styles.badge, { backgroundColor: colors[badge] }]}>
-        {icon ? (
-          <Icon name={icon} color={onBadge} size={20} />
-        ) : (
-          <Text variant="captionStrong" color={onBadge} maxFontSizeMultiplier={1.4}>
-            {letter}
+    <View style={note ? cardStyle : undefined}>
+      <Touchable
+        role={role}
+        aria-label={isGraded ? t(`question.${status}Choice`, { text }) : text}
+        aria-checked={role === 'radio' ? status === 'selected' : undefined}
+        disabled={!onPress}
+        onPress={onPress}
+        style={[styles.choice, note ? styles.choiceAboveNote : cardStyle]}
+      >
+        <View style={[styles.badge, { backgroundColor: colors[badge] }]}>
+          {icon ? (
+            <Icon name={icon} color={onBadge} size={20} />
+          ) : (
+            <Text variant="captionStrong" color={onBadge} maxFontSizeMultiplier={1.4}>
+              {letter}
+            </Text>
+          )}
+        </View>
+        <View style={styles.texts}>
+          <Text variant="option" style={styles.text}>
+            {text}
           </Text>
-        )}
-      </View>
-      <Text variant="option" color={status === 'dimmed' ? 'textMuted' : 'text'} style={styles.text}>
-        {text}
-      </Text>
-    </Touchable>
+          {translation && <View style={styles.text}>{translation}</View>}
+        </View>
+      </Touchable>
+      {note && <View style={[styles.note, !isCompact && styles.indentedNote]}>{note}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { minHeight: 60, borderRadius: radius.control, borderWidth: 1, borderBottomWidth: 4 },
   choice: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 60,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderBottomWidth: 4,
+    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingVertical: spacing.sm,
   },
+  choiceAboveNote: { paddingBottom: 2 },
   badge: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 30,
-    height: 30,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     borderRadius: 10,
   },
-  text: { flex: 1 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  text: { flexShrink: 1 },
+  note: { paddingHorizontal: HORIZONTAL_PADDING, paddingBottom: 10 },
+  indentedNote: { marginLeft: BADGE_SIZE + spacing.md },
 });

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ChoiceButton, type ChoiceStatus } from './ChoiceButton';
-import { getChoiceText, type Question } from '../../utils/content/bank';
-import { useContentLanguage } from '../contentLanguage';
-import { spacing } from '../theme/tokens';
+import type { ChoiceStatus } from './ChoiceButton';
+import { QuestionChoice } from './QuestionChoice';
+import type { Question } from '../../utils/content/bank';
+import { isCorrectChoice } from '../../utils/study/answer';
+import { LayoutTransition } from '../primitives/LayoutTransition';
 import { useTranslation } from '../translation';
 
-const LETTERS = 'ABCD';
+export const CHOICE_LETTERS = 'ABCD';
 
 /** Each `choiceIndex` is an index in the bank. */
 type ChoiceListProps = {
@@ -19,6 +20,16 @@ type ChoiceListProps = {
   onChoose?: (choiceIndex: number) => void;
 };
 
+export function getGradedStatus(
+  question: Question,
+  choiceIndex: number,
+  chosenIndex: number | null,
+): ChoiceStatus {
+  if (isCorrectChoice(question, choiceIndex)) return 'correct';
+  return choiceIndex === chosenIndex ? 'wrong' : 'dimmed';
+}
+
+/** Leaves out the dimmed choices, which OtherChoices shows. */
 export function ChoiceList({
   question,
   choiceOrder,
@@ -27,25 +38,32 @@ export function ChoiceList({
   onChoose,
 }: ChoiceListProps): ReactElement {
   const { t } = useTranslation();
-  const { questionLanguage } = useContentLanguage();
   return (
-    <View
+    <LayoutTransition
       role={choiceRole === 'radio' ? 'radiogroup' : 'group'}
       aria-label={t('question.choices')}
       style={styles.list}
     >
-      {choiceOrder.map((choiceIndex, displayIndex) => (
-        <ChoiceButton
-          key={displayIndex}
-          role={choiceRole}
-          letter={LETTERS[displayIndex]}
-          text={getChoiceText(question[questionLanguage], choiceIndex)}
-          status={getStatus(choiceIndex)}
-          onPress={onChoose && (() => onChoose(choiceIndex))}
-        />
-      ))}
-    </View>
+      {choiceOrder.map(
+        (choiceIndex, displayIndex) =>
+          getStatus(choiceIndex) !== 'dimmed' && (
+            <LayoutTransition key={displayIndex}>
+              <QuestionChoice
+                role={choiceRole}
+                question={question}
+                choiceIndex={choiceIndex}
+                letter={CHOICE_LETTERS[displayIndex]}
+                status={getStatus(choiceIndex)}
+                onPress={onChoose && (() => onChoose(choiceIndex))}
+              />
+            </LayoutTransition>
+          ),
+      )}
+    </LayoutTransition>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  // The choices ease over the feedback that appears under them.
+  list: { gap: 10, zIndex: 1 },
+});

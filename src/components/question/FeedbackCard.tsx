@@ -1,21 +1,24 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { ChoiceNote } from './ChoiceNote';
-import { TermList } from './TermList';
+import { QuestionExplanation } from './QuestionExplanation';
 import { getChoiceText, type Question } from '../../utils/content/bank';
 import type { SetAnswer } from '../../utils/study/studySet';
-import { MarkedText } from '../markedText/MarkedText';
+import { useContentLanguage } from '../contentLanguage';
 import { Card } from '../primitives/Card';
-import { FadeIn } from '../primitives/FadeIn';
-import { ScrollTarget } from '../primitives/ScrollArea';
 import { SplitLine } from '../primitives/SplitLine';
 import { Text } from '../primitives/Text';
+import type { ColorName } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
-/** Shows that the lesson link follows. */
-const TRAILING_HEIGHT = 44;
+type Verdict = 'correct' | 'wrong' | 'unknown';
+
+const COLOR_BY_VERDICT: Record<Verdict, ColorName> = {
+  correct: 'success',
+  wrong: 'danger',
+  unknown: 'primary',
+};
 
 type FeedbackCardProps = {
   question: Question;
@@ -24,54 +27,40 @@ type FeedbackCardProps = {
   scheduleText: string;
 };
 
-export function FeedbackCard({
-  question,
-  answer: { chosenIndex, isCorrect },
-  scheduleText,
-}: FeedbackCardProps): ReactElement {
-  const { t, language } = useTranslation();
-  const questionText = question[language];
-  const correctText = getChoiceText(questionText, question.correctIndex);
-  const choiceNote = questionText.choiceNotes[chosenIndex];
-  const announcement = isCorrect
-    ? t('quiz.correct')
-    : t('quiz.wrongAnnouncement', { text: correctText });
+export function FeedbackCard({ question, answer, scheduleText }: FeedbackCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { questionLanguage } = useContentLanguage();
+  const verdict = getVerdict(answer);
+  // Fixed at mount, so that a language switch repeats neither the announcement nor the haptic.
+  const [announcement] = useState(() =>
+    t(`quiz.announcements.${verdict}`, {
+      text: getChoiceText(question[questionLanguage], question.correctIndex),
+    }),
+  );
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
-    impactAsync(isCorrect ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Medium).catch(
+    impactAsync(verdict === 'wrong' ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Light).catch(
       console.warn,
     );
-  }, [announcement, isCorrect]);
+  }, [announcement, verdict]);
 
   return (
-    <ScrollTarget trailingHeight={TRAILING_HEIGHT}>
-      <FadeIn>
-        <Card>
-          <SplitLine>
-            <Text role="heading" variant="heading" color={isCorrect ? 'success' : 'danger'}>
-              {isCorrect ? t('quiz.correct') : t('quiz.wrong')}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              {scheduleText}
-            </Text>
-          </SplitLine>
-          {/* On a short screen, the correct choice has scrolled out of view. */}
-          {!isCorrect && (
-            <Text variant="bodyStrong" color="success">
-              {t('quiz.answer', { text: correctText })}
-            </Text>
-          )}
-          <MarkedText markup={questionText.explanation} />
-          {choiceNote ? (
-            <ChoiceNote
-              title={t('quiz.whyNot', { text: getChoiceText(questionText, chosenIndex) })}
-              note={choiceNote}
-            />
-          ) : null}
-          <TermList terms={question.terms} />
-        </Card>
-      </FadeIn>
-    </ScrollTarget>
+    <Card>
+      <SplitLine>
+        <Text role="heading" variant="heading" color={COLOR_BY_VERDICT[verdict]}>
+          {t(`quiz.${verdict}`)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {scheduleText}
+        </Text>
+      </SplitLine>
+      <QuestionExplanation question={question} />
+    </Card>
   );
+}
+
+function getVerdict({ chosenIndex, isCorrect }: SetAnswer): Verdict {
+  if (chosenIndex === null) return 'unknown';
+  return isCorrect ? 'correct' : 'wrong';
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useContentLanguage } from '../../components/contentLanguage';
 import { Button } from '../../components/primitives/Button';
 import { ChoiceList } from '../../components/question/ChoiceList';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
@@ -20,7 +19,6 @@ export function ExamQuestion({
   isExpired,
 }: ExamQuestionProps): ReactElement | null {
   const { t } = useTranslation();
-  const { questionLanguage } = useContentLanguage();
   const stores = useStores();
   const question = useCurrentExamQuestion();
   const item = items[currentIndex];
@@ -35,8 +33,9 @@ export function ExamQuestion({
           height={8}
         />
       </QuestionToolbar>
-      <QuestionStem stem={question[questionLanguage].stem} />
+      <QuestionStem question={question} />
       <ChoiceList
+        key={currentIndex}
         question={question}
         choiceOrder={item.choiceOrder}
         choiceRole="radio"

@@ -1,27 +1,27 @@
 import type { ReactElement } from 'react';
 
 import { QuestionStepper } from './QuestionStepper';
-import { MarkedText } from '../../components/markedText/MarkedText';
 import { QuestionMastery } from '../../components/mastery/QuestionMastery';
 import { Card } from '../../components/primitives/Card';
 import { Disclosure } from '../../components/primitives/Disclosure';
 import { Screen } from '../../components/primitives/Screen';
 import { StatRow } from '../../components/primitives/StatRow';
 import { Text } from '../../components/primitives/Text';
-import { ChoiceButton } from '../../components/question/ChoiceButton';
 import { ChoiceNote } from '../../components/question/ChoiceNote';
+import { QuestionChoice } from '../../components/question/QuestionChoice';
+import { QuestionExplanation } from '../../components/question/QuestionExplanation';
 import { QuestionStem } from '../../components/question/QuestionStem';
 import { QuestionTag } from '../../components/question/QuestionTag';
-import { TermList } from '../../components/question/TermList';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useStudySnapshot } from '../../state/hooks';
-import { getChoiceText } from '../../utils/content/bank';
+import { CHOICE_INDEXES } from '../../utils/content/bank';
 import { findNextStep } from '../../utils/study/nextStep';
 import { SectionLink } from '../lesson/SectionLink';
 import type { ScreenProps } from '../navigation/routes';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { QuestionMemo } from '../shared/QuestionMemo';
+import { QuestionToolbar } from '../shared/QuestionToolbar';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function QuestionScreen({
@@ -29,7 +29,7 @@ export function QuestionScreen({
   route,
 }: ScreenProps<'Question'>): ReactElement | null {
   const { questionId, listedIds } = route.params;
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const { formatDueDay } = useDateFormatter();
   const snapshot = useStudySnapshot();
   const { bank, reviewStates, histories, today } = snapshot;
@@ -37,7 +37,6 @@ export function QuestionScreen({
   const state = reviewStates.get(questionId);
   const isAnswered = histories.has(questionId);
   if (!question) return null;
-  const questionText = question[language];
   const listIndex = listedIds.indexOf(questionId);
   const totalCount = listedIds.length;
 
@@ -64,28 +63,27 @@ export function QuestionScreen({
         )
       }
     >
-      <QuestionTag question={question} />
-      <QuestionStem stem={questionText.stem} />
-      <ChoiceButton
+      <QuestionToolbar>
+        <QuestionTag question={question} />
+      </QuestionToolbar>
+      <QuestionStem question={question} />
+      <QuestionChoice
         role="group"
         status="correct"
-        text={getChoiceText(questionText, question.correctIndex)}
+        question={question}
+        choiceIndex={question.correctIndex}
       />
       <Card>
         <Text role="heading" variant="heading">
           {t('question.explanation')}
         </Text>
-        <MarkedText markup={questionText.explanation} />
-        <TermList terms={question.terms} />
+        <QuestionExplanation question={question} />
       </Card>
       <SectionLink question={question} />
       <Disclosure key={questionId} title={t('question.otherChoices')}>
-        {questionText.choiceNotes.map(
-          (note, choiceIndex) =>
-            note !== null && (
-              <ChoiceNote key={note} title={getChoiceText(questionText, choiceIndex)} note={note} />
-            ),
-        )}
+        {CHOICE_INDEXES.map((choiceIndex) => (
+          <ChoiceNote key={choiceIndex} question={question} choiceIndex={choiceIndex} />
+        ))}
       </Disclosure>
       <QuestionMemo questionId={questionId} />
       {isAnswered && findNextStep(questionId, snapshot)?.type !== 'review' && (

@@ -1,19 +1,20 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useNextStepText } from '../../components/mastery/useNextStepText';
-import type { ChoiceStatus } from '../../components/question/ChoiceButton';
-import { ChoiceList } from '../../components/question/ChoiceList';
-import { FeedbackCard } from '../../components/question/FeedbackCard';
+import { QuizFeedback } from './QuizFeedback';
+import { LayoutTransition } from '../../components/primitives/LayoutTransition';
+import { ChoiceList, getGradedStatus } from '../../components/question/ChoiceList';
+import { DrawingSpacer } from '../../components/question/DrawingSpacer';
 import { QuestionStem } from '../../components/question/QuestionStem';
-import { QuestionTag } from '../../components/question/QuestionTag';
-import { useTranslation } from '../../components/translation';
-import { useStudySnapshot } from '../../state/hooks';
+import { spacing } from '../../components/theme/tokens';
 import type { Question } from '../../utils/content/bank';
-import { isCorrectChoice } from '../../utils/study/answer';
 import type { SetAnswer } from '../../utils/study/studySet';
 import { LessonOffer } from '../lesson/LessonOffer';
-import { SectionLink } from '../lesson/SectionLink';
-import { QuestionMemo } from '../shared/QuestionMemo';
+import { TopicLessonChip } from '../lesson/TopicLessonChip';
+import { QuestionToolbar } from '../shared/QuestionToolbar';
+
+/** Below this height, in points at 100% text, an offer above the stem would hide a choice. */
+const TALL_WINDOW_HEIGHT = 780;
 
 type QuizQuestionProps = {
   question: Question;
@@ -24,6 +25,7 @@ type QuizQuestionProps = {
   onChoose: (chosenIndex: number) => void;
 };
 
+/** The stem and the choices stay mounted through an answer, so that they ease to the top. */
 export function QuizQuestion({
   question,
   choiceOrder,
@@ -31,39 +33,44 @@ export function QuizQuestion({
   isFirstPass,
   onChoose,
 }: QuizQuestionProps): ReactElement {
-  const { t, language } = useTranslation();
-  const nextStepText = useNextStepText(question.id, useStudySnapshot());
-
-  function getChoiceStatus(choiceIndex: number): ChoiceStatus {
-    if (!answer) return 'idle';
-    if (isCorrectChoice(question, choiceIndex)) return 'correct';
-    return choiceIndex === answer.chosenIndex ? 'wrong' : 'dimmed';
-  }
-
+  const { height, fontScale } = useWindowDimensions();
+  const [toolbarHeight, setToolbarHeight] = useState(0);
+  const isTallWindow = height / fontScale >= TALL_WINDOW_HEIGHT;
+  const lessonOffer = !answer && <LessonOffer question={question} />;
   return (
     <>
-      <QuestionTag question={question} />
-      <QuestionStem stem={question[language].stem} />
+      <View onLayout={({ nativeEvent }) => setToolbarHeight(nativeEvent.layout.height)}>
+        <QuestionToolbar>
+          <TopicLessonChip question={question} />
+        </QuestionToolbar>
+      </View>
+      {isTallWindow && lessonOffer}
+      {!answer && <DrawingSpacer chapterId={question.chapter} />}
+      <LayoutTransition>
+        <QuestionStem question={question} variant={answer ? 'heading' : 'title'} />
+      </LayoutTransition>
+      {!answer && <View style={styles.spacer} />}
       <ChoiceList
         question={question}
         choiceOrder={choiceOrder}
         choiceRole="button"
-        getStatus={getChoiceStatus}
+        getStatus={(choiceIndex) =>
+          answer ? getGradedStatus(question, choiceIndex, answer.chosenIndex) : 'idle'
+        }
         onChoose={answer ? undefined : onChoose}
       />
-      {answer ? (
-        <>
-          <FeedbackCard
-            question={question}
-            answer={answer}
-            scheduleText={isFirstPass && !answer.isCorrect ? t('quiz.requeued') : nextStepText}
-          />
-          <SectionLink question={question} />
-          <QuestionMemo questionId={question.id} />
-        </>
-      ) : (
-        <LessonOffer question={question} />
+      {!isTallWindow && lessonOffer}
+      {answer && (
+        <QuizFeedback
+          question={question}
+          choiceOrder={choiceOrder}
+          answer={answer}
+          isFirstPass={isFirstPass}
+          stemOffset={toolbarHeight + spacing.md}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ spacer: { flexGrow: 1, marginTop: -spacing.sm } });

@@ -54,7 +54,8 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
 
   return (
     <Screen
-      pageIndex={queueIndex}
+      // A question and its feedback each start at the top.
+      pageIndex={queueIndex + studySet.answers.length}
       header={header}
       footer={answer && <Button label={t('common.next')} onPress={showNext} />}
     >

@@ -3,7 +3,8 @@ import type { Bank, Question } from '../content/bank';
 
 export type SetAnswer = {
   questionId: string;
-  chosenIndex: number;
+  /** Null for "I don't know". */
+  chosenIndex: number | null;
   isCorrect: boolean;
   /** The question was unseen before this answer. */
   isFirstAttempt: boolean;
