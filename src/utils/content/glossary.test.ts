@@ -20,6 +20,14 @@ describe('groupTerms', () => {
     ]);
   });
 
+  it('puts every hiragana from ぁ to を in one of the ten rows', () => {
+    const names = Array.from({ length: 82 }, (_, offset) => String.fromCharCode(0x3041 + offset));
+
+    expect(groupNames(names, 'ja').map(([initial]) => initial)).toEqual([
+      ...'あかさたなはまやらわ',
+    ]);
+  });
+
   it('sorts a long vowel mark as its vowel', () => {
     expect(groupNames(['ちくわ', 'チーズ', 'ちあい'], 'ja')).toEqual([
       ['た', 'ちあい', 'チーズ', 'ちくわ'],

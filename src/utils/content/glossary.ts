@@ -14,6 +14,7 @@ const KANA_ROWS = [
   'はひふへほ',
   'まみむめも',
   'や ゆ よ',
+  'らりるれろ',
   'わゐ ゑを',
 ] as const;
 const SMALL_KANA = /[ぁぃぅぇぉっゃゅょゎ]/g;
