@@ -17,10 +17,8 @@ import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Confetti } from '../../components/result/Confetti';
 import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
-import { startRetrySet } from '../../state/actions/studySet';
 import { useFullBank, useUnlockedBank } from '../../state/hooks';
 import { useLockedCount } from '../../state/locking';
-import { useStores } from '../../state/storesContext';
 import { findQuestions } from '../../utils/content/bank';
 import { listMissedThenFlagged, listResultItems } from '../../utils/exam/examResult';
 import { calculateChapterScores, getExamId } from '../../utils/exam/mockExam';
@@ -29,11 +27,12 @@ import { AdBanner } from '../shared/AdBanner';
 import { LockedCountLink } from '../shared/LockedCountLink';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useOpenQuestion } from '../shared/useOpenQuestion';
+import { useStudyNavigation } from '../shared/useStudyNavigation';
 
 export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'>): ReactElement {
   const { result } = route.params;
   const { t } = useTranslation();
-  const stores = useStores();
+  const { startQuiz } = useStudyNavigation();
   const bank = useUnlockedBank();
   const [shouldShowAll, setShouldShowAll] = useState(false);
   const chapterScores = calculateChapterScores(result.items, useFullBank());
@@ -46,9 +45,9 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
   const listedItems = hasFilter && !shouldShowAll ? missedOrFlaggedItems : allItems;
   const openQuestion = useOpenQuestion(listedItems.map(({ question }) => question));
 
-  async function retryMisses(): Promise<void> {
-    const commitResult = await startRetrySet(stores, { type: 'weak' }, missedIds);
-    if (commitResult === 'changed') navigation.navigate('Quiz');
+  function retryMisses(): Promise<void> {
+    const retryIds = misses.map(({ id }) => id);
+    return startQuiz({ type: 'weak' }, retryIds);
   }
 
   const listHeader = (

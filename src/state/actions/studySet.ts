@@ -100,5 +100,3 @@ export async function closeFeedback(stores: Stores, studySet: StudySet): Promise
     return () => stores.studySet.setState({ studySet: nextSet });
   });
 }
-
-export const startRetrySet = startStudySet;
