@@ -22,7 +22,8 @@ export function replayMastery(answers: DatedAnswer[], todayEpochDay: number, isD
   }
   if (missedDay !== undefined && correctDays.size < 2) return { status: 'weak', cause: 'missed' };
 
-  const studiedDayCount = 1 + lastDay - Math.min(...epochDays);
+  const firstDay = epochDays[0]! <= lastDay ? epochDays[0]! : Math.min(...epochDays);
+  const studiedDayCount = 1 + lastDay - firstDay;
   if (!isDue && todayEpochDay - lastDay > 3 * studiedDayCount) {
     return { status: 'weak', cause: 'stale' };
   }

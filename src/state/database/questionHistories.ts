@@ -26,9 +26,12 @@ const SELECT_HISTORIES_SQL = `
     LastIds.questionId,
     LastAnswer.localDay AS lastAnsweredDay,
     LastAnswer.correct AS isLastAnswerCorrect,
-    1 + julianday(LastAnswer.localDay) - julianday(
+    -- Seeking min(localDay) for every question would read most pages of its index at launch.
+    1 + julianday(LastAnswer.localDay) - julianday(iif(
+      firstAnsweredDay <= LastAnswer.localDay,
+      firstAnsweredDay,
       (SELECT min(localDay) FROM AnswerLog WHERE questionId = LastIds.questionId)
-    ) AS studiedDayCount,
+    )) AS studiedDayCount,
     iif(lastMissId IS NULL, 0, ${REQUIRED_CORRECT_DAY_COUNT} - (
       SELECT count(*) FROM (
         SELECT DISTINCT localDay FROM AnswerLog INDEXED BY AnswerLogByOutcome
@@ -44,7 +47,8 @@ const SELECT_HISTORIES_SQL = `
     SELECT id FROM AnswerLog WHERE questionId = LastIds.questionId
     ORDER BY localDay DESC, id DESC LIMIT 1
   ))
-  LEFT JOIN AnswerLog AS LastMiss ON LastMiss.id = lastMissId`;
+  LEFT JOIN AnswerLog AS LastMiss ON LastMiss.id = lastMissId
+  LEFT JOIN ReviewState ON ReviewState.questionId = LastIds.questionId`;
 
 /** Leaves out each of `questionIds` that has no answer. */
 export async function selectQuestionHistories(
