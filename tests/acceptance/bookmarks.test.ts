@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { allowConsoleOutput } from '../support/consoleGuard';
 import {
   answerQuestion,
   answerQuestions,
+  getButton,
   getDisplayedQuestion,
   pressButton,
+  queryButton,
 } from '../support/interactions';
-import { restartApp } from '../support/renderApp';
+import { advanceTime, restartApp } from '../support/renderApp';
 import {
   getListedQuestionIds,
   getQuestionCounter,
@@ -14,10 +17,12 @@ import {
   pressQuestionRow,
   renderBookmarks,
   renderNewSet,
+  renderQuestionView,
   runRemoveAction,
 } from '../support/studyLoop';
 import { swipeRow } from '../support/swipe';
 import { listQuestionIds } from '../support/testContent';
+import { createBookmarks } from '../support/testData';
 
 describe('Bookmarks', () => {
   it('tags each question with its chapter', async () => {
@@ -78,14 +83,77 @@ describe('"Undo"', () => {
     expect(database.getRows('Bookmark')).toEqual(initialRows);
   });
 
-  it('restores the last of two removals from the empty state', async () => {
+  it('restores several removals in a row, from the empty state', async () => {
     await renderBookmarks(['c1-001', 'c1-002']);
     await swipeRow('c1-001');
     await swipeRow('c1-002');
 
     await pressButton('Undo');
 
+    expect(getListedQuestionIds()).toEqual(['c1-001', 'c1-002']);
+  });
+
+  it('counts the removals that it would restore', async () => {
+    await renderBookmarks(['c1-001', 'c1-002']);
+
+    await swipeRow('c1-001');
+    await swipeRow('c1-002');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('2 bookmarks removed');
+  });
+
+  it('leaves out a removal whose toast has timed out', async () => {
+    await renderBookmarks(['c1-001', 'c1-002']);
+    await swipeRow('c1-001');
+    await advanceTime(10_000);
+    await swipeRow('c1-002');
+
+    await pressButton('Undo');
+
     expect(getListedQuestionIds()).toEqual(['c1-002']);
+  });
+
+  it('restores removals made in Question View and in the list together', async () => {
+    await renderBookmarks(['c1-001', 'c1-002']);
+    await pressQuestionRow('c1-002');
+    await pressButton('Remove bookmark');
+    await pressButton('Go back');
+    await swipeRow('c1-001');
+
+    await pressButton('Undo');
+
+    expect(getListedQuestionIds()).toEqual(['c1-001', 'c1-002']);
+  });
+
+  it('restores a bookmark removed in Quiz', async () => {
+    await renderNewSet({ studyData: { bookmarks: createBookmarks(['c1-001']) } });
+    await pressButton('Remove bookmark');
+
+    await pressButton('Undo');
+
+    expect(getButton('Remove bookmark')).toBeOnTheScreen();
+  });
+
+  it('is withdrawn once the bookmark is added again', async () => {
+    await renderQuestionView('c1-001');
+    await pressButton('Remove bookmark');
+
+    await pressButton('Add bookmark');
+
+    expect(queryButton('Undo')).toBeNull();
+  });
+
+  it('is offered again after its write failed', async () => {
+    allowConsoleOutput(/readonly/);
+    const { database } = await renderBookmarks(['c1-001']);
+    await swipeRow('c1-001');
+    database.sqlite.run('PRAGMA query_only = ON');
+    await pressButton('Undo');
+    database.sqlite.run('PRAGMA query_only = OFF');
+
+    await pressButton('Undo');
+
+    expect(getListedQuestionIds()).toEqual(['c1-001']);
   });
 });
 

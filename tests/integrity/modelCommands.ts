@@ -1,7 +1,7 @@
 import { exportFileText, importFileText, openStores, type HeadlessApp } from './headlessApp';
 import { assertUnlocked, getExamQuestionIds, getUnansweredIds } from './modelInvariants';
 import { EMPTY_MODEL_DATA, isPaidQuestion, type ModelAnswer, type StudyModel } from './StudyModel';
-import { setBookmarked } from '../../src/state/actions/bookmarks';
+import { addBookmark as addAppBookmark } from '../../src/state/actions/bookmarks';
 import { startExam, submitExam, updateExamItem } from '../../src/state/actions/mockExam';
 import { buyProduct } from '../../src/state/actions/purchases';
 import { resetProgress } from '../../src/state/actions/studyData';
@@ -93,7 +93,7 @@ export async function submitMockExam({ model, app, recordCoverage }: CommandCont
 
 export async function addBookmark({ model, app }: CommandContext, questionId: string) {
   if (model.isLocked(questionId)) return;
-  await setBookmarked(app.stores, questionId, true);
+  await addAppBookmark(app.stores, questionId);
   model.data = { ...model.data, bookmarkedIds: [...model.data.bookmarkedIds, questionId] };
 }
 

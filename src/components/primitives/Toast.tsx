@@ -49,7 +49,7 @@ export function Toast({ bottomInset }: { bottomInset: number }): ReactElement | 
                 action.onPress();
               }}
             >
-              <Text variant="label" color="accent">
+              <Text variant="label" color={tone === 'error' ? foreground : 'accent'}>
                 {action.label}
               </Text>
             </Touchable>

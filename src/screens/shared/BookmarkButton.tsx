@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/primitives/IconButton';
 import { useTranslation } from '../../components/translation';
-import { setBookmarked } from '../../state/actions/bookmarks';
+import { addBookmark, removeBookmarkWithUndo } from '../../state/actions/bookmarks';
 import { useScreenStore, useStores } from '../../state/storesContext';
 
 export function BookmarkButton({ questionId }: { questionId: string }): ReactElement {
@@ -14,7 +14,9 @@ export function BookmarkButton({ questionId }: { questionId: string }): ReactEle
       icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
       color="primary"
       label={isBookmarked ? t('bookmarks.removeLabel') : t('bookmarks.addLabel')}
-      onPress={() => setBookmarked(stores, questionId, !isBookmarked)}
+      onPress={() =>
+        isBookmarked ? removeBookmarkWithUndo(stores, questionId) : addBookmark(stores, questionId)
+      }
     />
   );
 }

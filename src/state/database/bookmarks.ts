@@ -11,8 +11,8 @@ export function selectBookmarks(connection: SqlConnection): Promise<Bookmark[]> 
   return selectRows(connection, table, 'ORDER BY questionId');
 }
 
-export function upsertBookmark(connection: SqlConnection, bookmark: Bookmark): Promise<void> {
-  return upsertRows(connection, table, [bookmark]);
+export function upsertBookmarks(connection: SqlConnection, bookmarks: Bookmark[]): Promise<void> {
+  return upsertRows(connection, table, bookmarks);
 }
 
 export async function deleteBookmark(connection: SqlConnection, questionId: string): Promise<void> {
