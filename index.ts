@@ -12,6 +12,7 @@ import { deviceServices } from './src/state/services/deviceServices';
 import { createNotificationReminders } from './src/state/services/notificationReminders';
 import { createStoreBilling } from './src/state/services/storeBilling/createStoreBilling';
 import { systemBackupFiles } from './src/state/services/systemBackupFiles';
+import { createSystemProblemReports } from './src/state/services/systemProblemReports';
 
 const appProps: AppProps = {
   services: {
@@ -20,6 +21,7 @@ const appProps: AppProps = {
     billing: createStoreBilling(storeBillingModule),
     reminders: createNotificationReminders(),
     backupFiles: systemBackupFiles,
+    problemReports: createSystemProblemReports(process.env.EXPO_PUBLIC_REPORT_MAIL_ADDRESS),
     openSystemSettings: openSettings,
   },
   components: { AdSlot: HouseAdSlot, DateTimePicker: NativeDateTimePicker },

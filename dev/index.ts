@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { browserBackupFiles, browserBackupFilesWithDirectory } from './browser/browserBackupFiles';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
+import { browserProblemReports } from './browser/browserProblemReports';
 import { emulateLargestText } from './browser/emulateLargestText';
 import { createFakeAdSlot } from './FakeAdSlot';
 import { FakeBilling } from './FakeBilling';
@@ -19,6 +20,7 @@ import { NativeDateTimePicker } from '../src/components/platform/NativeDateTimeP
 import { bundledContent } from '../src/state/services/bundledContent';
 import { deviceServices } from '../src/state/services/deviceServices';
 import { systemBackupFiles } from '../src/state/services/systemBackupFiles';
+import { createSystemProblemReports } from '../src/state/services/systemProblemReports';
 
 const scenario = parseScenario(getLinkingURL());
 const isBrowser = Platform.OS === 'web';
@@ -45,6 +47,9 @@ const appProps: AppProps = {
       storage: AsyncStorage,
     }),
     backupFiles: isBrowser ? previewBackupFiles : systemBackupFiles,
+    problemReports: isBrowser
+      ? browserProblemReports[scenario.reportResult]
+      : createSystemProblemReports(),
     openSystemSettings: isBrowser
       ? async () => window.alert('A phone opens its system settings here.')
       : openSettings,

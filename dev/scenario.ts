@@ -16,6 +16,7 @@ const scenarioSchema = v.object({
   databaseFault: v.optional(v.picklist(['open', 'newer', 'damaged', 'write', 'purchase', 'hang'])),
   renderFault: v.optional(v.literal('picker')),
   backupPlatform: v.optional(v.picklist(['ios', 'android']), 'ios'),
+  reportResult: v.optional(v.picklist(['opened', 'noMailApp']), 'opened'),
   textSize: v.optional(v.picklist(['default', 'largest']), 'default'),
   sampleAnswerCount: v.optional(countSchema, '0'),
   sampleMemoCount: v.optional(countSchema, '0'),

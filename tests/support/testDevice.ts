@@ -17,6 +17,7 @@ export type DeviceOptions = {
   databaseBytes?: Uint8Array;
   ownedProductId?: ProductId;
   languageCode?: string;
+  problemReports?: Services['problemReports'];
   /** A local date and time. By default 09:00 on TODAY. */
   now?: string;
 };
@@ -38,6 +39,7 @@ export async function createTestDevice(options: DeviceOptions = {}) {
     billing: new FakeBilling({ ownedProductId: options.ownedProductId }),
     reminders: new FakeReminders(),
     backupFiles: new FakeBackupFiles(),
+    problemReports: options.problemReports ?? { openDraft: async () => {} },
     openSystemSettings: jest.fn(async () => {}),
     openUrl: jest.fn(async () => {}),
     languageCode: options.languageCode ?? 'en',
@@ -60,6 +62,7 @@ export function createServices(device: TestDevice): Services {
     billing: device.billing,
     reminders: device.reminders,
     backupFiles: device.backupFiles,
+    problemReports: device.problemReports,
     openSystemSettings: device.openSystemSettings,
     openUrl: device.openUrl,
   };

@@ -16,6 +16,7 @@ import {
   type Lesson,
 } from '../../utils/content/lesson';
 import type { Language } from '../../utils/language';
+import { ReportProblemButton } from '../shared/ReportProblemButton';
 import { SourceLinks } from '../shared/SourceLinks';
 import { useLessonNavigation } from '../shared/useLessonNavigation';
 import { useOpenQuestion } from '../shared/useOpenQuestion';
@@ -48,6 +49,7 @@ export function LessonEnding({
           </View>
         ))}
       </Disclosure>
+      <ReportProblemButton contentType="lesson" contentId={lesson.id} />
       {questions.length > 0 && (
         <>
           <SectionHeader

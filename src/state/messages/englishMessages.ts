@@ -7,6 +7,7 @@ import lesson from '../../../assets/locales/en/lesson.json';
 import progress from '../../../assets/locales/en/progress.json';
 import purchase from '../../../assets/locales/en/purchase.json';
 import quiz from '../../../assets/locales/en/quiz.json';
+import report from '../../../assets/locales/en/report.json';
 import search from '../../../assets/locales/en/search.json';
 import settings from '../../../assets/locales/en/settings.json';
 import studySet from '../../../assets/locales/en/studySet.json';
@@ -21,6 +22,7 @@ export const englishMessages = {
   ...progress,
   ...purchase,
   ...quiz,
+  ...report,
   ...search,
   ...settings,
   ...studySet,

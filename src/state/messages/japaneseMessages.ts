@@ -7,6 +7,7 @@ import lesson from '../../../assets/locales/ja/lesson.json';
 import progress from '../../../assets/locales/ja/progress.json';
 import purchase from '../../../assets/locales/ja/purchase.json';
 import quiz from '../../../assets/locales/ja/quiz.json';
+import report from '../../../assets/locales/ja/report.json';
 import search from '../../../assets/locales/ja/search.json';
 import settings from '../../../assets/locales/ja/settings.json';
 import studySet from '../../../assets/locales/ja/studySet.json';
@@ -21,6 +22,7 @@ export const japaneseMessages = {
   ...progress,
   ...purchase,
   ...quiz,
+  ...report,
   ...search,
   ...settings,
   ...studySet,

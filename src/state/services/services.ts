@@ -1,5 +1,6 @@
 import type { BackupFiles } from './backupFiles';
 import type { Billing } from './billing';
+import type { ProblemReports } from './problemReports';
 import type { Reminders } from './reminders';
 import type { Content } from '../../utils/content/bankValidation';
 import type { RandomSource } from '../../utils/random';
@@ -30,6 +31,7 @@ export type Services = {
   billing: Billing;
   reminders: Reminders;
   backupFiles: BackupFiles;
+  problemReports: ProblemReports;
   openSystemSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<unknown>;
 };
