@@ -28,7 +28,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await app.answerQuestions(1, false);
     await app.answerQuestions(6, true);
     await captureState('result-missed');
-    await app.pressButton(t('result.continue'));
+    await app.pressButton(t('resultStep.new', { count: 10 }));
     await app.answerQuestions(10, true);
     await captureState('result-perfect');
     await app.pressButton(t('common.home'));

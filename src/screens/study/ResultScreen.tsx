@@ -1,30 +1,32 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { ResultActions } from './ResultActions';
-import { ResultProgress } from './ResultProgress';
+import { ResultSummary } from './ResultSummary';
+import { ChapterRow } from '../../components/chapter/ChapterRow';
+import { RowCard } from '../../components/primitives/Card';
 import { CardList } from '../../components/primitives/CardList';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
-import { QuestionRow } from '../../components/question/QuestionRow';
 import { Confetti } from '../../components/result/Confetti';
-import { ScoreSummary } from '../../components/result/ScoreSummary';
+import { MissedQuestionRow } from '../../components/result/MissedQuestionRow';
 import { useTranslation } from '../../components/translation';
 import { closeFeedback } from '../../state/actions/studySet';
 import { useStudySnapshot } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';
-import { findQuestions } from '../../utils/content/bank';
-import { areInTomorrowsReviewSet } from '../../utils/study/nextStep';
+import { findChapter, findQuestions, getReviewableQuestions } from '../../utils/content/bank';
+import { countMastery } from '../../utils/study/mastery';
+import { findFinishedChapter } from '../../utils/study/milestones';
 import { getMissedIds } from '../../utils/study/studySet';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
 import { useOpenQuestion } from '../shared/useOpenQuestion';
 
-const GOOD_SCORE_RATIO = 0.6;
-
-export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
+export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): ReactElement {
   const { studySet } = route.params;
+  const { source } = studySet;
   const { t } = useTranslation();
   const snapshot = useStudySnapshot();
+  const { bank } = snapshot;
   const stores = useStores();
 
   // The set can be resumed until its result has been shown.
@@ -32,45 +34,32 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
     void closeFeedback(stores, studySet);
   }, [stores, studySet]);
 
-  const missedQuestions = findQuestions(snapshot.bank, getMissedIds(studySet));
+  const missedIds = getMissedIds(studySet);
+  const missedQuestions = findQuestions(bank, missedIds);
   const openQuestion = useOpenQuestion(missedQuestions);
-  const missedCount = missedQuestions.length;
-  const totalCount = studySet.questionIds.length;
-  const correctCount = totalCount - missedCount;
-  const isPerfect = missedCount === 0;
-
-  function getSummaryText(): { headline: string; caption: string } {
-    if (isPerfect) {
-      const caption = t(studySet.isRetry ? 'result.perfectRetryCaption' : 'result.perfectCaption');
-      return { headline: t('result.perfect'), caption };
-    }
-    const areAllReviewedTomorrow = areInTomorrowsReviewSet(
-      missedQuestions.map(({ id }) => id),
-      snapshot,
-    );
-    return {
-      headline: correctCount / totalCount >= GOOD_SCORE_RATIO ? t('result.good') : t('result.low'),
-      caption: t(areAllReviewedTomorrow ? 'result.missedReturn' : 'result.missedWeak', {
-        count: missedCount,
-      }),
-    };
-  }
+  const chapter =
+    source.type === 'new' && !findFinishedChapter(studySet, bank)
+      ? findChapter(bank, source.chapterId)
+      : undefined;
 
   const listHeader = (
     <>
-      <ScoreSummary
-        correctCount={correctCount}
-        totalCount={totalCount}
-        isSuccess={isPerfect}
-        {...getSummaryText()}
-      />
-      {!isPerfect && <SectionHeader title={t('result.missed')} />}
+      <ResultSummary studySet={studySet} snapshot={snapshot} />
+      {missedQuestions.length > 0 && <SectionHeader title={t('result.missed')} />}
     </>
   );
 
   const listFooter = (
     <>
-      <ResultProgress studySet={studySet} snapshot={snapshot} />
+      {chapter && (
+        <RowCard>
+          <ChapterRow
+            chapter={chapter}
+            counts={countMastery(getReviewableQuestions(bank, chapter.id), snapshot)}
+            onPress={() => navigation.popTo('Chapter', { chapterId: chapter.id })}
+          />
+        </RowCard>
+      )}
       <AdBanner />
     </>
   );
@@ -79,11 +68,11 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
     <Screen
       isScrollable={false}
       footer={<ResultActions studySet={studySet} snapshot={snapshot} />}
-      overlay={isPerfect && <Confetti />}
+      overlay={missedIds.length === 0 && <Confetti />}
     >
       <CardList
         items={missedQuestions}
-        renderRow={(question) => <QuestionRow question={question} onPress={openQuestion} />}
+        renderRow={(question) => <MissedQuestionRow question={question} onPress={openQuestion} />}
         header={listHeader}
         footer={listFooter}
       />

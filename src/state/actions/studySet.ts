@@ -3,6 +3,7 @@ import { writeAnswers } from './writeAnswers';
 import { shuffleChoiceIndexes } from '../../utils/content/bank';
 import { createAnswer } from '../../utils/study/answer';
 import { getBookmarkedIds } from '../../utils/study/bookmark';
+import { findChapterIdFinishedBy, findReachedStreakMilestone } from '../../utils/study/milestones';
 import {
   appendAnswer,
   findQueuedQuestion,
@@ -60,25 +61,23 @@ export async function recordAnswer(
   await commitChange(stores, async (connection) => {
     const { studySet } = stores.studySet.getState();
     if (studySet?.answers.length !== queueIndex) return null;
-    const { bank, reviewStates } = getStudySnapshot(stores, now);
+    const snapshot = getStudySnapshot(stores, now);
+    const { bank, reviewStates, today } = snapshot;
     const question = findQueuedQuestion(studySet, queueIndex, bank);
     if (!question) return null;
 
     const mode = ANSWER_MODE_BY_SOURCE_TYPE[studySet.source.type];
     const answer = createAnswer(question, chosenIndex, mode, now);
+    const previousProgress = stores.progress.getState();
+    const progress = await writeAnswers(connection, previousProgress, [answer], bank, now);
     const nextSet = appendAnswer(studySet, {
       questionId: question.id,
       chosenIndex,
       isCorrect: answer.correct,
       isFirstAttempt: !reviewStates.has(question.id),
+      finishedChapterId: findChapterIdFinishedBy(question, snapshot),
+      streakMilestone: findReachedStreakMilestone(previousProgress, progress, today),
     });
-    const progress = await writeAnswers(
-      connection,
-      stores.progress.getState(),
-      [answer],
-      bank,
-      now,
-    );
     await replaceStudySet(connection, nextSet);
 
     return () => {

@@ -8,6 +8,7 @@ import progress from '../../../assets/locales/en/progress.json';
 import purchase from '../../../assets/locales/en/purchase.json';
 import quiz from '../../../assets/locales/en/quiz.json';
 import report from '../../../assets/locales/en/report.json';
+import result from '../../../assets/locales/en/result.json';
 import search from '../../../assets/locales/en/search.json';
 import settings from '../../../assets/locales/en/settings.json';
 import studySet from '../../../assets/locales/en/studySet.json';
@@ -23,6 +24,7 @@ export const englishMessages = {
   ...purchase,
   ...quiz,
   ...report,
+  ...result,
   ...search,
   ...settings,
   ...studySet,

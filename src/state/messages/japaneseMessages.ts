@@ -8,6 +8,7 @@ import progress from '../../../assets/locales/ja/progress.json';
 import purchase from '../../../assets/locales/ja/purchase.json';
 import quiz from '../../../assets/locales/ja/quiz.json';
 import report from '../../../assets/locales/ja/report.json';
+import result from '../../../assets/locales/ja/result.json';
 import search from '../../../assets/locales/ja/search.json';
 import settings from '../../../assets/locales/ja/settings.json';
 import studySet from '../../../assets/locales/ja/studySet.json';
@@ -23,6 +24,7 @@ export const japaneseMessages = {
   ...purchase,
   ...quiz,
   ...report,
+  ...result,
   ...search,
   ...settings,
   ...studySet,

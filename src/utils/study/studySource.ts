@@ -85,13 +85,6 @@ export function getRandomPoolIds(bank: Bank, chapterIds: readonly number[]): str
   return getIds(bank.questions.filter(({ chapter }) => chapterIds.includes(chapter)));
 }
 
-/** Counts the new or due questions that `source` has left, for Result's "Continue". */
-export function countRemainingQuestions(source: StudySource, snapshot: StudySnapshot): number {
-  if (source.type === 'new') return getUnseenIds(snapshot, source.chapterId).length;
-  if (source.type === 'review') return getDueStates(snapshot, source.chapterId).length;
-  return 0;
-}
-
 /** Returns the most recently studied chapter with unseen questions, else the first with some. */
 export function findNextChapterId(snapshot: StudySnapshot): number | undefined {
   const getLastAnswerTime = (chapterId: number): number => {
@@ -142,7 +135,7 @@ function getDueStates(
   return findReviewStates(questions, reviewStates).filter((state) => isDue(state, today));
 }
 
-function getUnseenIds({ bank, reviewStates }: StudySnapshot, chapterId: number): string[] {
+export function getUnseenIds({ bank, reviewStates }: StudySnapshot, chapterId: number): string[] {
   return getIds(getChapterQuestions(bank, chapterId)).filter((id) => !reviewStates.has(id));
 }
 
