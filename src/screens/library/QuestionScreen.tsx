@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { QuestionSources } from './QuestionSources';
 import { QuestionStepper } from './QuestionStepper';
 import { QuestionMastery } from '../../components/mastery/QuestionMastery';
 import { Card } from '../../components/primitives/Card';
@@ -105,6 +106,7 @@ export function QuestionScreen({
           ]}
         />
       )}
+      <QuestionSources question={question} />
     </Screen>
   );
 }
