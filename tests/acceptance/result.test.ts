@@ -87,7 +87,7 @@ describe('Result', () => {
   });
 
   it('shows the streak, the newly reached questions and the reviews due tomorrow', async () => {
-    const reviewStates = createReviewStates(1, 20, { dueDate: '2027-10-20' });
+    const reviewStates = createReviewStates(1, 10, { dueDate: '2027-10-20' });
     await renderNewSet({ studyData: { reviewStates } });
 
     await answerQuestions(1, 'wrong');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MasteryCounts } from '../../utils/study/mastery';
-import { ChapterArt } from '../illustrations/ChapterArt';
+import { ChapterDrawing } from '../illustrations/ChapterArt';
 import { MasteryBar } from '../mastery/MasteryBar';
 import { MasteryLegend } from '../mastery/MasteryLegend';
 import { Text } from '../primitives/Text';
@@ -28,11 +28,7 @@ export function ChapterFinishedBanner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[getChapterColorName(chapterId)] }]}>
       <View style={styles.title}>
-        {!isLargeText && (
-          <View style={styles.art}>
-            <ChapterArt chapterId={chapterId} size={isCompact ? 96 : 140} />
-          </View>
-        )}
+        {!isLargeText && <ChapterDrawing chapterId={chapterId} size={isCompact ? 80 : 120} />}
         <Text role="heading" variant={isCompact ? 'headline' : 'display'} isCentered>
           {headline}
         </Text>
@@ -55,6 +51,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.hero,
   },
   title: { alignItems: 'center', gap: 2, marginBottom: spacing.xs },
-  // The drawing's tile has the banner's color, so its padding adds to the banner's.
-  art: { marginTop: -spacing.md, marginBottom: -spacing.xs },
 });

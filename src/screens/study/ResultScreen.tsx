@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { ResultActions } from './ResultActions';
+import { ResultStepButton } from './ResultStepButton';
 import { ResultSummary } from './ResultSummary';
 import { ChapterRow } from '../../components/chapter/ChapterRow';
 import { RowCard } from '../../components/primitives/Card';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Confetti } from '../../components/result/Confetti';
 import { MissedQuestionRow } from '../../components/result/MissedQuestionRow';
+import { useTheme } from '../../components/theme/theme';
 import { useTranslation } from '../../components/translation';
 import { closeFeedback } from '../../state/actions/studySet';
 import { useStudySnapshot } from '../../state/hooks';
@@ -25,6 +27,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   const { studySet } = route.params;
   const { source } = studySet;
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const snapshot = useStudySnapshot();
   const { bank } = snapshot;
   const stores = useStores();
@@ -45,6 +48,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   const listHeader = (
     <>
       <ResultSummary studySet={studySet} snapshot={snapshot} />
+      {isLargeText && <ResultActions studySet={studySet} />}
       {missedQuestions.length > 0 && <SectionHeader title={t('result.missed')} />}
     </>
   );
@@ -64,12 +68,16 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
     </>
   );
 
+  // At large text, three pinned buttons would cover half of a small screen.
+  const footer = (
+    <>
+      <ResultStepButton studySet={studySet} snapshot={snapshot} />
+      {!isLargeText && <ResultActions studySet={studySet} />}
+    </>
+  );
+
   return (
-    <Screen
-      isScrollable={false}
-      footer={<ResultActions studySet={studySet} snapshot={snapshot} />}
-      overlay={missedIds.length === 0 && <Confetti />}
-    >
+    <Screen isScrollable={false} footer={footer} overlay={missedIds.length === 0 && <Confetti />}>
       <CardList
         items={missedQuestions}
         renderRow={(question) => <MissedQuestionRow question={question} onPress={openQuestion} />}

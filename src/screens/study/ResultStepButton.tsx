@@ -1,14 +1,24 @@
 import { CommonActions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import { useContentLanguage } from '../../components/contentLanguage';
+import { Button } from '../../components/primitives/Button';
 import { useTranslation } from '../../components/translation';
-import type { ResultStep } from '../../utils/study/resultStep';
+import { useFullBank } from '../../state/hooks';
+import { getResultStep, type ResultStep } from '../../utils/study/resultStep';
+import type { StudySet } from '../../utils/study/studySet';
+import type { StudySnapshot } from '../../utils/study/studySource';
 import { useStackNavigation, type RouteParams } from '../navigation/routes';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-type StepButton = { label: string; onPress: () => void };
+type ResultStepButtonProps = { studySet: StudySet; snapshot: StudySnapshot };
 
-export function useResultStepButton(step: ResultStep): StepButton {
+export function ResultStepButton({ studySet, snapshot }: ResultStepButtonProps): ReactElement {
+  const { label, onPress } = useStepAction(getResultStep(studySet, snapshot, useFullBank()));
+  return <Button label={label} onPress={onPress} />;
+}
+
+function useStepAction(step: ResultStep): { label: string; onPress: () => void } {
   const { t, language } = useTranslation();
   const { explanationLanguage } = useContentLanguage();
   const { startQuiz } = useStudyNavigation();
@@ -23,7 +33,9 @@ export function useResultStepButton(step: ResultStep): StepButton {
     const replacedIndex = routes.findIndex(
       (route, routeIndex) => route.name === name || routeIndex === routes.length - 1,
     );
-    const keptRoutes = routes.slice(0, replacedIndex);
+    const keptRoutes = routes
+      .slice(0, replacedIndex)
+      .map((route) => ({ key: route.key, name: route.name, params: route.params }));
     navigation.dispatch(
       CommonActions.reset({ index: replacedIndex, routes: [...keptRoutes, { name, params }] }),
     );

@@ -8,9 +8,6 @@ export const STREAK_MILESTONES = [3, 7, 14, 30, 100] as const;
 
 export type StreakMilestone = (typeof STREAK_MILESTONES)[number];
 
-/** Recorded with the answer, since an exam can change the progress before the set's Result shows. */
-export type AnswerMilestones = { finishedChapterId?: number; streakMilestone?: StreakMilestone };
-
 /** Returns the chapter of `question` if it is that chapter's only unseen practice question. */
 export function findChapterIdFinishedBy(
   question: Question,

@@ -1,3 +1,4 @@
+import type { StreakMilestone } from './milestones';
 import type { StudySource } from './studySource';
 import type { Bank, Question } from '../content/bank';
 
@@ -8,6 +9,9 @@ export type SetAnswer = {
   isCorrect: boolean;
   /** The question was unseen before this answer. */
   isFirstAttempt: boolean;
+  /** The milestones that this answer reached. An exam can change the progress before Result shows. */
+  finishedChapterId?: number;
+  streakMilestone?: StreakMilestone;
 };
 
 export type StudySet = {
