@@ -1,3 +1,4 @@
+import type { ContentLanguageSetting } from './contentLanguage';
 import type { LanguageSetting } from './language';
 import type { LocalDay } from './localDay';
 
@@ -10,6 +11,7 @@ export type Settings = {
   notificationPermission: NotificationPermission;
   examDate: LocalDay | null;
   language: LanguageSetting;
+  contentLanguage: ContentLanguageSetting;
   isSetupDismissed: boolean;
   isFirstLessonOpened: boolean;
 };
@@ -20,6 +22,7 @@ export const DEFAULT_SETTINGS: Settings = {
   notificationPermission: 'undetermined',
   examDate: null,
   language: 'system',
+  contentLanguage: 'app',
   isSetupDismissed: false,
   isFirstLessonOpened: false,
 };

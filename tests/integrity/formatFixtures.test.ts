@@ -61,6 +61,7 @@ describe('database-v1.db', () => {
       notificationPermission: 'granted',
       examDate: '2027-11-28',
       language: 'ja',
+      contentLanguage: 'app',
       isSetupDismissed: false,
       isFirstLessonOpened: false,
     });

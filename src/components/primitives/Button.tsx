@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 import { useTheme } from '../theme/theme';
 import { radius, spacing, type ColorName } from '../theme/tokens';
 
+export const BUTTON_HEIGHT = 54;
+
 type ButtonColors = { background: ColorName; foreground: ColorName };
 
 const COLORS_BY_VARIANT = {
@@ -67,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    minHeight: 54,
+    minHeight: BUTTON_HEIGHT,
     padding: spacing.sm,
     borderRadius: radius.control,
   },

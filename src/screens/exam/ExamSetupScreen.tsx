@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PaperOption } from './PaperOption';
+import { QuestionLanguageCard } from './QuestionLanguageCard';
 import { StartExamButton } from './StartExamButton';
 import { ExamOption } from '../../components/exam/ExamOption';
 import { ExamResultRow } from '../../components/exam/ExamResultRow';
@@ -95,6 +96,7 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
           ))}
         </RowCard>
       </View>
+      <QuestionLanguageCard />
       <SectionHeader title={t('exam.rulesTitle')} />
       <CheckList
         items={[

@@ -1,23 +1,25 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { LessonAction } from './LessonAction';
 import { LessonEnding } from './LessonEnding';
+import { useContentLanguage } from '../../components/contentLanguage';
 import { LessonReader } from '../../components/lesson/LessonReader';
 import { SelfTestButton, SelfTestContext } from '../../components/markedText/selfTest';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
-import { useTranslation } from '../../components/translation';
 import { recordOpenedLesson } from '../../state/actions/settings';
 import { useUnlockedBank } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';
 import { findLesson } from '../../utils/content/lesson';
 import type { ScreenProps } from '../navigation/routes';
+import { ContentLanguageSwitch } from '../shared/ContentLanguageSwitch';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement | null {
   const { lessonId, sectionId } = route.params;
-  const { language: contentLanguage } = useTranslation();
+  const { explanationLanguage } = useContentLanguage();
   const lesson = findLesson(useUnlockedBank(), lessonId);
   const [isSelfTestActive, setIsSelfTestActive] = useState(false);
   const [isBannerTitleVisible, setIsBannerTitleVisible] = useState(sectionId === undefined);
@@ -26,10 +28,16 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement | n
   if (!lesson) return null;
 
   const header = (
-    <ScreenHeader>
+    <ScreenHeader
+      trailing={
+        <View style={styles.languageSwitch}>
+          <ContentLanguageSwitch contentType="explanation" />
+        </View>
+      }
+    >
       {!isBannerTitleVisible && (
         <Text variant="heading" isCentered numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {lesson.title[contentLanguage]}
+          {lesson.title[explanationLanguage]}
         </Text>
       )}
     </ScreenHeader>
@@ -47,13 +55,15 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement | n
       <SelfTestContext value={isSelfTestActive}>
         <LessonReader
           lesson={lesson}
-          language={contentLanguage}
+          language={explanationLanguage}
           initialSectionId={sectionId}
           onTitleVisibilityChange={setIsBannerTitleVisible}
         >
-          <LessonEnding lesson={lesson} language={contentLanguage} />
+          <LessonEnding lesson={lesson} language={explanationLanguage} />
         </LessonReader>
       </SelfTestContext>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ languageSwitch: { marginRight: 10 } });

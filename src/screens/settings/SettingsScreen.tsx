@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ContentLanguageRow } from './ContentLanguageRow';
 import { LanguageRow } from './LanguageRow';
 import { LoadBackupRow } from './LoadBackupRow';
 import { RestorePurchasesRow, UnlockRow } from './PurchaseRows';
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ExamDateRow />
         {examDate !== null && <RemoveExamDateRow />}
         <LanguageRow />
+        <ContentLanguageRow />
       </RowCard>
       {notificationPermission === 'denied' && <ReminderDeniedNotice />}
       <GroupTitle title={t('settings.purchases')} />

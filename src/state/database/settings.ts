@@ -10,6 +10,7 @@ const table: Table<Settings> = {
     notificationPermission: 'scalar',
     examDate: 'scalar',
     language: 'scalar',
+    contentLanguage: 'scalar',
     isSetupDismissed: 'boolean',
     isFirstLessonOpened: 'boolean',
   },

@@ -6,8 +6,19 @@ import type { StudyData } from '../study/studyData';
 
 export type Backup = StudyData & { createdAt: string };
 
+const answerEntriesV1 = backupSchemaV1.entries.answerLog.item.entries;
+
+const answerSchemaV2 = v.pipe(
+  v.object({ ...answerEntriesV1, chosenIndex: v.nullable(answerEntriesV1.chosenIndex) }),
+  v.forward(
+    v.check(({ chosenIndex, correct }) => chosenIndex !== null || !correct),
+    ['chosenIndex'],
+  ),
+);
+
 const backupSchemaV2 = v.object({
   ...backupSchemaV1.entries,
+  answerLog: v.array(answerSchemaV2),
   examResults: v.array(examResultSchemaV2),
   viewedPaperQuestionIds: questionIdsSchema,
 });

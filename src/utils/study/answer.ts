@@ -15,8 +15,8 @@ export type AnswerMode = (typeof ANSWER_MODES)[number];
 /** One row of the answer log. */
 export type Answer = {
   questionId: string;
-  /** The index in the bank, not the shuffled position on screen. */
-  chosenIndex: number;
+  /** The index in the bank, not the shuffled position on screen. Null for "I don't know". */
+  chosenIndex: number | null;
   correct: boolean;
   answeredAt: string;
   localDay: LocalDay;
@@ -30,11 +30,11 @@ export function isCorrectChoice(question: Question, choiceIndex: number | null):
 
 export function createAnswer(
   question: Question,
-  chosenIndex: number,
+  chosenIndex: number | null,
   mode: AnswerMode,
   now: Date,
 ): Answer {
-  if (!CHOICE_INDEXES.includes(chosenIndex)) {
+  if (chosenIndex !== null && !CHOICE_INDEXES.includes(chosenIndex)) {
     throw new RangeError(`chosenIndex must be 0-3, received ${chosenIndex}`);
   }
   return {

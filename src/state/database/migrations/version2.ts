@@ -37,6 +37,24 @@ export const VERSION_2_SQL = `
     CHECK (json_valid(flaggedQuestionIds));
   ALTER TABLE ExamResult ADD COLUMN practicedCount INTEGER CHECK (practicedCount >= 0);
 
+  -- "I don't know" has a null chosenIndex. SQLite drops NOT NULL only by rebuilding the table.
+  ALTER TABLE AnswerLog RENAME TO AnswerLogV1;
+  CREATE TABLE AnswerLog (
+    id INTEGER PRIMARY KEY,
+    questionId TEXT NOT NULL,
+    chosenIndex INTEGER CHECK (chosenIndex BETWEEN 0 AND 3),
+    correct INTEGER NOT NULL CHECK (correct IN (0, 1)),
+    answeredAt TEXT NOT NULL,
+    localDay TEXT NOT NULL CHECK (localDay GLOB '????-??-??'),
+    mode TEXT NOT NULL
+      CHECK (mode IN ('chapter', 'review', 'random', 'bookmarks', 'exam', 'weak_questions')),
+    CHECK (chosenIndex IS NOT NULL OR correct = 0)
+  ) STRICT;
+  INSERT INTO AnswerLog
+  SELECT id, questionId, chosenIndex, correct, answeredAt, localDay, mode FROM AnswerLogV1;
+  DROP TABLE AnswerLogV1;
+  CREATE INDEX AnswerLogByQuestion ON AnswerLog (questionId, localDay);
+  CREATE INDEX AnswerLogByDay ON AnswerLog (localDay, correct);
   -- Finds a question's last miss, and the correct answers after it.
   CREATE INDEX AnswerLogByOutcome ON AnswerLog (questionId, correct);
 
@@ -44,6 +62,8 @@ export const VERSION_2_SQL = `
     CHECK (omissionCount >= 0);
   ALTER TABLE Entitlement ADD COLUMN firstOmittedAt TEXT;
 
+  ALTER TABLE Settings ADD COLUMN contentLanguage TEXT NOT NULL DEFAULT 'app'
+    CHECK (contentLanguage IN ('app', 'ja', 'en', 'mixed'));
   ALTER TABLE Settings ADD COLUMN isSetupDismissed INTEGER NOT NULL DEFAULT 0
     CHECK (isSetupDismissed IN (0, 1));
   ALTER TABLE Settings ADD COLUMN isFirstLessonOpened INTEGER NOT NULL DEFAULT 0
