@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { QuizQuestion } from './QuizQuestion';
-import { Button } from '../../components/primitives/Button';
+import { Button, BUTTON_HEIGHT } from '../../components/primitives/Button';
 import { Screen } from '../../components/primitives/Screen';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { useTranslation } from '../../components/translation';
@@ -52,12 +52,26 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
     </ScreenHeader>
   );
 
+  const footer = (
+    <View style={styles.footer}>
+      {answer ? (
+        <Button label={t('common.next')} onPress={showNext} />
+      ) : (
+        <Button
+          variant="plain"
+          label={t('quiz.dontKnow')}
+          onPress={() => recordAnswer(stores, queueIndex, null)}
+        />
+      )}
+    </View>
+  );
+
   return (
     <Screen
       // A question and its feedback each start at the top.
       pageIndex={queueIndex + studySet.answers.length}
       header={header}
-      footer={answer && <Button label={t('common.next')} onPress={showNext} />}
+      footer={footer}
     >
       <QuizQuestion
         key={queueIndex}
@@ -70,3 +84,6 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement | 
     </Screen>
   );
 }
+
+// Both buttons have one height, so that an answer does not resize the viewport.
+const styles = StyleSheet.create({ footer: { minHeight: BUTTON_HEIGHT } });

@@ -55,7 +55,7 @@ export function startStudySet(
 export async function recordAnswer(
   stores: Stores,
   queueIndex: number,
-  chosenIndex: number,
+  chosenIndex: number | null,
 ): Promise<void> {
   const now = stores.services.clock.getNow();
   await commitChange(stores, async (connection) => {
