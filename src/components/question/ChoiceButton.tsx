@@ -80,6 +80,7 @@ export function ChoiceButton({
   const isGraded = status === 'correct' || status === 'wrong';
   const cardStyle = [
     styles.card,
+    isCompact && styles.compactCard,
     { backgroundColor: colors[background], borderColor: colors[border] },
   ];
   return (
@@ -115,6 +116,7 @@ export function ChoiceButton({
 
 const styles = StyleSheet.create({
   card: { minHeight: 60, borderRadius: radius.control, borderWidth: 1, borderBottomWidth: 4 },
+  compactCard: { minHeight: 52 },
   choice: {
     flexDirection: 'row',
     alignItems: 'center',

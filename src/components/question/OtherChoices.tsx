@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: MIN_TARGET_SIZE,
+    paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1 },
   list: { gap: 10, paddingBottom: spacing.md },

@@ -6,6 +6,7 @@ import { LayoutTransition } from '../../components/primitives/LayoutTransition';
 import { ChoiceList, getGradedStatus } from '../../components/question/ChoiceList';
 import { DrawingSpacer } from '../../components/question/DrawingSpacer';
 import { QuestionStem } from '../../components/question/QuestionStem';
+import { useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
 import type { Question } from '../../utils/content/bank';
 import type { SetAnswer } from '../../utils/study/studySet';
@@ -34,6 +35,7 @@ export function QuizQuestion({
   onChoose,
 }: QuizQuestionProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
+  const { isCompact } = useTheme();
   const [toolbarHeight, setToolbarHeight] = useState(0);
   const isTallWindow = height / fontScale >= TALL_WINDOW_HEIGHT;
   const lessonOffer = !answer && <LessonOffer question={question} />;
@@ -47,7 +49,7 @@ export function QuizQuestion({
       {isTallWindow && lessonOffer}
       {!answer && <DrawingSpacer chapterId={question.chapter} />}
       <LayoutTransition>
-        <QuestionStem question={question} variant={answer ? 'heading' : 'title'} />
+        <QuestionStem question={question} variant={answer || isCompact ? 'heading' : 'title'} />
       </LayoutTransition>
       {!answer && <View style={styles.spacer} />}
       <ChoiceList
