@@ -76,9 +76,7 @@ describe("Home's plan", () => {
 
     await renderApp({ studyData: { examDate: '2027-10-24', ...history } });
 
-    expect(getButton(/chapter 1 only/)).toHaveTextContent(
-      /All 6 chapters need 23 new questions a day/,
-    );
+    expect(getButton(/chapter 1 only/)).toHaveTextContent(/All 6 chapters need 23 questions a day/);
   });
 
   it('sends a user with nothing answered and 3 days left to new questions', async () => {
@@ -95,7 +93,19 @@ describe("Home's plan", () => {
 
     await pressButton('Go to Paper 1');
 
-    expect(getHeading('Mock exam')).toBeOnTheScreen();
+    expect(getButton('Start Paper 1')).toBeOnTheScreen();
+  });
+
+  it("shows each paper's day on the Mock exam screen", async () => {
+    await renderOwnerHome('2027-10-27', createLapsedHistory(5));
+
+    await pressButton('Mock exam');
+
+    expect(screen.getAllByText(/planned for/).map(getTextContent)).toEqual([
+      'Unopened · planned for today',
+      'Unopened · planned for Oct 17',
+      'Unopened · planned for Oct 24',
+    ]);
   });
 });
 
@@ -123,7 +133,7 @@ describe('Home after a lapse with 154 due', () => {
 
     const actions = screen.getAllByRole('button', { name: /^(Today's review|Review sheet)$/ });
     expect(actions.map(getTextContent)).toEqual(['Review sheet', "Today's review"]);
-    expect(getHeading(/^Your exam\sis today$/)).toBeOnTheScreen();
+    expect(getHeading('One last look')).toBeOnTheScreen();
     expect(screen.queryByText(/reviews|Welcome back/)).toBeNull();
   });
 });

@@ -30,6 +30,7 @@ export function useTodayText(planInput: PlanInput, plan: DailyPlan): TodayText {
   const hasDeferredReviews = deferredSteps.some(({ type }) => type === 'review');
 
   function getOverline(): string {
+    if (remainingDayCount === 0) return t('examDate.examDay');
     if (remainingDayCount) return t('examDate.daysLeft', { count: remainingDayCount });
     return examDate && examDate < today ? t('examDate.past') : t('home.examName');
   }

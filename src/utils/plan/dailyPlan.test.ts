@@ -94,8 +94,12 @@ describe('a heavy day', () => {
     });
   });
 
-  it('keeps the pace of new questions before an exam', () => {
-    expect(getPlan({ examOffset: 23, dueCount: 120 }).steps).toEqual(['91 review', '9 new']);
+  it.each([
+    [{ dueCount: 120 }, ['80 review', '9 new']],
+    [{ dueCount: 40, reviewedTodayCount: 80 }, ['9 new']],
+    [{ dueCount: 40, reviewedTodayCount: 80, seenTodayCount: 10 }, []],
+  ])('before an exam keeps a share for new questions: %j gives %j', (options, expectedSteps) => {
+    expect(getPlan({ examOffset: 23, ...options }).steps).toEqual(expectedSteps);
   });
 
   it.each([

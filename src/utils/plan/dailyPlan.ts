@@ -17,10 +17,11 @@ import type { StudySnapshot } from '../study/studySource';
 const SECONDS_PER_QUESTION = 24;
 /** 45 minutes. A day with more questions is overloaded. */
 const MAX_QUESTION_COUNT = 112;
-/** 40 minutes, in whole sets. */
-const OVERLOADED_DAY_LIMIT = 100;
-/** One review set beside the paper's hour. */
-const PAPER_DAY_LIMIT = 20;
+/** One review set, or two of another type. Limits are multiples of it, so they split no set. */
+const LIMIT_UNIT = 20;
+/** 40 minutes. */
+const OVERLOADED_DAY_LIMIT = 5 * LIMIT_UNIT;
+const PAPER_DAY_LIMIT = LIMIT_UNIT;
 
 const QUESTION_STEP_TYPES = ['review', 'weak', 'new'] as const;
 
@@ -91,7 +92,8 @@ function selectSteps(
     counts = limitCounts(pendingCounts, PAPER_DAY_LIMIT - answeredCount, 0);
   } else if (isOverloaded) {
     // Before an exam, a backlog of reviews must not keep whole chapters unseen.
-    const reservedNewCount = remainingDayCount ? MAX_REGULAR_DAILY_COUNT - pace.seenTodayCount : 0;
+    const targetCount = remainingDayCount ? Math.min(pace.dailyCount, MAX_REGULAR_DAILY_COUNT) : 0;
+    const reservedNewCount = Math.ceil(targetCount / LIMIT_UNIT) * LIMIT_UNIT - pace.seenTodayCount;
     counts = limitCounts(pendingCounts, OVERLOADED_DAY_LIMIT - answeredCount, reservedNewCount);
   }
 
@@ -129,7 +131,7 @@ function countSeenQuestions(
 /** Fills `limit` in step order, after setting aside up to `reservedNewCount` for new questions. */
 function limitCounts(counts: StepCounts, limit: number, reservedNewCount: number): StepCounts {
   const capacity = Math.max(0, limit);
-  const seenCapacity = capacity - Math.max(0, Math.min(reservedNewCount, counts.new, capacity));
+  const seenCapacity = capacity - Math.max(0, Math.min(reservedNewCount, capacity));
   const review = Math.min(counts.review, seenCapacity);
   const weak = Math.min(counts.weak, seenCapacity - review);
   return { review, weak, new: Math.min(counts.new, capacity - review - weak) };
