@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { getChoiceText, type Question } from '../../utils/content/bank';
 import { parseMarkup, stripMarkup } from '../../utils/content/markup';
-import type { Language } from '../../utils/language';
+import { LanguageScope, useContentLanguage } from '../contentLanguage';
 import { useHiddenIndexes } from '../markedText/selfTest';
 import { StemText } from '../markedText/StemText';
 import { Icon } from '../primitives/Icon';
@@ -18,53 +18,53 @@ const ANSWER_INDEX = 0;
 
 type AnswerRowProps = {
   question: Question;
-  language: Language;
   memoText?: string;
   onOpen: (questionId: string) => void;
 };
 
 /** A stem with its answer and memo. In a self-test, the first press reveals both. */
-export function AnswerRow({ question, language, memoText, onOpen }: AnswerRowProps): ReactElement {
+export function AnswerRow({ question, memoText, onOpen }: AnswerRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [hiddenIndexes, revealIndex] = useHiddenIndexes([ANSWER_INDEX]);
-  const { stem, explanation } = question[language];
-  const answer = stripMarkup(getChoiceText(question[language], question.correctIndex));
+  const { questionLanguage, explanationLanguage } = useContentLanguage();
+  const { stem } = question[questionLanguage];
+  const answer = stripMarkup(getChoiceText(question[questionLanguage], question.correctIndex));
+  const isHidden = hiddenIndexes.includes(ANSWER_INDEX);
+  // The answer to a negated stem can be a false statement, which must not be memorized alone.
+  const isNegated = parseMarkup(stem).some(({ isKey }) => isKey);
 
   function revealAnswer(): void {
     revealIndex(ANSWER_INDEX);
     AccessibilityInfo.announceForAccessibility(answer);
   }
 
-  if (hiddenIndexes.includes(ANSWER_INDEX)) {
-    return (
-      <ListRow
-        aria-label={`${stripMarkup(stem)} ${t('selfTest.blank')}`}
-        accessibilityHint={t('reviewSheet.revealHint')}
-        onPress={revealAnswer}
-      >
+  return (
+    <ListRow
+      aria-label={isHidden ? `${stripMarkup(stem)} ${t('selfTest.blank')}` : undefined}
+      accessibilityHint={isHidden ? t('reviewSheet.revealHint') : t('reviewSheet.openHint')}
+      accessibilityLanguage={questionLanguage}
+      onPress={isHidden ? revealAnswer : () => onOpen(question.id)}
+    >
+      <LanguageScope language={questionLanguage}>
         <StemText stem={stem} />
-        <Text aria-hidden variant="bodyStrong" color="mask" style={styles.mask}>
+        <Text
+          aria-hidden={isHidden}
+          variant="bodyStrong"
+          color={isHidden ? 'mask' : 'success'}
+          style={isHidden && styles.mask}
+        >
           {answer}
         </Text>
-      </ListRow>
-    );
-  }
-
-  // The answer to a negated stem can be a false statement, which must not be memorized alone.
-  const isNegated = parseMarkup(stem).some(({ isKey }) => isKey);
-  return (
-    <ListRow accessibilityHint={t('reviewSheet.openHint')} onPress={() => onOpen(question.id)}>
-      <StemText stem={stem} />
-      <Text variant="bodyStrong" color="success">
-        {answer}
-      </Text>
-      {isNegated && (
-        <Text variant="caption" color="textMuted">
-          {stripMarkup(explanation)}
-        </Text>
+      </LanguageScope>
+      {!isHidden && isNegated && (
+        <LanguageScope language={explanationLanguage}>
+          <Text variant="caption" color="textMuted">
+            {stripMarkup(question[explanationLanguage].explanation)}
+          </Text>
+        </LanguageScope>
       )}
-      {memoText !== undefined && (
+      {!isHidden && memoText !== undefined && (
         <View style={styles.memo}>
           <Icon name="create-outline" color="accentText" size={16} />
           <Text variant="caption" color="accentText" style={styles.memoText}>

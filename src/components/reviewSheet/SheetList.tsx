@@ -3,6 +3,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { Language } from '../../utils/language';
 import type { SheetEntry, SheetGroup } from '../../utils/study/reviewSheet';
+import { LanguageScope } from '../contentLanguage';
 import { CardListRow } from '../primitives/CardList';
 import { useContentPadding } from '../primitives/ScrollArea';
 import { SectionHeader } from '../primitives/SectionHeader';
@@ -13,7 +14,7 @@ const WINDOW_SIZE = 5;
 
 type SheetListProps = {
   groups: SheetGroup[];
-  language: Language;
+  titleLanguage: Language;
   renderEntry: (entry: SheetEntry) => ReactElement;
   header: ReactNode;
   footer: ReactNode;
@@ -23,7 +24,7 @@ type SheetListProps = {
 /** A virtualized list with one card a group. Its Screen needs `isScrollable={false}`. */
 export function SheetList({
   groups,
-  language,
+  titleLanguage,
   renderEntry,
   header,
   footer,
@@ -34,7 +35,9 @@ export function SheetList({
       sections={groups.map(({ id, title, entries }) => ({ key: id, title, data: entries }))}
       renderSectionHeader={({ section }) => (
         <View style={styles.groupHeader}>
-          <SectionHeader title={section.title[language]} detail={`${section.data.length}`} />
+          <LanguageScope language={titleLanguage}>
+            <SectionHeader title={section.title[titleLanguage]} detail={`${section.data.length}`} />
+          </LanguageScope>
         </View>
       )}
       renderItem={({ item, index, section }) => (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useContentLanguage } from '../../components/contentLanguage';
 import { SetupRow } from '../../components/home/SetupRow';
 import { LessonArt } from '../../components/lesson/LessonArt';
 import { IconTile } from '../../components/primitives/IconTile';
@@ -12,7 +13,8 @@ import { ExamDatePicker } from '../shared/ExamDateRow';
 import { useLessonNavigation } from '../shared/useLessonNavigation';
 
 export function LessonStep({ lesson }: { lesson: Lesson }): ReactElement {
-  const { t, language: contentLanguage } = useTranslation();
+  const { t } = useTranslation();
+  const { explanationLanguage } = useContentLanguage();
   const { openLesson } = useLessonNavigation();
   const { isFirstLessonOpened } = useSettings();
   return (
@@ -20,8 +22,8 @@ export function LessonStep({ lesson }: { lesson: Lesson }): ReactElement {
       art={<LessonArt lesson={lesson} size={44} />}
       title={t('setup.lesson')}
       caption={t('lesson.offerCaption', {
-        title: lesson.title[contentLanguage],
-        count: calculateReadingMinutes(lesson, contentLanguage),
+        title: lesson.title[explanationLanguage],
+        count: calculateReadingMinutes(lesson, explanationLanguage),
       })}
       isDone={isFirstLessonOpened}
       onPress={() => openLesson(lesson.id)}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useSheetContent } from './useSheetContent';
+import { LanguageScope, useContentLanguage } from '../../components/contentLanguage';
 import { MarkedText } from '../../components/markedText/MarkedText';
 import { SelfTestButton, SelfTestContext } from '../../components/markedText/selfTest';
 import { Button } from '../../components/primitives/Button';
@@ -33,7 +34,8 @@ const SHEET_OPTIONS_BY_TYPE = {
 } as const;
 
 export function ReviewSheetScreen({ route }: ScreenProps<'ReviewSheet'>): ReactElement {
-  const { t, language: contentLanguage } = useTranslation();
+  const { t, language } = useTranslation();
+  const { explanationLanguage } = useContentLanguage();
   const { startQuiz } = useStudyNavigation();
   const [sheetType, setSheetType] = useState(route.params.sheetType);
   const [isSelfTestActive, setIsSelfTestActive] = useState(false);
@@ -51,20 +53,21 @@ export function ReviewSheetScreen({ route }: ScreenProps<'ReviewSheet'>): ReactE
     return entry.type === 'question' ? (
       <AnswerRow
         question={entry.question}
-        language={contentLanguage}
         memoText={memos.get(entry.id)?.text}
         onOpen={openQuestion}
       />
     ) : (
       <ListRow>
-        <MarkedText markup={entry.text[contentLanguage]} />
+        <LanguageScope language={explanationLanguage}>
+          <MarkedText markup={entry.text[explanationLanguage]} />
+        </LanguageScope>
       </ListRow>
     );
   }
 
   const summary = t(`reviewSheet.${sheetType}.summary`, {
     count: entries.length,
-    duration: t('plan.duration', { count: estimateSheetMinutes(entries, contentLanguage) }),
+    duration: t('plan.duration', { count: estimateSheetMinutes(entries, explanationLanguage) }),
   });
 
   const listHeader = (
@@ -101,7 +104,7 @@ export function ReviewSheetScreen({ route }: ScreenProps<'ReviewSheet'>): ReactE
       <SelfTestContext value={isSelfTestActive}>
         <SheetList
           groups={groups}
-          language={contentLanguage}
+          titleLanguage={sheetType === 'keyPoints' ? explanationLanguage : language}
           renderEntry={renderEntry}
           header={listHeader}
           footer={lockedCount > 0 && <UnlockLink title={t(lockedKey, { count: lockedCount })} />}
