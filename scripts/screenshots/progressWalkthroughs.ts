@@ -1,3 +1,4 @@
+import { planWalkthroughs } from './planWalkthroughs';
 import type { Walkthrough } from './walkthrough';
 import { createSampleHistory } from '../../dev/sampleHistory';
 import { serializeBackup } from '../../src/utils/backup/backupFile';
@@ -5,6 +6,8 @@ import { getPaperQuestions, type Bank, type PaperId } from '../../src/utils/cont
 import type { ExamResult } from '../../src/utils/exam/mockExam';
 
 export const progressWalkthroughs: Record<string, Walkthrough> = {
+  ...planWalkthroughs,
+
   async captureFreeProgress(app, captureState) {
     await app.launchApp({ sampleAnswerCount: 270 });
     await app.pressButton(app.t('progress.title'));
