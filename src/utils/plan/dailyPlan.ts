@@ -11,17 +11,15 @@ import { addLocalDays, countDaysBetween } from '../localDay';
 import { sumNumbers } from '../math';
 import { getMasteryStatus } from '../study/mastery';
 import { isDue } from '../study/reviewState';
-import type { StudySnapshot } from '../study/studySource';
+import { REVIEW_SET_SIZE, type StudySnapshot } from '../study/studySource';
 
 /** An allowance for reading the question and its explanation. */
 const SECONDS_PER_QUESTION = 24;
 /** 45 minutes. A day with more questions is overloaded. */
 const MAX_QUESTION_COUNT = 112;
-/** One review set, or two of another type. Limits are multiples of it, so they split no set. */
-const LIMIT_UNIT = 20;
-/** 40 minutes. */
-const OVERLOADED_DAY_LIMIT = 5 * LIMIT_UNIT;
-const PAPER_DAY_LIMIT = LIMIT_UNIT;
+/** 40 minutes. Every limit is a multiple of the largest set size, so that it splits no set. */
+const OVERLOADED_DAY_LIMIT = 5 * REVIEW_SET_SIZE;
+const PAPER_DAY_LIMIT = REVIEW_SET_SIZE;
 
 const QUESTION_STEP_TYPES = ['review', 'weak', 'new'] as const;
 
@@ -93,7 +91,8 @@ function selectSteps(
   } else if (isOverloaded) {
     // Before an exam, a backlog of reviews must not keep whole chapters unseen.
     const targetCount = remainingDayCount ? Math.min(pace.dailyCount, MAX_REGULAR_DAILY_COUNT) : 0;
-    const reservedNewCount = Math.ceil(targetCount / LIMIT_UNIT) * LIMIT_UNIT - pace.seenTodayCount;
+    const reservedNewCount =
+      Math.ceil(targetCount / REVIEW_SET_SIZE) * REVIEW_SET_SIZE - pace.seenTodayCount;
     counts = limitCounts(pendingCounts, OVERLOADED_DAY_LIMIT - answeredCount, reservedNewCount);
   }
 

@@ -15,7 +15,7 @@ import { shuffleArray, type RandomSource } from '../random';
 
 export const NEW_SET_SIZE = 10;
 export const RANDOM_SET_SIZES = [10, 20, 50] as const;
-const REVIEW_SET_SIZE = 20;
+export const REVIEW_SET_SIZE = 20;
 export const WEAK_SET_SIZE = 10;
 
 /** Describes which questions a set is drawn from. */
