@@ -151,7 +151,7 @@ describe('switching the language during a set', () => {
     await pressButton(/^続きから/);
 
     expect(screen.getByText(getQuestion('c1-003').ja.stem)).toBeOnTheScreen();
-    expect(screen.getByText('第1章 トピック1A')).toBeOnTheScreen();
+    expect(screen.getByText('トピック1A')).toBeOnTheScreen();
   });
 });
 
