@@ -7,6 +7,7 @@ import { Touchable } from '../../components/primitives/Touchable';
 import { MIN_TARGET_SIZE, spacing } from '../../components/theme/tokens';
 import { openSourceUrl } from '../../state/actions/sources';
 import { useStores } from '../../state/storesContext';
+import { splitSourceUrl } from '../../utils/content/sourceUrl';
 
 /** Links that open in the browser. The path tells apart pages of one site. */
 export function SourceLinks({ urls }: { urls: readonly string[] }): ReactElement {
@@ -14,7 +15,7 @@ export function SourceLinks({ urls }: { urls: readonly string[] }): ReactElement
   return (
     <View>
       {urls.map((url) => {
-        const [host, ...pathSegments] = url.replace(/^https?:\/\/(www\.)?/, '').split('/');
+        const { host, path } = splitSourceUrl(url);
         return (
           <Touchable
             key={url}
@@ -27,7 +28,7 @@ export function SourceLinks({ urls }: { urls: readonly string[] }): ReactElement
               <Text variant="captionStrong" color="primary">
                 {host}
               </Text>
-              {`/${pathSegments.join('/')}`}
+              {path}
             </Text>
             <Icon name="open-outline" color="textMuted" size={16} />
           </Touchable>
