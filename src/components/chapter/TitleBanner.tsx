@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { estimateMaxPhraseWidth } from '../../utils/content/figureLayout';
+import { insertLineBreaks } from '../../utils/content/lineBreaks';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
-import { getChapterColorName, radius, spacing } from '../theme/tokens';
+import { getChapterColorName, MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
+
+/** The horizontal padding of the screen, the banner and its text. */
+const TOTAL_PADDING = 3 * spacing.xl + 2 * spacing.xs;
+const MIN_ART_SIZE = 64;
 
 type TitleBannerProps = {
   chapterId: number;
@@ -19,18 +25,26 @@ export function TitleBanner({
   title,
   renderArt,
 }: TitleBannerProps): ReactElement {
-  const { colors, isCompact, isLargeText } = useTheme();
+  const { colors, typography, fontScale, isCompact, isLargeText } = useTheme();
+  const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - TOTAL_PADDING;
+  const variant = isCompact ? 'title' : 'headline';
+  const fontSize = typography[variant].fontSize * fontScale;
+  // The art shrinks so that a Japanese phrase stays on one line.
+  const freeWidth = contentWidth - fontSize * estimateMaxPhraseWidth([title]);
+  const artSize = Math.min(isCompact ? 88 : 108, Math.max(MIN_ART_SIZE, freeWidth));
+  const titleWidth = isLargeText ? contentWidth : contentWidth - artSize;
+
   return (
     <View style={[styles.banner, { backgroundColor: colors[getChapterColorName(chapterId)] }]}>
       <View style={styles.text}>
         <Text variant="caption" color="textMuted">
           {caption}
         </Text>
-        <Text role="heading" variant={isCompact ? 'title' : 'headline'}>
-          {title}
+        <Text role="heading" aria-label={title} variant={variant}>
+          {insertLineBreaks(title, titleWidth / fontSize)}
         </Text>
       </View>
-      {!isLargeText && renderArt(isCompact ? 88 : 108)}
+      {!isLargeText && renderArt(artSize)}
     </View>
   );
 }

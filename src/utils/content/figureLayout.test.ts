@@ -18,6 +18,12 @@ describe('calculateColumnWidths', () => {
     expect(calculateColumnWidths(columns, 18)![0]).toBeCloseTo(estimateMaxWidth(columns[0]!));
   });
 
+  it('fits a long Japanese word before it widens a sentence', () => {
+    const word = 'ポストバイオティクス';
+    const widths = calculateColumnWidths([[word], ['死んだ菌や菌の成分']], 16);
+    expect(widths![0]).toBeCloseTo(estimateMaxWidth([word]));
+  });
+
   it('returns null when a word would be split', () => {
     expect(calculateColumnWidths([['Zygosaccharomyces'], ['Tetragenococcus']], 18)).toBeNull();
   });

@@ -6,6 +6,7 @@ export type Phrase = { isKey: boolean; spans: Span[] };
 
 const KEY_PHRASE_DELIMITER = '**';
 const TERM_LINK = /\[([^\]]+)\]\(([^)]+)\)/g;
+const MARK_OR_CHARACTER = /\*\*|\[|\]\([^)]+\)|(.)/g;
 
 /** Parses the content's two marks: `**key phrase**` and `[text](termId)`, which it can contain. */
 export function parseMarkup(markup: string): Phrase[] {
@@ -21,6 +22,16 @@ export function getPhraseText({ spans }: Phrase): string {
 
 export function stripMarkup(markup: string): string {
   return markup.replace(TERM_LINK, '$1').replaceAll(KEY_PHRASE_DELIMITER, '');
+}
+
+/** Inserts a newline at each of `offsets`, which count the characters of `stripMarkup(markup)`. */
+export function insertNewlines(markup: string, offsets: readonly number[]): string {
+  let offset = 0;
+  return markup.replace(MARK_OR_CHARACTER, (token, character: string | undefined) => {
+    if (character === undefined) return token;
+    offset += 1;
+    return offsets.includes(offset) ? `${character}\n` : character;
+  });
 }
 
 export function listLinkedTermIds(markup: string): string[] {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { BlockProps } from './blockProps';
 import { useFigureMetrics } from './useFigureMetrics';
 import { estimateMaxWidth } from '../../../utils/content/figureLayout';
+import { insertLineBreaks } from '../../../utils/content/lineBreaks';
 import { MarkedText } from '../../markedText/MarkedText';
 import { Card } from '../../primitives/Card';
 import { SplitLine } from '../../primitives/SplitLine';
@@ -23,13 +24,13 @@ export function BarChartBlock({ block, language }: BlockProps<'barChart'>): Reac
   });
   const labelWidth = fontSize * estimateMaxWidth(block.bars.map(({ label }) => label[language]));
   const valueWidth = fontSize * estimateMaxWidth(values.map(formatValue));
-  const isInline =
-    figureWidth - 2 * (spacing.lg + spacing.sm) - labelWidth - valueWidth >= MIN_TRACK_WIDTH;
+  const contentWidth = figureWidth - 2 * spacing.lg;
+  const isInline = contentWidth - 2 * spacing.sm - labelWidth - valueWidth >= MIN_TRACK_WIDTH;
 
   return (
     <Card>
       <Text variant="caption" color="textMuted">
-        {block.caption[language]}
+        {insertLineBreaks(block.caption[language], contentWidth / fontSize)}
       </Text>
       {block.bars.map(({ label, value, color }, barIndex) => {
         const labelText = <MarkedText markup={label[language]} variant="caption" />;

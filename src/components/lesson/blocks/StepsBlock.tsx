@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { BlockProps } from './blockProps';
-import { NumberBadge } from './NumberBadge';
+import { BADGE_SIZE, NumberBadge } from './NumberBadge';
+import { useFigureMetrics } from './useFigureMetrics';
+import { insertLineBreaks } from '../../../utils/content/lineBreaks';
 import { MarkedText } from '../../markedText/MarkedText';
 import { Card } from '../../primitives/Card';
 import { SplitLine } from '../../primitives/SplitLine';
@@ -11,6 +13,8 @@ import { radius, spacing } from '../../theme/tokens';
 
 export function StepsBlock({ block, language }: BlockProps<'steps'>): ReactElement {
   const styles = useStyles();
+  const { figureWidth, fontSize } = useFigureMetrics();
+  const textWidth = figureWidth - 2 * (spacing.lg + 1) - BADGE_SIZE - spacing.md;
   return (
     <Card>
       <View role="list">
@@ -31,7 +35,11 @@ export function StepsBlock({ block, language }: BlockProps<'steps'>): ReactEleme
                     </View>
                   )}
                 </SplitLine>
-                <MarkedText markup={text[language]} variant="caption" color="textMuted" />
+                <MarkedText
+                  markup={insertLineBreaks(text[language], textWidth / fontSize)}
+                  variant="caption"
+                  color="textMuted"
+                />
               </View>
             </View>
           );

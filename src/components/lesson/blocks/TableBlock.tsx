@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { BlockProps } from './blockProps';
 import { useFigureMetrics } from './useFigureMetrics';
 import { calculateColumnWidths } from '../../../utils/content/figureLayout';
+import { insertLineBreaks } from '../../../utils/content/lineBreaks';
 import { MarkedText } from '../../markedText/MarkedText';
 import { RowCard } from '../../primitives/Card';
 import { Text } from '../../primitives/Text';
@@ -36,6 +37,8 @@ function TableGrid({
   columnWidths,
 }: TableProps & { columnWidths: number[] }): ReactElement {
   const styles = useStyles();
+  const wrapCell = (markup: string, columnIndex: number): string =>
+    insertLineBreaks(markup, columnWidths[columnIndex] ?? Infinity);
   return (
     <View role="table">
       <RowCard>
@@ -43,7 +46,7 @@ function TableGrid({
           {titles.map((title, columnIndex) => (
             <View key={columnIndex} role="columnheader" style={{ flex: columnWidths[columnIndex] }}>
               <Text variant="caption" color="textMuted">
-                {title}
+                {wrapCell(title, columnIndex)}
               </Text>
             </View>
           ))}
@@ -53,7 +56,7 @@ function TableGrid({
             {row.map((cell, columnIndex) => (
               <View key={columnIndex} role="cell" style={{ flex: columnWidths[columnIndex] }}>
                 <MarkedText
-                  markup={cell}
+                  markup={wrapCell(cell, columnIndex)}
                   variant={columnIndex === 0 ? 'captionStrong' : 'caption'}
                   color={columnIndex === 0 ? 'primary' : 'text'}
                 />
