@@ -1,5 +1,4 @@
 import { progressWalkthroughs } from './progressWalkthroughs';
-import { searchWalkthroughs } from './searchWalkthroughs';
 import type { Walkthrough } from './walkthrough';
 import type { QuestionText } from '../../src/utils/content/bank';
 
@@ -111,8 +110,6 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await app.getButton(t('bookmarks.undo')).waitFor();
     await captureState('bookmarks-undo');
   },
-
-  ...searchWalkthroughs,
 
   async captureLongestQuestion(app, captureState) {
     const { t, page } = app;

@@ -2,6 +2,8 @@ import { backupWalkthroughs } from './backupWalkthroughs';
 import { examWalkthroughs } from './examWalkthroughs';
 import { lessonWalkthroughs } from './lessonWalkthroughs';
 import { quizWalkthroughs } from './quizWalkthroughs';
+import { resultWalkthroughs } from './resultWalkthroughs';
+import { searchWalkthroughs } from './searchWalkthroughs';
 import { settingsWalkthroughs } from './settingsWalkthroughs';
 import { studyWalkthroughs } from './studyWalkthroughs';
 
@@ -9,6 +11,8 @@ import { studyWalkthroughs } from './studyWalkthroughs';
 export const walkthroughs = {
   ...studyWalkthroughs,
   ...quizWalkthroughs,
+  ...resultWalkthroughs,
+  ...searchWalkthroughs,
   ...lessonWalkthroughs,
   ...examWalkthroughs,
   ...settingsWalkthroughs,
