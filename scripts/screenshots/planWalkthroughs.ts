@@ -34,7 +34,12 @@ export const planWalkthroughs: Record<string, Walkthrough> = {
 
   async capturePlanPaperDay(app, captureState) {
     const history = createSampleHistory(app.bank, 600, TODAY);
-    await importStudyData(app, { ...history, examResults: [], examDate: '2027-11-08' });
+    await importStudyData(app, {
+      ...history,
+      examResults: [],
+      viewedPaperQuestionIds: [],
+      examDate: '2027-11-08',
+    });
     await captureState('plan-paper-day');
     await app.pressButton(app.t('plan.openPaper', { paperId: 1 }));
     await captureState('plan-papers');
