@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SvgXml } from 'react-native-svg';
 
 import type { Lesson } from '../../utils/content/lesson';
@@ -8,11 +8,9 @@ type LessonArtProps = { lesson: Lesson; size: number };
 
 /** The lesson's drawing on a tile of its chapter's color. */
 export function LessonArt({ lesson, size }: LessonArtProps): ReactElement {
-  // A chapter's drawings are hundreds of elements, so they follow its screen's first frame.
-  const isDrawn = useDeferredValue(true, false);
   return (
     <ArtTile chapterId={lesson.topic.chapterId} size={size}>
-      {isDrawn && <LessonDrawing lesson={lesson} size={size * DRAWING_SCALE} />}
+      <LessonDrawing lesson={lesson} size={size * DRAWING_SCALE} />
     </ArtTile>
   );
 }

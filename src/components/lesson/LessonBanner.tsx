@@ -6,13 +6,9 @@ import type { Language } from '../../utils/language';
 import { TitleBanner } from '../chapter/TitleBanner';
 import { useTranslation } from '../translation';
 
-export function LessonBanner({
-  lesson,
-  language,
-}: {
-  lesson: Lesson;
-  language: Language;
-}): ReactElement {
+type LessonBannerProps = { lesson: Lesson; language: Language };
+
+export function LessonBanner({ lesson, language }: LessonBannerProps): ReactElement {
   const { t } = useTranslation();
   const { chapterId } = lesson.topic;
   return (

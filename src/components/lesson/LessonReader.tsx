@@ -1,5 +1,5 @@
-import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LessonBanner } from './LessonBanner';
 import { LessonBlock } from './LessonBlock';
@@ -33,14 +33,8 @@ export function LessonReader({
   onTitleVisibilityChange,
   children,
 }: LessonReaderProps): ReactElement {
-  const { height: windowHeight } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
-  // The first render ends at the initial section, whose offset depends only on what precedes it.
-  const isComplete = useDeferredValue(true, false);
   const initialIndex = lesson.sections.findIndex(({ id }) => id === initialSectionId);
-  const sections = isComplete
-    ? lesson.sections
-    : lesson.sections.slice(0, Math.max(0, initialIndex) + 1);
   useAnnouncement(lesson.sections[initialIndex]?.title[language]);
   const { recordScrollOffset, recordSectionLayout } = useReadingPosition(
     scrollViewRef,
@@ -63,7 +57,7 @@ export function LessonReader({
           <LessonBanner lesson={lesson} language={language} />
           <MarkedText markup={lesson.introduction[language]} />
         </View>
-        {sections.map((section, sectionIndex) => (
+        {lesson.sections.map((section, sectionIndex) => (
           <View
             key={section.id}
             style={styles.section}
@@ -79,8 +73,7 @@ export function LessonReader({
           recordSectionLayout(lesson.sections.length, nativeEvent.layout)
         }
       >
-        {/* Without the spacer, the first render's height would clamp the scroll offset. */}
-        {isComplete ? children : <View style={{ height: windowHeight }} />}
+        {children}
       </View>
     </ScrollView>
   );
