@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomPanel } from './BottomPanel';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
-import { GuardedPressable } from './GuardedPressable';
 import { Text } from './Text';
-import { createStylesHook, useTheme } from '../theme/theme';
-import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
+import { useTheme } from '../theme/theme';
+import { spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
 type DialogProps = {
@@ -20,7 +20,6 @@ type DialogProps = {
 
 /** A sheet at the bottom of the screen, open for as long as it is rendered. */
 export function Dialog({ title, children, actions, onDismiss }: DialogProps): ReactElement {
-  const styles = useStyles();
   const { isReducedMotion } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -32,26 +31,15 @@ export function Dialog({ title, children, actions, onDismiss }: DialogProps): Re
       animationType={isReducedMotion ? 'none' : 'fade'}
       onRequestClose={() => onDismiss?.()}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top + spacing.xxl }]}>
-        <GuardedPressable
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={onDismiss}
-        />
-        <View
-          onAccessibilityEscape={onDismiss}
-          style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-          <View style={styles.actions}>{actions}</View>
-        </View>
-      </View>
+      <BottomPanel onDismiss={onDismiss} style={{ paddingBottom: insets.bottom + spacing.md }}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+        <View style={styles.actions}>{actions}</View>
+      </BottomPanel>
     </Modal>
   );
 }
@@ -84,22 +72,7 @@ export function ConfirmActions({
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    backgroundColor: colors.scrim,
-  },
-  sheet: {
-    flexShrink: 1,
-    overflow: 'hidden',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    borderTopLeftRadius: radius.hero,
-    borderTopRightRadius: radius.hero,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
@@ -107,4 +80,4 @@ const useStyles = createStylesHook((colors) => ({
     paddingBottom: spacing.sm,
   },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
-}));
+});
