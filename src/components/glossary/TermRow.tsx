@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { useOpenTerm } from './openTermContext';
+import { splitDefinition } from '../../utils/content/glossary';
 import { formatEnglishName, type Term } from '../../utils/content/term';
 import type { Language } from '../../utils/language';
 import { useHiddenIndexes } from '../markedText/selfTest';
@@ -20,7 +21,11 @@ export function TermRow({ term, language }: { term: Term; language: Language }):
   const isHidden = hiddenIndexes.length > 0;
   const [name, secondaryName] =
     language === 'ja' ? [term.text, term.kana] : [formatEnglishName(term), term.text];
-  const definition = term.definition[language];
+  const definitionParts = isHidden ? splitDefinition(term, language) : [term.definition[language]];
+  const blank = t('selfTest.blank');
+  const spokenDefinition = definitionParts
+    .map((part, partIndex) => (partIndex % 2 === 0 ? part : blank))
+    .join('');
 
   function revealName(): void {
     revealIndex(0);
@@ -30,7 +35,7 @@ export function TermRow({ term, language }: { term: Term; language: Language }):
   return (
     <ListRow
       hasChevron
-      aria-label={[isHidden ? t('selfTest.blank') : name, definition].join(t('term.separator'))}
+      aria-label={[isHidden ? blank : name, spokenDefinition].join(t('term.separator'))}
       accessibilityHint={isHidden ? t('selfTest.revealHint') : undefined}
       onPress={isHidden ? revealName : () => openTerm(term.id)}
     >
@@ -47,7 +52,15 @@ export function TermRow({ term, language }: { term: Term; language: Language }):
         </View>
       </View>
       <Text variant="caption" color="textMuted">
-        {definition}
+        {definitionParts.map((part, partIndex) =>
+          partIndex % 2 === 0 ? (
+            part
+          ) : (
+            <Text key={partIndex} variant="caption" color="mask" style={styles.mask}>
+              {part}
+            </Text>
+          ),
+        )}
       </Text>
     </ListRow>
   );

@@ -38,6 +38,10 @@ describe('groupTerms', () => {
     expect(groupNames(['かっぱ', 'かつお'], 'ja')).toEqual([['か', 'かつお', 'かっぱ']]);
   });
 
+  it('sorts a stroked letter as its plain letter', () => {
+    expect(groupNames(['rømme', 'rock salt'], 'en')).toEqual([['R', 'rock salt', 'rømme']]);
+  });
+
   it('ignores case and diacritics in English, and puts digits first', () => {
     expect(groupNames(['ester', 'Époisses', 'Edam', '3-step', 'acid'], 'en')).toEqual([
       ['#', '3-step'],

@@ -1,5 +1,6 @@
 import type { Term } from './term';
 import type { Language } from '../language';
+import { createSearchText } from '../search';
 
 /** The terms of one letter, or of one row of the kana table. */
 export type TermGroup = { initial: string; terms: Term[] };
@@ -18,8 +19,7 @@ const KANA_ROWS = [
   'わゐ ゑを',
 ] as const;
 const SMALL_KANA = /[ぁぃぅぇぉっゃゅょゎ]/g;
-const KATAKANA = /[ァ-ヶ]/g;
-const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
+const REGEXP_SYNTAX = /[$()*+.?[\\\]^{|}]/g;
 const KEY_SEPARATOR = '\n';
 
 /** Sorts `terms` as a dictionary in `language` does, and groups them under their initials. */
@@ -50,25 +50,24 @@ export function groupTerms(terms: readonly Term[], language: Language): TermGrou
   return groups;
 }
 
+/** Splits the definition at each mention of the term's own name, which gets an odd index. */
+export function splitDefinition(term: Term, language: Language): string[] {
+  const name = (language === 'ja' ? term.text : term.englishName).replace(REGEXP_SYNTAX, '\\$&');
+  const boundary = language === 'ja' ? '' : '\\b';
+  return term.definition[language].split(new RegExp(`${boundary}(${name})${boundary}`, 'i'));
+}
+
 /** Gives unvoiced, full-size hiragana, with each long vowel mark spelled as its vowel. */
 function foldKana(text: string): string {
-  return text
-    .normalize('NFD')
+  return createSearchText(text)
+    .hiraganaText.normalize('NFD')
     .replace(/[\u3099\u309a・]/g, '')
-    .replace(KATAKANA, (kana) => shiftCharacter(kana, KATAKANA_TO_HIRAGANA_OFFSET))
-    .replace(SMALL_KANA, (kana) => shiftCharacter(kana, 1))
+    .replace(SMALL_KANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + 1))
     .replace(/(.)ー/g, (_match, kana: string) => kana + getVowel(kana));
 }
 
 function foldLatin(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^a-z0-9 \n]/g, '');
-}
-
-function shiftCharacter(character: string, offset: number): string {
-  return String.fromCharCode(character.charCodeAt(0) + offset);
+  return createSearchText(text).text.replace(/[^a-z0-9 \n]/g, '');
 }
 
 function getVowel(kana: string): string {
