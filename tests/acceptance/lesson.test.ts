@@ -80,6 +80,15 @@ describe('a lesson', () => {
     expect(screen.queryByText('Introduction 2-1')).toBeNull();
   });
 
+  it('stays open under Unlock, for a user who does not buy', async () => {
+    await renderLesson('Lesson 1-5');
+    await pressButton('Lesson 2-1, locked');
+
+    await pressButton('Close');
+
+    expect(getHeading('Lesson 1-5')).toBeOnTheScreen();
+  });
+
   it("leads an owner to the next chapter's first lesson", async () => {
     await renderLesson('Lesson 1-5', { ownedProductId: 'unlock_all' });
 

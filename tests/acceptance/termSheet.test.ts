@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { CardStyleInterpolators } from '@react-navigation/stack';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFixedContent } from '../support/fixedContent';
 import {
@@ -65,6 +66,19 @@ describe('a term sheet', () => {
     expect(screen.getByText('Paragraph 2-1')).toBeOnTheScreen();
   });
 
+  it('opens its lesson as a card, not as a modal', async () => {
+    await renderMisoSheet({ ownedProductId: 'unlock_all' });
+
+    // The sheet stays in the stack until the transition ends, so no timer may run.
+    fireEvent.press(getButton('Lesson · First section 2-1'));
+
+    expect(
+      screen.UNSAFE_queryAllByProps({
+        styleInterpolator: CardStyleInterpolators.forModalPresentationIOS,
+      }).length,
+    ).toBe(0);
+  });
+
   it('leads to Unlock, and names no section, when its lesson is locked', async () => {
     await renderMisoSheet();
     expect(screen.queryByText(/First section 2-1/)).toBeNull();
@@ -74,7 +88,7 @@ describe('a term sheet', () => {
     expect(getButton(/^Restore/)).toBeOnTheScreen();
   });
 
-  it('returns to the quiz after a purchase', async () => {
+  it('leads to its lesson and back to the quiz after a purchase', async () => {
     await renderReviewSet([createReviewState('c1-003')]);
     await answerQuestion('correct');
     await pressButton('味噌 miso');
@@ -82,6 +96,8 @@ describe('a term sheet', () => {
 
     await pressButton(/^Buy/);
     await pressButton('Done');
+    await pressButton('Lesson · First section 2-1');
+    await pressButton('Back to quiz');
 
     expect(screen.getByText('Explanation c1-003')).toBeOnTheScreen();
   });

@@ -73,7 +73,11 @@ export function RootNavigator(): ReactElement {
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },
-          animation: isReducedMotion ? 'none' : undefined,
+          // These name the defaults, which the stack otherwise makes modal after a sheet.
+          presentation: 'card',
+          animation: isReducedMotion
+            ? 'none'
+            : Platform.select({ ios: 'slide_from_right' as const }),
           // Without an animation, the stack would turn swipe back off.
           gestureEnabled: Platform.OS === 'ios',
         }}

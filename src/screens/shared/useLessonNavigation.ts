@@ -9,7 +9,7 @@ type OpenLesson = (lessonId: string, sectionId?: string) => void;
 
 type LessonNavigation = { openLesson: OpenLesson; replaceWithLesson: OpenLesson };
 
-/** The functions are stable. For a locked lesson, both open Unlock. */
+/** The functions are stable. For a locked lesson, both open Unlock over the current screen. */
 export function useLessonNavigation(): LessonNavigation {
   const stores = useStores();
   const navigation = useStackNavigation();
@@ -22,9 +22,9 @@ export function useLessonNavigation(): LessonNavigation {
         navigation[method]('Lesson', { lessonId, sectionId });
       } else if (isQuizOpen(navigation)) {
         // With a chapterId, Unlock would lead on to the chapter instead of back to the quiz.
-        navigation[method]('Unlock');
+        navigation.navigate('Unlock');
       } else {
-        navigation[method]('Unlock', { chapterId: lesson.topic.chapterId });
+        navigation.navigate('Unlock', { chapterId: lesson.topic.chapterId });
       }
     }
 
