@@ -116,13 +116,15 @@ function WholeGroup({ group, query, footer, onClose }: WholeGroupProps): ReactEl
   return (
     <>
       {onClose && (
-        <View style={styles.closeButton}>
-          <Button
-            variant="plain"
-            icon="chevron-back"
-            label={t('search.allResults')}
-            onPress={onClose}
-          />
+        <View style={styles.closeRow}>
+          <View style={styles.closeButton}>
+            <Button
+              variant="plain"
+              icon="chevron-back"
+              label={t('search.allResults')}
+              onPress={onClose}
+            />
+          </View>
         </View>
       )}
       <CardList
@@ -156,10 +158,7 @@ function formatSummary(groups: readonly SearchGroup[], t: TFunction): string {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.sm },
-  closeButton: {
-    flexDirection: 'row',
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    paddingHorizontal: spacing.sm,
-  },
+  closeRow: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  // In Yoga, a Button that is a direct child of the row would grow to the screen's width.
+  closeButton: { flexShrink: 1 },
 });
