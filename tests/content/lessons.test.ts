@@ -42,6 +42,23 @@ function listTitles({ title, sections }: Lesson) {
   return [title, ...sections.map((section) => section.title)];
 }
 
+/** The texts of a figure that the app draws without parsing their marks. */
+function listFigureLabels(block: Block) {
+  switch (block.type) {
+    case 'table':
+      return block.columns;
+    case 'barChart':
+    case 'drawing':
+      return [block.caption];
+    case 'timeline':
+      return block.events.flatMap(({ label, date }) => (date ? [label, date] : [label]));
+    case 'regionDiagram':
+      return block.rows.flat().map(({ name }) => name);
+    default:
+      return [];
+  }
+}
+
 function listMarkup(lesson: Lesson) {
   return listLessonTexts(lesson).flatMap(({ en, ja }) => [en, ja]);
 }
@@ -155,8 +172,11 @@ describe('each lesson', () => {
     ],
     ['has balanced marks', (lesson) => listMarkup(lesson).every(hasValidMarks)],
     [
-      'has no marks in its titles',
-      (lesson) => listTitles(lesson).every(({ en, ja }) => isPlainText(en) && isPlainText(ja)),
+      'has no marks in its titles and figure labels',
+      (lesson) =>
+        [...listTitles(lesson), ...listBlocks(lesson).flatMap(listFigureLabels)].every(
+          ({ en, ja }) => isPlainText(en) && isPlainText(ja),
+        ),
     ],
     [
       'marks key phrases in the same texts of both languages',
