@@ -6,15 +6,14 @@ import { Text } from '../../components/primitives/Text';
 import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
 import type { Question } from '../../utils/content/bank';
-import { countMastery } from '../../utils/study/mastery';
+import { countMastery, MASTERY_STATUSES } from '../../utils/study/mastery';
 
 type TermQuestionsRowProps = { questions: Question[]; onPress: () => void };
 
 export function TermQuestionsRow({ questions, onPress }: TermQuestionsRowProps): ReactElement {
   const { t } = useTranslation();
   const counts = countMastery(questions, useStudySnapshot());
-  const summary = (['known', 'weak', 'unseen'] as const)
-    .filter((status) => counts[`${status}Count`] > 0)
+  const summary = MASTERY_STATUSES.filter((status) => counts[`${status}Count`] > 0)
     .map((status) => t(`mastery.legend.${status}`, counts))
     .join(t('term.separator'));
   return (

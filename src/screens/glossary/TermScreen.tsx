@@ -20,8 +20,8 @@ export function TermScreen({ navigation, route }: ScreenProps<'Term'>): ReactEle
   const bank = useUnlockedBank();
   const fullBank = useFullBank();
   const term = bank.termsById.get(route.params.termId);
-  const lesson = term && fullBank.sectionsById.get(term.sectionId)?.lesson;
   if (!term) return null;
+  const lesson = fullBank.sectionsById.get(term.sectionId)?.lesson;
   const unlockedSection = bank.sectionsById.get(term.sectionId)?.section;
   const questions = bank.questions.filter(({ terms }) => terms.includes(term));
   const listedIds = questions.map(({ id }) => id);
@@ -30,7 +30,11 @@ export function TermScreen({ navigation, route }: ScreenProps<'Term'>): ReactEle
   return (
     <Sheet
       label={term.text}
-      header={<TermHeading term={term} language={language} />}
+      header={
+        <LanguageScope language={language}>
+          <TermHeading term={term} language={language} />
+        </LanguageScope>
+      }
       onClose={closeScreen}
     >
       <LanguageScope language={language}>

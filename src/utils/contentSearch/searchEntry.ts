@@ -13,7 +13,7 @@ export type TermEntry = { type: 'term'; term: Term };
 /** Without `section`, the entry is the lesson's title and introduction. */
 export type LessonEntry = { type: 'lesson'; lesson: Lesson; section?: Section };
 
-export type TopicEntry = { type: 'topic'; topic: Topic };
+type TopicEntry = { type: 'topic'; topic: Topic };
 
 /** `type` is 'memo' when the query matches the question's memo. */
 export type QuestionEntry = { type: 'question' | 'memo'; question: Question; memo?: Memo };

@@ -6,7 +6,7 @@ import type { Term } from '../content/term';
 import { normalizeSearchText, splitSearchWords } from '../search';
 
 /** A word of the query, or several that name a term. Any one of its spellings matches. */
-export type Keyword = {
+type Keyword = {
   spellings: Spelling[];
   namedTerms: Term[];
   /** Which of the index's `entries` have a spelling in their title, and in their body. */

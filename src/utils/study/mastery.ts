@@ -7,7 +7,9 @@ import { countDaysBetween } from '../localDay';
 /** A question goes stale once it is unanswered for more than this multiple of studiedDayCount. */
 const STALE_MULTIPLIER = 3;
 
-export type MasteryStatus = 'known' | 'weak' | 'unseen';
+export const MASTERY_STATUSES = ['known', 'weak', 'unseen'] as const;
+
+export type MasteryStatus = (typeof MASTERY_STATUSES)[number];
 
 export type MasteryCounts = QuestionCounts & Record<`${MasteryStatus}Count`, number>;
 
