@@ -3,12 +3,12 @@ const JAPANESE_CHARACTER = /[ぁ-ヿ一-鿿]/;
 // Hermes has no Intl.Segmenter, and Android's Text has no phrase-based line breaking.
 const PHRASE_BOUNDARY = new RegExp(
   [
-    /(?<=[、。・＋→を])/,
+    /(?<=[、。・＋→を])(?![、。）」])/,
     /(?=[（「『])/,
     // A particle or a verb ending, before a word that does not start with hiragana.
     /(?<=[のにへとでやはがもるたいて]|から|より|[^き]な|[^ぱ]く|[一-鿿]う)(?=[ァ-ヺ一-鿿\dA-Z])/,
     // A particle after a noun, before hiragana that is neither a second particle nor a verb ending.
-    /(?<=[^ぁ-ん][のにが])(?=[あ-ん])(?![はもらりるれっ])/,
+    /(?<=[ァ-ヺー一-鿿）」][のにが])(?=[あ-ん])(?![はもらりるれっ])/,
   ]
     .map(({ source }) => source)
     .join('|'),
