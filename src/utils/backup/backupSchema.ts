@@ -1,24 +1,16 @@
 import * as v from 'valibot';
 
+import { createAnswerLogSchema } from './answerLogSchemaV1';
 import { backupSchemaV1, type BackupV1 } from './backupSchemaV1';
 import { examResultSchemaV2, questionIdsSchema, upgradeExamResultV1 } from './examResultSchema';
+import { isChoiceIndex } from './valuePredicatesV1';
 import type { StudyData } from '../study/studyData';
 
 export type Backup = StudyData & { createdAt: string };
 
-const answerEntriesV1 = backupSchemaV1.entries.answerLog.item.entries;
-
-const answerSchemaV2 = v.pipe(
-  v.object({ ...answerEntriesV1, chosenIndex: v.nullable(answerEntriesV1.chosenIndex) }),
-  v.forward(
-    v.check(({ chosenIndex, correct }) => chosenIndex !== null || !correct),
-    ['chosenIndex'],
-  ),
-);
-
 const backupSchemaV2 = v.object({
   ...backupSchemaV1.entries,
-  answerLog: v.array(answerSchemaV2),
+  answerLog: createAnswerLogSchema(isChosenIndexV2),
   examResults: v.array(examResultSchemaV2),
   viewedPaperQuestionIds: questionIdsSchema,
 });
@@ -28,6 +20,11 @@ export const BACKUP_SCHEMAS: readonly v.GenericSchema<unknown, Backup>[] = [
   v.pipe(backupSchemaV1, v.transform(upgradeBackupV1)),
   backupSchemaV2,
 ];
+
+/** An answer with no choice cannot be correct. */
+function isChosenIndexV2(value: unknown, correct: unknown): value is number | null {
+  return value === null ? correct !== true : isChoiceIndex(value);
+}
 
 function upgradeBackupV1(backup: BackupV1): Backup {
   return {

@@ -1,21 +1,17 @@
 // A released format. Its limits are literals, so that no change to the app's rules can alter it.
 
-import { isExists } from 'date-fns/isExists';
 import * as v from 'valibot';
+
+import { createAnswerLogSchema } from './answerLogSchemaV1';
+import { isChoiceIndex, isCount, isLocalDay, isQuestionId, isTimestamp } from './valuePredicatesV1';
 
 export type BackupV1 = v.InferOutput<typeof backupSchemaV1>;
 
-const SHORTEST_MONTH_LENGTH = 28;
-
-const questionIdSchema = v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/));
-const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const choiceIndexSchema = v.pipe(countSchema, v.maxValue(3));
-const localDaySchema = v.pipe(v.string(), v.isoDate(), v.check(startsWithCalendarDate));
-const timestampSchema = v.pipe(
-  v.string(),
-  v.isoTimestamp(),
-  v.check((text) => startsWithCalendarDate(text) && !Number.isNaN(Date.parse(text))),
-);
+const questionIdSchema = v.custom<string>(isQuestionId);
+const countSchema = v.custom<number>(isCount);
+const choiceIndexSchema = v.custom<number>(isChoiceIndex);
+const localDaySchema = v.custom<string>(isLocalDay);
+const timestampSchema = v.custom<string>(isTimestamp);
 
 const reviewStateSchema = v.object({
   questionId: questionIdSchema,
@@ -31,22 +27,13 @@ const reviewStateSchema = v.object({
   firstAnsweredDay: localDaySchema,
 });
 
-const answerSchema = v.object({
-  questionId: questionIdSchema,
-  chosenIndex: choiceIndexSchema,
-  correct: v.boolean(),
-  answeredAt: timestampSchema,
-  localDay: localDaySchema,
-  mode: v.picklist(['chapter', 'review', 'random', 'bookmarks', 'exam', 'weak_questions']),
-});
-
 const memoSchema = v.object({
   questionId: questionIdSchema,
   text: v.pipe(
     v.string(),
     v.transform((text) => text.replaceAll('\0', '').trim()),
     v.nonEmpty(),
-    v.check((text) => Array.from(text).length <= 1000),
+    v.check((text) => text.length <= 1000 || Array.from(text).length <= 1000),
   ),
   updatedAt: timestampSchema,
 });
@@ -83,7 +70,7 @@ export const backupSchemaV1 = v.object({
   memos: createUniqueRowsSchema(memoSchema),
   bookmarks: createUniqueRowsSchema(bookmarkSchema),
   examResults: v.array(examResultSchema),
-  answerLog: v.array(answerSchema),
+  answerLog: createAnswerLogSchema(isChoiceIndex),
 });
 
 function createUniqueRowsSchema<Row extends { questionId: string }>(
@@ -93,11 +80,4 @@ function createUniqueRowsSchema<Row extends { questionId: string }>(
     v.array(rowSchema),
     v.check((rows) => new Set(rows.map((row) => row.questionId)).size === rows.length),
   );
-}
-
-/** The ISO patterns accept any day up to 31 in any month. */
-function startsWithCalendarDate(text: string): boolean {
-  const day = Number(text.slice(8, 10));
-  if (day <= SHORTEST_MONTH_LENGTH) return true;
-  return isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day);
 }
