@@ -13,6 +13,7 @@ type TimedAnswer = ModelAnswer & { localDay: string; timeMs: number };
 type LogEntry = TimedAnswer & {
   /** Differs from `localDay` for an answer that waited in an exam. */
   loggedDay: string;
+  loggedTimeMs: number;
   isSuperseded: boolean;
   isAfterFutureAnswer: boolean;
   isExam: boolean;
@@ -72,6 +73,7 @@ export class StudyModel {
         return {
           ...answer,
           loggedDay: this.getToday(),
+          loggedTimeMs: Date.now(),
           isSuperseded: answer.timeMs < latestTimeMs && latestTimeMs <= Date.now(),
           isAfterFutureAnswer: this.isFutureDated(answer.questionId),
           isExam,
@@ -102,13 +104,27 @@ export class StudyModel {
     ).length;
   }
 
+  /** Orders one question's entries as they were answered, not as they were submitted. */
+  listQuestionEntries(questionId: string) {
+    const entries: LogEntry[] = [];
+    for (const entry of this.data.answerLog) {
+      if (entry.questionId !== questionId) continue;
+      const entryIndex = entry.isSuperseded
+        ? entries.findIndex(({ timeMs }) => timeMs > entry.timeMs && timeMs <= entry.loggedTimeMs)
+        : entries.length;
+      entries.splice(entryIndex, 0, entry);
+    }
+    return entries;
+  }
+
   /** Returns the result of replayMastery for each answered question. */
   listMasteryCases() {
     const today = getEpochDay(this.getToday());
     return Object.keys(this.countAnswersBy('questionId')).map((questionId) => {
-      const answers = this.data.answerLog
-        .filter((entry) => entry.questionId === questionId)
-        .map((entry) => ({ ...entry, epochDay: getEpochDay(entry.localDay) }));
+      const answers = this.listQuestionEntries(questionId).map((entry) => ({
+        ...entry,
+        epochDay: getEpochDay(entry.localDay),
+      }));
       const isDue = this.getDueEpochDay(questionId) <= today;
       return { questionId, ...replayMastery(answers, today, isDue) };
     });

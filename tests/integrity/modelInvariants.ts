@@ -30,17 +30,20 @@ export function getExamQuestionIds(stores: Stores) {
 
 function assertRowsMatchModel(model: StudyModel, { device: { database } }: HeadlessApp) {
   const answerLog = database
-    .getRows('AnswerLog')
+    .selectRows('SELECT * FROM AnswerLog ORDER BY questionId, id')
     .map(({ questionId, correct, localDay, mode }) => ({
       questionId,
       isCorrect: correct === 1,
       localDay,
       isExam: mode === 'exam',
     }));
+  const modelLog = Object.keys(model.countAnswersBy('questionId'))
+    .sort()
+    .flatMap((questionId) => model.listQuestionEntries(questionId));
   const bookmarkedIds = database.getRows('Bookmark').map((row) => row.questionId);
   const productIds = database.getRows('Entitlement').map((row) => row.productId);
 
-  expect(model.data.answerLog).toMatchObject(answerLog);
+  expect(modelLog).toMatchObject(answerLog);
   expect(new Set(bookmarkedIds)).toEqual(new Set(model.data.bookmarkedIds));
   expect(new Set(productIds)).toEqual(model.ownedProductIds);
 }

@@ -11,7 +11,7 @@ import {
   type ReviewState,
 } from '../../utils/study/reviewState';
 import { calculateStreak, reconcileStreak } from '../../utils/study/streak';
-import { insertAnswers, selectAnsweredIds } from '../database/answerLog';
+import { insertAnswers, insertSupersededAnswer, selectAnsweredIds } from '../database/answerLog';
 import type { SqlConnection } from '../database/connection';
 import { selectQuestionHistories } from '../database/questionHistories';
 import { upsertReviewStates } from '../database/reviewStates';
@@ -35,6 +35,7 @@ export async function writeAnswers(
 
   const today = getLocalDay(now);
   const changedStates: ReviewState[] = [];
+  const appendedAnswers: Answer[] = [];
   const answerCountsByDay = new Map(progress.answerCountsByDay);
   let { streak } = progress;
   for (const localDay of new Set(answers.map((answer) => answer.localDay).sort())) {
@@ -44,12 +45,16 @@ export async function writeAnswers(
     for (const answer of dayAnswers) {
       const storedState = progress.reviewStates.get(answer.questionId);
       const previousState = storedState && rebaseReviewState(storedState, today);
-      if (!previousState && !shouldCreateReviewState(answer, bank)) continue;
-      changedStates.push(
-        previousState && isSuperseded(answer, previousState, now)
-          ? countSupersededAnswer(previousState, answer)
-          : calculateReviewState(previousState, answer, !answeredIds.has(answer.questionId)),
-      );
+      if (previousState && isSuperseded(answer, previousState, now)) {
+        changedStates.push(countSupersededAnswer(previousState, answer));
+        await insertSupersededAnswer(connection, answer, now);
+        continue;
+      }
+      appendedAnswers.push(answer);
+      if (previousState || shouldCreateReviewState(answer, bank)) {
+        const isFirstAnswerOfDay = !answeredIds.has(answer.questionId);
+        changedStates.push(calculateReviewState(previousState, answer, isFirstAnswerOfDay));
+      }
     }
     answerCountsByDay.set(localDay, (answerCountsByDay.get(localDay) ?? 0) + dayAnswers.length);
     streak = calculateStreak(streak, localDay);
@@ -57,7 +62,7 @@ export async function writeAnswers(
   const hasNewStudyDay = answerCountsByDay.size > progress.answerCountsByDay.size;
   if (hasNewStudyDay) streak = reconcileStreak({ streak, answerCountsByDay }, today);
 
-  await insertAnswers(connection, answers);
+  await insertAnswers(connection, appendedAnswers);
   await upsertReviewStates(connection, changedStates);
   if (streak !== progress.streak) await replaceStreak(connection, streak);
   const changedHistories = await selectQuestionHistories(

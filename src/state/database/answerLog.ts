@@ -22,6 +22,24 @@ export function insertAnswers(connection: SqlConnection, answers: Answer[]): Pro
   return upsertRows(connection, table, answers);
 }
 
+/**
+ * Logs `answer` before those that its question received between `answer` and `now`, so that each
+ * question's rows stay in the order in which they were answered.
+ */
+export async function insertSupersededAnswer(
+  connection: SqlConnection,
+  answer: Answer,
+  now: Date,
+): Promise<void> {
+  const clause = `WHERE questionId = ?1 AND id >= (
+    SELECT min(id) FROM AnswerLog WHERE questionId = ?1 AND answeredAt > ?2 AND answeredAt <= ?3
+  )`;
+  const parameters = [answer.questionId, answer.answeredAt, now.toISOString()];
+  const laterAnswers = await selectRows(connection, table, `${clause} ORDER BY id`, parameters);
+  await connection.runAsync(`DELETE FROM AnswerLog ${clause}`, parameters);
+  await insertAnswers(connection, [answer, ...laterAnswers]);
+}
+
 export function replaceAnswerLog(
   connection: SqlConnection,
   answers: Answer[],

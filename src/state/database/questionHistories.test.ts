@@ -61,14 +61,6 @@ describe('selectQuestionHistories', () => {
     expect(history?.remainingCorrectDayCount).toBe(expectedCount);
   });
 
-  it('does not count an older exam answer that was submitted after the miss', async () => {
-    const examAnswers = createCorrect(-7).map((answer): Answer => ({ ...answer, mode: 'exam' }));
-
-    const { history } = await selectHistory([createWrong(0), examAnswers]);
-
-    expect(history).toMatchObject({ lastAnsweredDay: '2027-10-10', remainingCorrectDayCount: 2 });
-  });
-
   it('leaves an earlier answer dated a year ahead out of studiedDayCount', async () => {
     const { history } = await selectHistory([createCorrect(365, -1, 0)]);
 

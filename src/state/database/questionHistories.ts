@@ -11,8 +11,7 @@ type HistoryRow = Omit<QuestionHistory, 'isLastAnswerCorrect'> & { isLastAnswerC
  * Every subquery is an index seek, so the cost does not grow with the log.
  *
  * When localDay decreases along the log by more than time zones explain, the clock was corrected,
- * and log order decides. Exam rows are the exception: they are logged at submission with the
- * localDay of the tap, so they can be older than the rows before them.
+ * and log order decides.
  */
 const SELECT_HISTORIES_SQL = `
   WITH LastIds AS MATERIALIZED (
@@ -36,17 +35,14 @@ const SELECT_HISTORIES_SQL = `
       SELECT count(*) FROM (
         SELECT DISTINCT localDay FROM AnswerLog INDEXED BY AnswerLogByOutcome
         WHERE questionId = LastIds.questionId AND correct = 1 AND id > lastMissId
-          AND (localDay > LastMiss.localDay OR (mode <> 'exam'
-            AND localDay < date(LastMiss.localDay, '-${MAX_TIME_ZONE_DIFFERENCE_DAYS} days')))
+          AND (localDay > LastMiss.localDay
+            OR localDay < date(LastMiss.localDay, '-${MAX_TIME_ZONE_DIFFERENCE_DAYS} days'))
         LIMIT ${REQUIRED_CORRECT_DAY_COUNT}
       )
     )) AS remainingCorrectDayCount
   FROM LastIds
-  JOIN AnswerLog AS LastRow ON LastRow.id = max(ifnull(lastMissId, 0), ifnull(lastCorrectId, 0))
-  JOIN AnswerLog AS LastAnswer ON LastAnswer.id = iif(LastRow.mode <> 'exam', LastRow.id, (
-    SELECT id FROM AnswerLog WHERE questionId = LastIds.questionId
-    ORDER BY localDay DESC, id DESC LIMIT 1
-  ))
+  JOIN AnswerLog AS LastAnswer
+    ON LastAnswer.id = max(ifnull(lastMissId, 0), ifnull(lastCorrectId, 0))
   LEFT JOIN AnswerLog AS LastMiss ON LastMiss.id = lastMissId
   LEFT JOIN ReviewState ON ReviewState.questionId = LastIds.questionId`;
 

@@ -59,7 +59,13 @@ export function isSuperseded(answer: Answer, state: ReviewState, now: Date): boo
 
 /** Keeps the schedule and `lastAnsweredAt`, which belong to the later answer. */
 export function countSupersededAnswer(state: ReviewState, answer: Answer): ReviewState {
-  return { ...calculateReviewState(state, answer, false), lastAnsweredAt: state.lastAnsweredAt };
+  const countedState = {
+    ...calculateReviewState(state, answer, false),
+    lastAnsweredAt: state.lastAnsweredAt,
+  };
+  return answer.localDay < state.firstAnsweredDay
+    ? { ...countedState, firstAnsweredDay: answer.localDay, isFirstAttemptCorrect: answer.correct }
+    : countedState;
 }
 
 /** Returns the states of the seen questions among `questions`, in the same order. */
