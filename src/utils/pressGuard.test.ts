@@ -23,7 +23,13 @@ describe('createPressGuard', () => {
   ])('while a handler is pending, accepts=%s a press %s', async (expectedResult, _name, point) => {
     const tryPress = startPress(() => new Promise(() => {}));
 
-    expect(await tryPress(5000, point)).toBe(expectedResult);
+    expect(await tryPress(1000, point)).toBe(expectedResult);
+  });
+
+  it('accepts a press at the same point if the handler never settles', async () => {
+    const tryPress = startPress(() => new Promise(() => {}));
+
+    expect(await tryPress(2000, POINT)).toBe(true);
   });
 
   it('drops a press without coordinates within the timeout', async () => {

@@ -1,4 +1,6 @@
 export const DOUBLE_TAP_TIMEOUT_MS = 350;
+/** A handler can wait for the store or a system sheet indefinitely. */
+const PENDING_TIMEOUT_MS = 2000;
 /** Less than the distance between the centers of two adjacent controls. */
 const DOUBLE_TAP_RADIUS = 40;
 
@@ -10,8 +12,9 @@ export type Point = { x: number; y: number };
  */
 export type PressGuard = {
   /**
-   * Calls `handler`, unless `point` is near the previous press and that press's handler is still
-   * pending or settled within DOUBLE_TAP_TIMEOUT_MS. Without a `point`, only the timeout applies.
+   * Calls `handler`, unless `point` is near the previous press and that press's handler has been
+   * pending for under PENDING_TIMEOUT_MS or settled within DOUBLE_TAP_TIMEOUT_MS. Without a
+   * `point`, only DOUBLE_TAP_TIMEOUT_MS applies.
    */
   runPress: (handler: () => unknown, point?: Point) => void;
   /** Starts the timeout at every point, for a change that no press in the app caused. */
@@ -28,9 +31,10 @@ export function createPressGuard(getMonotonicMs: () => number): PressGuard {
   let lastPress: Press = { isPending: false, timeMs: -Infinity };
 
   function isSecondTap(point?: Point): boolean {
-    const isRecent = getMonotonicMs() - lastPress.timeMs < DOUBLE_TAP_TIMEOUT_MS;
-    if (!point || !lastPress.point) return isRecent;
-    return isWithinDoubleTapRadius(point, lastPress.point) && (isRecent || lastPress.isPending);
+    const elapsedMs = getMonotonicMs() - lastPress.timeMs;
+    if (!point || !lastPress.point) return elapsedMs < DOUBLE_TAP_TIMEOUT_MS;
+    const timeoutMs = lastPress.isPending ? PENDING_TIMEOUT_MS : DOUBLE_TAP_TIMEOUT_MS;
+    return isWithinDoubleTapRadius(point, lastPress.point) && elapsedMs < timeoutMs;
   }
 
   function runPress(handler: () => unknown, point?: Point): void {
