@@ -116,6 +116,16 @@ describe('scheduleReminders', () => {
     expect(pendingRequests).toHaveLength(2);
   });
 
+  it('sends the notifications again that a clock set ahead has fired', async () => {
+    const reminders = createNotificationReminders();
+    await reminders.scheduleReminders('20:00', BODIES);
+    pendingRequests = [];
+
+    await reminders.scheduleReminders('20:00', BODIES);
+
+    expect(pendingRequests).toHaveLength(2);
+  });
+
   it('replaces the previous schedule', async () => {
     const reminders = createNotificationReminders();
     await reminders.scheduleReminders('20:00', BODIES);

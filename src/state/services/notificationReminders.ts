@@ -18,46 +18,35 @@ export function createNotificationReminders(): Reminders {
   });
 
   // Each launch sends every request again: a force stop clears Android's alarms, not its list.
-  let signaturesById: Map<string, string | null> | undefined;
+  const signaturesById = new Map<string, string>();
 
   /** Overwrites by identifier, so an interrupted rebuild leaves the other days intact. */
   async function scheduleReminders(
     reminderTime: string,
     notificationBodies: NotificationBody[],
   ): Promise<void> {
-    const signatures = (signaturesById ??= await prepareSchedule());
-    const obsoleteIds = new Set(signatures.keys());
+    if (signaturesById.size === 0) await createChannel();
+    // The system's list is read each time: a clock that was set ahead has fired every request.
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    const obsoleteIds = new Set(requests.map(({ identifier }) => identifier));
     // The requests are sent together, since a backgrounded app can be suspended between two.
     const updates = notificationBodies.map(async ({ fireDay, text }) => {
       const date = getFireDate(fireDay, reminderTime);
       // iOS rejects a date that has passed since the bodies were built.
       if (date.getTime() <= Date.now()) return;
-      obsoleteIds.delete(fireDay);
+      const isScheduled = obsoleteIds.delete(fireDay);
       const signature = `${date.getTime()} ${text}`;
-      if (signatures.get(fireDay) === signature) return;
+      if (isScheduled && signaturesById.get(fireDay) === signature) return;
       await scheduleNotification(fireDay, date, text);
-      signatures.set(fireDay, signature);
+      signaturesById.set(fireDay, signature);
     });
     await Promise.all(updates);
     for (const identifier of obsoleteIds) {
       await Notifications.cancelScheduledNotificationAsync(identifier);
-      signatures.delete(identifier);
     }
   }
 
-  function cancelReminders(): Promise<void> {
-    signaturesById = undefined;
-    return Notifications.cancelAllScheduledNotificationsAsync();
-  }
-
   return { scheduleReminders, cancelReminders, dismissReminders, getPermission, requestPermission };
-}
-
-/** Returns the pending requests of earlier launches, each with an unknown signature. */
-async function prepareSchedule(): Promise<Map<string, string | null>> {
-  await createChannel();
-  const requests = await Notifications.getAllScheduledNotificationsAsync();
-  return new Map(requests.map(({ identifier }) => [identifier, null]));
 }
 
 async function scheduleNotification(identifier: string, date: Date, body: string): Promise<void> {
@@ -66,6 +55,10 @@ async function scheduleNotification(identifier: string, date: Date, body: string
     content: { body, sound: true },
     trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
   });
+}
+
+function cancelReminders(): Promise<void> {
+  return Notifications.cancelAllScheduledNotificationsAsync();
 }
 
 function dismissReminders(): Promise<void> {
