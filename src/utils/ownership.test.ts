@@ -34,6 +34,7 @@ describe('an omitted product', () => {
     { dayOffsets: [0, 365], expectedCount: 1 },
     { dayOffsets: [0, 1, 2, 3, 13.99], expectedCount: 1 },
     { dayOffsets: [365, 0, 1], expectedCount: 1 },
+    { dayOffsets: [-365, 0, 1], expectedCount: 1 },
     { dayOffsets: [0, 0, 14], expectedCount: 0 },
   ])(
     'leaves $expectedCount entitlements after days $dayOffsets',

@@ -1,5 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import {
   createEntitlement,
   findProduct,
@@ -8,12 +6,13 @@ import {
   type ProductId,
   type Purchase,
 } from './entitlements';
+import { DAY_MS } from './localDay';
 
 // Both stores sometimes omit an owned product, and on Play a refund appears only as an omission.
 const RELOCK_OMISSION_COUNT = 3;
-const RELOCK_OMISSION_SPAN_MS = 14 * millisecondsInDay;
+const RELOCK_OMISSION_SPAN_MS = 14 * DAY_MS;
 
-const PENDING_TIMEOUT_MS = 3 * millisecondsInDay;
+const PENDING_TIMEOUT_MS = 3 * DAY_MS;
 
 export type PendingPurchase = { productId: ProductId; startedAt: string };
 
@@ -100,6 +99,8 @@ export function applyRestoreReply(
 
 /** Returns null once the omissions amount to a revocation. */
 function recordOmission(entitlement: Entitlement, now: Date): Entitlement | null {
+  // A clock that is behind would start the span early.
+  if (now.toISOString() < entitlement.verifiedAt) return entitlement;
   const omissionCount = entitlement.omissionCount + 1;
   const firstOmittedAt = entitlement.firstOmittedAt ?? now.toISOString();
   const spanMs = now.getTime() - Date.parse(firstOmittedAt);
