@@ -64,6 +64,21 @@ describe('a backup round trip', () => {
 
     expect(await submitExam(stores)).toMatchObject({ paperId: 1, practicedCount: 2 });
   });
+
+  it('accepts a retake from which an update removed a question', async () => {
+    const { device, stores } = await openOwnedApp();
+    await startExam(stores, 1);
+    device.database.sqlite.run(
+      `UPDATE MockExam
+       SET previouslyViewedCount = 100, items = json_set(items, '$[0].questionId', 'removed')`,
+    );
+    const app = { device, stores: await openStores(device) };
+    await submitExam(app.stores);
+
+    await importFileText(app, await exportFileText(app));
+
+    expect(app.stores.exam.getState().results).toMatchObject([{ practicedCount: 99 }]);
+  });
 });
 
 describe('a reset', () => {

@@ -165,7 +165,12 @@ export function calculateChapterScores(
 export function restrictExamToBank(exam: MockExam, bank: Bank): MockExam | null {
   const items = exam.items.filter(({ questionId }) => bank.questionsById.has(questionId));
   if (items.length === 0) return null;
-  return { ...exam, items, currentIndex: Math.min(exam.currentIndex, items.length - 1) };
+  return {
+    ...exam,
+    items,
+    currentIndex: Math.min(exam.currentIndex, items.length - 1),
+    previouslyViewedCount: Math.min(exam.previouslyViewedCount, items.length),
+  };
 }
 
 /** Formats as `M:SS`, rounded up so that a countdown shows 0:00 only when it has expired. */
