@@ -5,12 +5,15 @@ import {
   answerQuestion,
   answerQuestions,
   getButton,
+  getChoice,
   getDisplayedQuestion,
   pressButton,
+  queryButton,
 } from '../support/interactions';
 import { findAncestor, reportLayout } from '../support/layout';
 import { renderExam, submitExam } from '../support/mockExam';
 import { advanceTime, waitForIdle } from '../support/renderApp';
+import { DISTANT_POINT, tapControl } from '../support/taps';
 
 const ROW_HEIGHT = 52;
 const VIEWPORT_HEIGHT = 3 * ROW_HEIGHT;
@@ -71,6 +74,17 @@ describe('the open grid', () => {
     await pressButton('Go back');
 
     expect(getDisplayedQuestion().id).toBe('c1-005');
+  });
+
+  it('warns of no blanks if "Submit" was pressed while the last answer was being saved', async () => {
+    await renderExam({ correctCount: 19, currentIndex: 19 });
+
+    tapControl(getChoice('correct'), DISTANT_POINT);
+    tapControl(getButton('Submit'));
+    await waitForIdle();
+
+    expect(queryButton('Answer them')).toBeNull();
+    expect(getButton('Submit exam')).toBeOnTheScreen();
   });
 
   it('gives way to the result when time runs out', async () => {

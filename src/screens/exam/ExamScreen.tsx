@@ -12,7 +12,11 @@ import { Screen } from '../../components/primitives/Screen';
 import { useTranslation } from '../../components/translation';
 import { moveToExamItem, submitExam } from '../../state/actions/mockExam';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { getNextOverviewStep, type OverviewStep } from '../../utils/exam/examOverview';
+import {
+  getNextOverviewStep,
+  resolveOverviewStep,
+  type OverviewStep,
+} from '../../utils/exam/examOverview';
 import { getTimeLimitMs, listBlankIndexes } from '../../utils/exam/mockExam';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -103,7 +107,8 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
   );
 
   if (overviewStep) {
-    const hasBlanksWarning = overviewStep === 'confirmBlanks';
+    const step = resolveOverviewStep(exam, overviewStep);
+    const hasBlanksWarning = step === 'confirmBlanks';
     const actions = (
       <ConfirmActions
         cancelLabel={hasBlanksWarning ? t('exam.answerBlanks') : t('exam.keepGoing')}
@@ -114,7 +119,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
     );
     return (
       <Screen isScrollable={false} header={header} footer={actions}>
-        <ExamOverview exam={exam} step={overviewStep} onSelect={selectGridItem} />
+        <ExamOverview exam={exam} step={step} onSelect={selectGridItem} />
       </Screen>
     );
   }

@@ -13,6 +13,11 @@ export function getNextOverviewStep(
   return step === null && exam.items.some((item) => item.isFlagged) ? 'confirmFlags' : null;
 }
 
+/** The answer to the last blank can commit after `step` was chosen. */
+export function resolveOverviewStep(exam: MockExam, step: OverviewStep): OverviewStep {
+  return step === 'confirmBlanks' && countBlankItems(exam) === 0 ? 'browse' : step;
+}
+
 /** Returns the index of the item that the grid opens at. */
 export function getOverviewIndex(exam: MockExam, step: OverviewStep): number {
   return step === 'browse'
