@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { screen } from '@testing-library/react-native';
 
+import { allowConsoleOutput } from '../support/consoleGuard';
 import { pressButton } from '../support/interactions';
+import { pressLink } from '../support/lessons';
 import { renderApp } from '../support/renderApp';
 
 // The build supplies both values. This factory runs before AboutScreen reads process.env.
@@ -9,14 +10,16 @@ jest.mock('expo-constants', () => {
   process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = 'https://example.com/privacy';
   return { __esModule: true, default: { expoConfig: { version: '2.3.4' } } };
 });
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+
+async function renderAbout() {
+  const device = await renderApp();
+  await pressButton('Settings');
+  await pressButton('About Kamosu');
+  return device;
+}
 
 describe('About', () => {
-  beforeEach(async () => {
-    await renderApp();
-    await pressButton('Settings');
-    await pressButton('About Kamosu');
-  });
+  beforeEach(() => renderAbout());
 
   it("shows the app config's version", () => {
     expect(screen.getByText('Version 2.3.4')).toBeOnTheScreen();
@@ -35,12 +38,6 @@ describe('About', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it("links to the publisher's privacy policy", () => {
-    fireEvent.press(screen.getByRole('link', { name: 'Privacy policy' }));
-
-    expect(openURL).toHaveBeenCalledWith('https://example.com/privacy');
-  });
-
   it.each([
     ['Fraunces', /The Fraunces Project Authors.*SIL OPEN FONT LICENSE/],
     ['Inter', /The Inter Project Authors.*SIL OPEN FONT LICENSE/],
@@ -51,5 +48,25 @@ describe('About', () => {
     await pressButton(fontName);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('the privacy policy link', () => {
+  it("opens the publisher's page", async () => {
+    const { openUrl } = await renderAbout();
+
+    await pressLink('Privacy policy');
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/privacy');
+  });
+
+  it('says when no browser opens', async () => {
+    allowConsoleOutput(/Injected fault/);
+    const { openUrl } = await renderAbout();
+    openUrl.mockRejectedValue(new Error('Injected fault'));
+
+    await pressLink('Privacy policy');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't open the page/);
   });
 });

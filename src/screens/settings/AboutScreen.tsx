@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +13,8 @@ import { Text } from '../../components/primitives/Text';
 import { createStylesHook } from '../../components/theme/theme';
 import { radius, spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
+import { openSourceUrl } from '../../state/actions/sources';
+import { useStores } from '../../state/storesContext';
 import { ScreenHeader } from '../shared/ScreenHeader';
 
 const SECTIONS = ['unofficial', 'questions', 'medical', 'privacy'] as const;
@@ -24,6 +25,7 @@ const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const stores = useStores();
   return (
     <Screen header={<ScreenHeader title={t('about.title')} />}>
       <View style={styles.banner}>
@@ -54,7 +56,7 @@ export function AboutScreen(): ReactElement {
             role="link"
             icon="open-outline"
             title={t('about.privacyPolicy')}
-            onPress={() => openURL(PRIVACY_POLICY_URL)}
+            onPress={() => openSourceUrl(stores, PRIVACY_POLICY_URL)}
           />
         </RowCard>
       ) : null}
