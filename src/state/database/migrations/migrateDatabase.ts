@@ -1,10 +1,9 @@
 import { VERSION_1_SQL } from './version1';
 import { VERSION_2_SQL } from './version2';
-import { VERSION_2_PAPERS_SQL } from './version2Papers';
 import type { SqlConnection } from '../connection';
 
 /** Entry N upgrades `user_version` N to N + 1. Append only: a released entry never changes. */
-const MIGRATIONS: readonly string[] = [VERSION_1_SQL, VERSION_2_SQL + VERSION_2_PAPERS_SQL];
+const MIGRATIONS: readonly string[] = [VERSION_1_SQL, VERSION_2_SQL];
 
 export class NewerDatabaseError extends Error {
   constructor(storedVersion: number) {

@@ -32,6 +32,12 @@ export const VERSION_2_SQL = `
   END)
   WHERE source ->> 'type' = 'topic';
 
+  ALTER TABLE MockExam ADD COLUMN paperId INTEGER CHECK (paperId >= 1);
+  ALTER TABLE MockExam ADD COLUMN previouslyViewedCount INTEGER NOT NULL DEFAULT 0
+    CHECK (previouslyViewedCount >= 0);
+
+  CREATE TABLE ViewedPaperQuestion (questionId TEXT PRIMARY KEY) STRICT;
+
   ALTER TABLE ExamResult ADD COLUMN paperId INTEGER CHECK (paperId >= 1);
   ALTER TABLE ExamResult ADD COLUMN flaggedQuestionIds TEXT NOT NULL DEFAULT '[]'
     CHECK (json_valid(flaggedQuestionIds));
