@@ -2,7 +2,7 @@ import { getFullBank, getUnlockedBank } from './selectors';
 import { useScreenStore, useStores } from './storesContext';
 import type { Bank } from '../utils/content/bank';
 import { combineFlags, type EntitlementFlags } from '../utils/entitlements';
-import { addExamAnswerCounts, getTimeLimitMs } from '../utils/exam/mockExam';
+import { addExamAnswerCounts } from '../utils/exam/mockExam';
 import type { LocalDay } from '../utils/localDay';
 import { sumNumbers } from '../utils/math';
 import type { Settings } from '../utils/settings';
@@ -57,11 +57,4 @@ export function useCurrentStreak(): number {
 export function useAnswerCount(): number {
   const countsByDay = useScreenStore(useStores().progress, (state) => state.answerCountsByDay);
   return sumNumbers([...countsByDay.values()]);
-}
-
-/** Returns 0 when no exam is in progress. */
-export function useRemainingExamMs(): number {
-  return useScreenStore(useStores().exam, ({ exam, elapsedMs }) =>
-    exam ? getTimeLimitMs(exam.type) - elapsedMs : 0,
-  );
 }

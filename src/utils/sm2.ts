@@ -1,7 +1,7 @@
 export type ReviewSchedule = { easiness: number; repetitions: number; intervalDays: number };
 
 export const INITIAL_SCHEDULE: ReviewSchedule = { easiness: 2.5, repetitions: 0, intervalDays: 0 };
-export const MIN_EASINESS = 1.3;
+const MIN_EASINESS = 1.3;
 /** Uncapped, 17 correct days in a row give a five-digit year. */
 export const MAX_INTERVAL_DAYS = 36_500;
 

@@ -28,7 +28,7 @@ export function createPaperResult(
 }
 
 /** The first `correctCount` items are correct, and the rest are wrong. */
-export function createScoredItems(questionIds: string[], correctCount: number): ScoredItem[] {
+function createScoredItems(questionIds: string[], correctCount: number): ScoredItem[] {
   return questionIds.map((questionId, itemIndex) => {
     const { correctIndex } = createQuestionEntry(questionId);
     const isCorrect = itemIndex < correctCount;

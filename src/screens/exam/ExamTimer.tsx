@@ -5,7 +5,7 @@ import { AccessibilityInfo, AppState, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/primitives/Chip';
 import { useTranslation } from '../../components/translation';
 import { runExamTimer } from '../../state/actions/examTimer';
-import { useRemainingExamMs } from '../../state/hooks';
+import { useRemainingExamMs } from '../../state/examHooks';
 import { useStores } from '../../state/storesContext';
 import { formatDuration } from '../../utils/exam/mockExam';
 

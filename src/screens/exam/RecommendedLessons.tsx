@@ -6,7 +6,7 @@ import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { useTranslation } from '../../components/translation';
 import { useUnlockedBank } from '../../state/hooks';
 import type { Question } from '../../utils/content/bank';
-import { recommendLessons } from '../../utils/exam/examResult';
+import { recommendLessons } from '../../utils/study/lessonRecommendations';
 import { useLessonNavigation } from '../shared/useLessonNavigation';
 
 export function RecommendedLessons({ misses }: { misses: Question[] }): ReactElement | null {

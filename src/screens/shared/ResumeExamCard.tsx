@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { UnlockLink } from './UnlockLink';
 import { ResumeCard } from '../../components/home/ResumeCard';
 import { useTranslation } from '../../components/translation';
-import { useRemainingExamMs } from '../../state/hooks';
+import { useRemainingExamMs } from '../../state/examHooks';
 import { useIsExamLocked } from '../../state/locking';
 import { useScreenStore, useStores } from '../../state/storesContext';
 import { countBlankItems, formatDuration } from '../../utils/exam/mockExam';

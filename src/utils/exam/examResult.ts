@@ -6,7 +6,6 @@ import {
   type ScoredItem,
 } from './mockExam';
 import type { Bank, Question } from '../content/bank';
-import type { Lesson } from '../content/lesson';
 import { createAnswer, type Answer } from '../study/answer';
 import type { ReviewStates } from '../study/reviewState';
 
@@ -16,10 +15,6 @@ export type ResultItem = ScoredItem & {
   questionNumber: number;
   isFlagged: boolean;
 };
-
-export type LessonRecommendation = { lesson: Lesson; missedCount: number };
-
-const RECOMMENDED_LESSON_COUNT = 3;
 
 export function scoreExam(
   exam: MockExam,
@@ -78,28 +73,4 @@ export function listMissedThenFlagged(items: readonly ResultItem[]): ResultItem[
     ...items.filter((item) => !item.isCorrect),
     ...items.filter((item) => item.isCorrect && item.isFlagged),
   ];
-}
-
-/** Returns the lessons that teach the most of `missedQuestions`. A tie goes to the weaker chapter. */
-export function recommendLessons(
-  missedQuestions: readonly Question[],
-  bank: Bank,
-): LessonRecommendation[] {
-  const missedLessons = missedQuestions.map(
-    ({ sectionId }) => bank.sectionsById.get(sectionId)?.lesson,
-  );
-  const countChapterMisses = ({ topic }: Lesson): number =>
-    missedQuestions.filter(({ chapter }) => chapter === topic.chapterId).length;
-  return bank.lessons
-    .map((lesson) => ({
-      lesson,
-      missedCount: missedLessons.filter((other) => other === lesson).length,
-    }))
-    .filter(({ missedCount }) => missedCount > 0)
-    .sort(
-      (first, second) =>
-        second.missedCount - first.missedCount ||
-        countChapterMisses(second.lesson) - countChapterMisses(first.lesson),
-    )
-    .slice(0, RECOMMENDED_LESSON_COUNT);
 }

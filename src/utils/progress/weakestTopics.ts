@@ -1,5 +1,6 @@
-import { getTopicQuestions, type Bank, type Question, type Topic } from '../content/bank';
+import { getTopicQuestions, type Topic } from '../content/bank';
 import type { Lesson } from '../content/lesson';
+import { recommendLessons } from '../study/lessonRecommendations';
 import { getMasteryStatus } from '../study/mastery';
 import type { StudySnapshot } from '../study/studySource';
 
@@ -35,15 +36,6 @@ export function findWeakestTopics(snapshot: StudySnapshot): WeakTopic[] {
     .slice(0, WEAKEST_TOPIC_COUNT)
     .map(({ weakQuestions, ...entry }) => ({
       ...entry,
-      lesson: findBestLesson(bank, weakQuestions),
+      lesson: recommendLessons(weakQuestions, bank)[0]?.lesson,
     }));
-}
-
-function findBestLesson(bank: Bank, questions: readonly Question[]): Lesson | undefined {
-  const lessons = questions.map(({ sectionId }) => bank.sectionsById.get(sectionId)?.lesson);
-  const countOccurrences = (lesson?: Lesson): number =>
-    lessons.filter((otherLesson) => otherLesson === lesson).length;
-  return [...new Set(lessons)].sort(
-    (first, second) => countOccurrences(second) - countOccurrences(first),
-  )[0];
 }

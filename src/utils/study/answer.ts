@@ -1,16 +1,7 @@
 import { CHOICE_INDEXES, type Question } from '../content/bank';
 import { getLocalDay, type LocalDay } from '../localDay';
 
-export const ANSWER_MODES = [
-  'chapter',
-  'review',
-  'random',
-  'bookmarks',
-  'exam',
-  'weak_questions',
-] as const;
-
-export type AnswerMode = (typeof ANSWER_MODES)[number];
+export type AnswerMode = 'chapter' | 'review' | 'random' | 'bookmarks' | 'exam' | 'weak_questions';
 
 /** One row of the answer log. */
 export type Answer = {

@@ -1,7 +1,6 @@
 import {
   addLocalDays,
   countDaysBetween,
-  DAY_MS,
   MAX_TIME_ZONE_DIFFERENCE_DAYS,
   type LocalDay,
 } from '../localDay';
@@ -64,13 +63,14 @@ function findCurrentRun(
 
 function listRuns(studyDays: LocalDay[]): Run[] {
   const runs: Run[] = [];
-  let previousTime = -Infinity;
-  for (const lastStudyDay of [...studyDays].sort()) {
-    // A date without a time parses as UTC, where every day has the same length.
-    const time = Date.parse(lastStudyDay);
-    const previousRun = time - previousTime === DAY_MS ? runs.pop() : undefined;
-    runs.push({ current: (previousRun?.current ?? 0) + 1, lastStudyDay });
-    previousTime = time;
+  for (const studyDay of [...studyDays].sort()) {
+    const lastRun = runs.at(-1);
+    if (lastRun && countDaysBetween(lastRun.lastStudyDay, studyDay) === 1) {
+      lastRun.current += 1;
+      lastRun.lastStudyDay = studyDay;
+    } else {
+      runs.push({ current: 1, lastStudyDay: studyDay });
+    }
   }
   return runs;
 }

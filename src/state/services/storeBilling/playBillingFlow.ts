@@ -9,8 +9,8 @@ export const OUTCOME_TIMEOUT_MS = 3_000;
 
 /**
  * Opens Play's purchase screen and returns the launch failure or the flow's first outcome.
- * Returns null if the screen closed without an outcome: reopening a `singleTask` activity from
- * the launcher destroys the screen, and Play may then emit no event, even after a payment.
+ * Returns null if the screen closed without an outcome: when the system destroys the screen, Play
+ * may emit no event, even after a payment.
  */
 export async function runBillingFlow(
   nativeModule: PlayStoreModule,

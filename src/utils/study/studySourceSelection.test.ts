@@ -1,9 +1,9 @@
-import { indexByQuestionId } from './study/questionMap';
-import { selectQuestionIds, type StudySource } from './study/studySource';
-import { createSeededRandom } from '../../dev/seededRandom';
-import { createStudySnapshot, freeBank } from '../../tests/support/fixedBank';
-import { listIdRange } from '../../tests/support/fixedContent';
-import { createHistory, createReviewState, TOMORROW } from '../../tests/support/testData';
+import { indexByQuestionId } from './questionMap';
+import { selectQuestionIds, type StudySource } from './studySource';
+import { createSeededRandom } from '../../../dev/seededRandom';
+import { createStudySnapshot, freeBank } from '../../../tests/support/fixedBank';
+import { listIdRange } from '../../../tests/support/fixedContent';
+import { createHistory, createReviewState, TOMORROW } from '../../../tests/support/testData';
 
 function selectIds(
   source: StudySource,
