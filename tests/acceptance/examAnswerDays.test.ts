@@ -83,7 +83,12 @@ describe('an exam answered on 2 March', () => {
 
     await submitExam();
 
-    expect(database.getRows('ReviewState')).toContainEqual({ ...expectedState, timesWrong: 1 });
+    expect(database.getRows('ReviewState')).toContainEqual({
+      ...expectedState,
+      timesWrong: 1,
+      firstAnsweredDay: '2028-03-02',
+      isFirstAttemptCorrect: 0,
+    });
   });
 
   it('is dated by its submission if the clock has been set back since', async () => {
