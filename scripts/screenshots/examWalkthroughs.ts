@@ -1,9 +1,6 @@
-import { paperWalkthroughs } from './paperWalkthroughs';
 import type { Walkthrough } from './walkthrough';
 
 export const examWalkthroughs: Record<string, Walkthrough> = {
-  ...paperWalkthroughs,
-
   async captureFullExam(app, captureState) {
     const { t, page } = app;
     await app.launchApp({

@@ -1,4 +1,3 @@
-import { planWalkthroughs } from './planWalkthroughs';
 import type { Walkthrough } from './walkthrough';
 import { createSampleHistory } from '../../dev/sampleHistory';
 import { serializeBackup } from '../../src/utils/backup/backupFile';
@@ -6,8 +5,6 @@ import { getPaperQuestions, type Bank, type PaperId } from '../../src/utils/cont
 import type { ExamResult } from '../../src/utils/exam/mockExam';
 
 export const progressWalkthroughs: Record<string, Walkthrough> = {
-  ...planWalkthroughs,
-
   async captureFreeProgress(app, captureState) {
     await app.launchApp({ sampleAnswerCount: 270 });
     await app.pressButton(app.t('progress.title'));

@@ -1,8 +1,6 @@
-import { purchaseWalkthroughs } from './purchaseWalkthroughs';
 import type { Walkthrough } from './walkthrough';
 
 export const settingsWalkthroughs: Record<string, Walkthrough> = {
-  ...purchaseWalkthroughs,
   async captureSettings(app, captureState) {
     const { t } = app;
     await app.launchApp({ notificationPermission: 'denied' });

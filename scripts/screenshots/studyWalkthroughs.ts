@@ -1,10 +1,7 @@
-import { progressWalkthroughs } from './progressWalkthroughs';
 import type { Walkthrough } from './walkthrough';
 import type { QuestionText } from '../../src/utils/content/bank';
 
 export const studyWalkthroughs: Record<string, Walkthrough> = {
-  ...progressWalkthroughs,
-
   async captureFirstSet(app, captureState) {
     const { t, page } = app;
     await app.launchApp({ adStatus: 'house' });
