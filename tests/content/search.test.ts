@@ -103,6 +103,9 @@ describe("the glossary's spellings", () => {
     ['gari', '仕上がり'],
     ['hishio', '濃口醤油'],
     ['α-EG', 'egg'],
+    ['aerobic', 'anaerobic'],
+    ['ホップ', 'shops'],
+    ['紅茶', '後発酵茶（こうはっこうちゃ）'],
   ])('do not let %s match in %s', (query, text) => {
     expect(listMatches(query, text)).toEqual([]);
   });

@@ -70,7 +70,12 @@ function createKeyword(phrase: string, index: SearchIndex): Keyword {
   const distinctAlternatives = alternatives.filter(
     ({ text }) => normalizeSearchText(text) !== phrase,
   );
-  const spellings = [createTypedSpelling(phrase), ...distinctAlternatives];
+  const typedSpelling = createTypedSpelling(phrase);
+  // A term's name is not a suffix: "aerobic" must not find "anaerobic".
+  if (namedTerms.length > 0 && typedSpelling.wordBoundary === 'eitherEnd') {
+    typedSpelling.wordBoundary = 'start';
+  }
+  const spellings = [typedSpelling, ...distinctAlternatives];
   return {
     spellings,
     namedTerms,

@@ -30,13 +30,15 @@ export function createLookupKey(normalizedName: string): string {
 /** The user did not type these spellings, so they match more strictly than a typed word. */
 export function listTermSpellings(term: Term, allTerms: readonly Term[]): Spelling[] {
   const readings = listReadings(term).filter(({ length }) => length >= MIN_READING_LENGTH);
-  const texts = [term.text, ...readings, ...term.aliases].map((name) => createSearchText(name).text);
+  const texts = [term.text, ...readings, ...term.aliases].map(
+    (name) => createSearchText(name).text,
+  );
   const englishName = createSearchText(getEnglishName(term)).text;
   const excludedWords = term.text.length === 1 ? listUnrelatedCompounds(term, allTerms) : undefined;
   return [...new Set(texts)].map((text) => ({
     text,
     isScriptSensitive: true,
-    wordBoundary: getWordBoundary(text, englishName),
+    wordBoundary: isReadingOnly(text, term) ? 'start' : getWordBoundary(text, englishName),
     excludedWords,
   }));
 }
@@ -49,10 +51,15 @@ function getEnglishName({ englishName }: Term): string {
   return englishName.replace(PARENTHETICAL, '');
 }
 
+/** A reading often ends an unrelated one: こうちゃ (紅茶) in こうはっこうちゃ (後発酵茶). */
+function isReadingOnly(text: string, term: Term): boolean {
+  return text === term.kana && text !== term.text && !term.aliases.includes(text);
+}
+
 /** The English name "mold" finds "moldy", but the romaji "tempe" must not find "temperature". */
 function getWordBoundary(text: string, englishName: string): Spelling['wordBoundary'] {
   const isDistinctive = text.length >= MIN_DISTINCTIVE_LENGTH;
-  if (ASCII_TEXT.test(text)) return isDistinctive && text === englishName ? 'eitherEnd' : 'bothEnds';
+  if (ASCII_TEXT.test(text)) return isDistinctive && text === englishName ? 'start' : 'bothEnds';
   return KANA_TEXT.test(text) && !isDistinctive ? 'eitherEnd' : 'none';
 }
 
