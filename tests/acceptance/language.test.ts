@@ -76,7 +76,7 @@ describe('switching the language', () => {
 
     await switchToJapanese();
 
-    expect(screen.getByRole('heading', { name: '復習が1問' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '復習を1問' })).toBeOnTheScreen();
     expect(screen.getByText('10月10日 日曜日')).toBeOnTheScreen();
     expect(getButton(/^発酵の基礎、50問中1問解答済み、.*復習1問$/)).toBeOnTheScreen();
   });
@@ -135,8 +135,8 @@ describe('switching the language during a set', () => {
     await switchToJapanese();
 
     expect(screen.getByLabelText('1 連続日数')).toBeOnTheScreen();
-    expect(screen.getByLabelText('2 解答数')).toBeOnTheScreen();
-    expect(screen.getByLabelText('2/300 学習済み')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2 累計解答')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2/300 解答済み')).toBeOnTheScreen();
   });
 
   it('keeps the position and the appended misses', async () => {
