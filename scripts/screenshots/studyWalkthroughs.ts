@@ -1,5 +1,6 @@
 import type { Walkthrough } from './walkthrough';
 import type { QuestionText } from '../../src/utils/content/bank';
+import { stripMarkup } from '../../src/utils/content/markup';
 
 export const studyWalkthroughs: Record<string, Walkthrough> = {
   async captureFirstSet(app, captureState) {
@@ -99,9 +100,15 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await app.launchApp({ ownedProductId: 'unlock_all', sampleAnswerCount: 486 });
     await app.pressButton(t('bookmarks.title'));
     await captureState('bookmarks');
-    await page.mouse.move(250, 150);
+    const stems = app.bank.questions.map((question) => stripMarkup(question[app.language].stem));
+    const buttons = page.getByRole('button');
+    const rowIndex = (await buttons.allTextContents()).findIndex((text) =>
+      stems.some((stem) => text.includes(stem)),
+    );
+    const { y } = await app.getCenterPoint(buttons.nth(rowIndex));
+    await page.mouse.move(250, y);
     await page.mouse.down();
-    await page.mouse.move(100, 150, { steps: 10 });
+    await page.mouse.move(100, y, { steps: 10 });
     await captureState('bookmarks-swiping');
     await page.mouse.up();
     await app.getButton(t('bookmarks.undo')).waitFor();
