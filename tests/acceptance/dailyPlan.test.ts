@@ -47,15 +47,15 @@ describe("Home's plan", () => {
     expect(screen.getByText('Then 1 weak spot, 1 new question')).toBeOnTheScreen();
     expect(screen.getByText('About 2 minutes in all')).toBeOnTheScreen();
 
-    for (const [expectedHeadline, startLabel, closeLabel] of [
-      ['1 review due', "Today's review", 'Home'],
-      ['1 weak spot to practice', 'Fix weak spots', 'Home'],
-      ['1 new question', 'Start new', 'Close'],
+    for (const [expectedHeadline, startLabel] of [
+      ['1 review due', "Today's review"],
+      ['1 weak spot to practice', 'Fix weak spots'],
+      ['1 new question', 'Start new'],
     ] as const) {
       expect(getHeading(expectedHeadline)).toBeOnTheScreen();
       await pressButton(startLabel);
       await answerQuestions(1, 'correct');
-      await pressButton(closeLabel);
+      await pressButton('Home');
     }
 
     expect(getHeading('Done for today')).toBeOnTheScreen();

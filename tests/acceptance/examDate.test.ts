@@ -13,7 +13,7 @@ const EXAM_DATE = '2027-10-23';
 
 describe('the daily target of new questions', () => {
   it.each([
-    { unlockedCount: 50, ownedProductId: undefined, expectedCount: 5 },
+    { unlockedCount: 50, ownedProductId: undefined, expectedCount: 10 },
     { unlockedCount: 300, ownedProductId: 'unlock_all', expectedCount: 30 },
   ] as const)(
     'is $expectedCount for $unlockedCount unlocked questions, 13 days before the exam',
@@ -42,17 +42,20 @@ describe('the daily target of new questions', () => {
   });
 
   it.each([
-    { answerCount: 2, expectedText: '3 new questions' },
-    { answerCount: 5, expectedText: 'Done for today' },
-  ])('counts down from 5 after $answerCount new answers', async ({ answerCount, expectedText }) => {
-    await renderApp({ studyData: { examDate: EXAM_DATE } });
-    await pressButton('Start new');
+    { answerCount: 2, expectedText: '8 new questions' },
+    { answerCount: 9, expectedText: '1 new question' },
+  ])(
+    'counts down from 10 after $answerCount new answers',
+    async ({ answerCount, expectedText }) => {
+      await renderApp({ studyData: { examDate: EXAM_DATE } });
+      await pressButton('Start new');
 
-    await answerQuestions(answerCount, 'correct');
-    await pressButton('Close');
+      await answerQuestions(answerCount, 'correct');
+      await pressButton('Close');
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('does not count down after a review', async () => {
     await renderApp({
@@ -63,16 +66,16 @@ describe('the daily target of new questions', () => {
     await answerQuestions(1, 'correct');
     await pressButton('Home');
 
-    expect(getHeading('5 new questions')).toBeOnTheScreen();
+    expect(getHeading('10 new questions')).toBeOnTheScreen();
   });
 
   it('rises after a day without study', async () => {
-    await renderApp({ studyData: { examDate: EXAM_DATE } });
+    await renderApp({ ownedProductId: 'unlock_all', studyData: { examDate: EXAM_DATE } });
 
     await resumeAppAt(`${TOMORROW}T09:00`);
 
     expect(screen.getByText('12 days to your exam')).toBeOnTheScreen();
-    expect(getHeading('6 new questions')).toBeOnTheScreen();
+    expect(getHeading('34 new questions')).toBeOnTheScreen();
   });
 
   it('comes after the due reviews', async () => {
@@ -83,7 +86,7 @@ describe('the daily target of new questions', () => {
     const [firstAction] = screen.getAllByRole('button', { name: /^(Today's review|Start new)$/ });
     expect(firstAction).toHaveTextContent("Today's review");
     expect(screen.getByRole('heading', { name: '10 reviews due' })).toBeOnTheScreen();
-    expect(screen.getByText('Then 4 new questions')).toBeOnTheScreen();
+    expect(screen.getByText('Then 10 new questions')).toBeOnTheScreen();
   });
 });
 

@@ -39,7 +39,7 @@ function getChosenIndex({ questionId, isCorrect }: ModelAnswer) {
 
 export async function startSet(context: CommandContext, source: StudySource, outcomes: boolean[]) {
   const { model, app } = context;
-  if ((await startStudySet(app.stores, source)) === 'changed') {
+  if ((await startStudySet(app.stores, { source })) === 'changed') {
     assertUnlocked(model, getUnansweredIds(app.stores));
     model.queue = getUnansweredIds(app.stores).map((questionId) => ({
       questionId,

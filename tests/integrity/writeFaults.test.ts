@@ -30,7 +30,7 @@ async function createPopulatedApp(): Promise<HeadlessApp> {
   const device = await createTestDevice({ studyData: SAMPLE_STUDY_DATA });
   const stores = await openStores(device);
   await buyProduct(stores, 'unlock_all');
-  await startStudySet(stores, { type: 'review' });
+  await startStudySet(stores, { source: { type: 'review' } });
   await startExam(stores, 'short');
   await updateExamItem(stores, 0, { chosenIndex: 0 });
   await updateExamItem(stores, 1, { chosenIndex: 1 });

@@ -91,8 +91,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           },
         ]}
       />
-      {plan.fullBankDailyCount !== null && <FullPaceLink dailyCount={plan.fullBankDailyCount} />}
       <SetupCard />
+      {plan.fullBankDailyCount !== null && <FullPaceLink dailyCount={plan.fullBankDailyCount} />}
       <ShortcutGrid />
       <SectionHeader
         title={t('home.chapters')}

@@ -24,10 +24,13 @@ export function TodayCard({ planInput, plan, counts }: TodayCardProps): ReactEle
   const { t } = useTranslation();
   const stores = useStores();
   const navigation = useStackNavigation();
-  const { startQuiz, startNextQuiz } = useStudyNavigation();
+  const { startQuiz, startNextQuiz, startPlanStep } = useStudyNavigation();
   const { overline, headline, captions, nothingDueMessage } = useTodayText(planInput, plan);
+  const [nextStep] = plan.steps;
+  const isExamDay = plan.remainingDayCount === 0;
 
   async function startReview(): Promise<void> {
+    if (nextStep?.type === 'review') return startPlanStep(nextStep);
     // A review set can still hold repeats of its misses when nothing is due any more.
     const activeSet = findActiveSet(stores);
     if (dueCount > 0 || (activeSet && canResume(activeSet, { source: REVIEW_SOURCE }))) {
@@ -42,13 +45,13 @@ export function TodayCard({ planInput, plan, counts }: TodayCardProps): ReactEle
     navigation.navigate('ReviewSheet', { sheetType: chooseSheetType(snapshot, bookmarkedIds) });
   }
 
-  const [nextStep] = plan.steps;
-  const isExamDay = plan.remainingDayCount === 0;
-
   function getStudyAction(): HeroAction {
     if (isExamDay) return { label: t('reviewSheet.title'), onPress: openReviewSheet };
     if (nextStep?.type === 'weak') {
-      return { label: t('plan.practiceWeak'), onPress: () => startQuiz({ type: 'weak' }) };
+      return { label: t('plan.practiceWeak'), onPress: () => startPlanStep(nextStep) };
+    }
+    if (nextStep?.type === 'new') {
+      return { label: t('chapter.startNew'), onPress: () => startPlanStep(nextStep) };
     }
     if (nextStep?.type === 'paper') {
       return {

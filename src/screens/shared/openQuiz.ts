@@ -23,7 +23,7 @@ export function openQuiz(navigation: Navigation): void {
 export async function openNewSet(
   stores: Stores,
   navigation: Navigation,
-  { source, retryIds }: SetRequest,
+  request: SetRequest,
 ): Promise<void> {
-  if ((await startStudySet(stores, source, retryIds)) === 'changed') openQuiz(navigation);
+  if ((await startStudySet(stores, request)) === 'changed') openQuiz(navigation);
 }

@@ -7,12 +7,15 @@ import { getMissedIds, type StudySet } from '../../utils/study/studySet';
 import { useStackNavigation } from '../navigation/routes';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-export function ResultActions({ studySet }: { studySet: StudySet }): ReactElement {
+type ResultActionsProps = { studySet: StudySet; isHomePrimary: boolean };
+
+export function ResultActions({ studySet, isHomePrimary }: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
   const { startQuiz } = useStudyNavigation();
   const navigation = useStackNavigation();
   const missedIds = getMissedIds(studySet);
   const canRetry = missedIds.length > 0;
+  const homeVariant = canRetry ? 'secondary' : 'plain';
 
   return (
     <ButtonRow>
@@ -24,7 +27,7 @@ export function ResultActions({ studySet }: { studySet: StudySet }): ReactElemen
         />
       )}
       <Button
-        variant={canRetry ? 'secondary' : 'plain'}
+        variant={isHomePrimary ? 'primary' : homeVariant}
         label={t('common.home')}
         onPress={navigation.popToTop}
       />

@@ -9,15 +9,18 @@ import { CardList } from '../../components/primitives/CardList';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Confetti } from '../../components/result/Confetti';
+import { DoneForTodayLine } from '../../components/result/DoneForTodayLine';
 import { MissedQuestionRow } from '../../components/result/MissedQuestionRow';
 import { useTheme } from '../../components/theme/theme';
 import { useTranslation } from '../../components/translation';
 import { closeFeedback } from '../../state/actions/studySet';
-import { useStudySnapshot } from '../../state/hooks';
 import { useStores } from '../../state/storesContext';
+import { usePlanInput } from '../../state/usePlanInput';
 import { findChapter, findQuestions, getReviewableQuestions } from '../../utils/content/bank';
+import { calculateDailyPlan } from '../../utils/plan/dailyPlan';
 import { countMastery } from '../../utils/study/mastery';
 import { findFinishedChapter } from '../../utils/study/milestones';
+import { getResultStep } from '../../utils/study/resultStep';
 import { getMissedIds } from '../../utils/study/studySet';
 import type { ScreenProps } from '../navigation/routes';
 import { AdBanner } from '../shared/AdBanner';
@@ -28,7 +31,8 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   const { source } = studySet;
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const snapshot = useStudySnapshot();
+  const planInput = usePlanInput();
+  const { snapshot, fullBank } = planInput;
   const { bank } = snapshot;
   const stores = useStores();
 
@@ -40,15 +44,20 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   const missedIds = getMissedIds(studySet);
   const missedQuestions = findQuestions(bank, missedIds);
   const openQuestion = useOpenQuestion(missedQuestions);
+  const hasFinishedChapter = findFinishedChapter(studySet, bank) !== undefined;
   const chapter =
-    source.type === 'new' && !findFinishedChapter(studySet, bank)
-      ? findChapter(bank, source.chapterId)
-      : undefined;
+    source.type === 'new' && !hasFinishedChapter ? findChapter(bank, source.chapterId) : undefined;
+  const [planStep] = calculateDailyPlan(planInput).steps;
+  // A finished chapter is the headline, and leads to the next chapter instead.
+  const isDoneForToday = !planStep && !hasFinishedChapter;
+  const doneLine = isDoneForToday && <DoneForTodayLine />;
+  const actions = <ResultActions studySet={studySet} isHomePrimary={isDoneForToday} />;
 
   const listHeader = (
     <>
       <ResultSummary studySet={studySet} snapshot={snapshot} />
-      {isLargeText && <ResultActions studySet={studySet} />}
+      {isLargeText && doneLine}
+      {isLargeText && actions}
       {missedQuestions.length > 0 && <SectionHeader title={t('result.missed')} />}
     </>
   );
@@ -71,8 +80,12 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   // At large text, three pinned buttons would cover half of a small screen.
   const footer = (
     <>
-      <ResultStepButton studySet={studySet} snapshot={snapshot} />
-      {!isLargeText && <ResultActions studySet={studySet} />}
+      {!isLargeText && doneLine}
+      <ResultStepButton
+        step={getResultStep(studySet, snapshot, fullBank, planStep)}
+        isOptional={isDoneForToday}
+      />
+      {!isLargeText && actions}
     </>
   );
 

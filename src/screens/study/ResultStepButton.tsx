@@ -4,24 +4,21 @@ import type { ReactElement } from 'react';
 import { useContentLanguage } from '../../components/contentLanguage';
 import { Button } from '../../components/primitives/Button';
 import { useTranslation } from '../../components/translation';
-import { useFullBank } from '../../state/hooks';
-import { getResultStep, type ResultStep } from '../../utils/study/resultStep';
-import type { StudySet } from '../../utils/study/studySet';
-import type { StudySnapshot } from '../../utils/study/studySource';
+import type { ResultStep } from '../../utils/study/resultStep';
 import { useStackNavigation, type RouteParams } from '../navigation/routes';
 import { useStudyNavigation } from '../shared/useStudyNavigation';
 
-type ResultStepButtonProps = { studySet: StudySet; snapshot: StudySnapshot };
+type ResultStepButtonProps = { step: ResultStep; isOptional: boolean };
 
-export function ResultStepButton({ studySet, snapshot }: ResultStepButtonProps): ReactElement {
-  const { label, onPress } = useStepAction(getResultStep(studySet, snapshot, useFullBank()));
-  return <Button label={label} onPress={onPress} />;
+export function ResultStepButton({ step, isOptional }: ResultStepButtonProps): ReactElement {
+  const { label, onPress } = useStepAction(step);
+  return <Button variant={isOptional ? 'secondary' : 'primary'} label={label} onPress={onPress} />;
 }
 
 function useStepAction(step: ResultStep): { label: string; onPress: () => void } {
   const { t, language } = useTranslation();
   const { explanationLanguage } = useContentLanguage();
-  const { startQuiz } = useStudyNavigation();
+  const { startSet } = useStudyNavigation();
   const navigation = useStackNavigation();
 
   /** Also removes an earlier screen called `name` and those above it, so the stack does not grow. */
@@ -45,7 +42,7 @@ function useStepAction(step: ResultStep): { label: string; onPress: () => void }
     case 'set':
       return {
         label: t(`resultStep.${step.source.type}`, { count: step.questionCount }),
-        onPress: () => startQuiz(step.source),
+        onPress: () => startSet({ source: step.source, maxQuestionCount: step.questionCount }),
       };
     case 'chapter':
       return {

@@ -8,13 +8,10 @@ import {
   appendAnswer,
   findQueuedQuestion,
   isQueueAnswered,
+  type SetRequest,
   type StudySet,
 } from '../../utils/study/studySet';
-import {
-  ANSWER_MODE_BY_SOURCE_TYPE,
-  selectQuestionIds,
-  type StudySource,
-} from '../../utils/study/studySource';
+import { ANSWER_MODE_BY_SOURCE_TYPE, selectQuestionIds } from '../../utils/study/studySource';
 import { replaceStudySet } from '../database/studySet';
 import { getStudySnapshot } from '../selectors';
 import type { Stores } from '../stores';
@@ -25,8 +22,7 @@ import type { Stores } from '../stores';
  */
 export function startStudySet(
   stores: Stores,
-  source: StudySource,
-  retryIds?: string[],
+  { source, retryIds, maxQuestionCount }: SetRequest,
 ): Promise<CommitResult> {
   const { clock, random } = stores.services;
   const now = clock.getNow();
@@ -35,7 +31,7 @@ export function startStudySet(
     const bookmarkedIds = getBookmarkedIds(stores.bookmarks.getState().bookmarks);
     const questionIds =
       retryIds?.filter((questionId) => snapshot.bank.questionsById.has(questionId)) ??
-      selectQuestionIds(source, snapshot, bookmarkedIds, random);
+      selectQuestionIds(source, snapshot, bookmarkedIds, random).slice(0, maxQuestionCount);
     if (questionIds.length === 0) return null;
 
     const studySet: StudySet = {

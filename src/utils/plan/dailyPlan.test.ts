@@ -42,7 +42,7 @@ describe('the new questions', () => {
     [{ examOffset: 13 }, '30 new'],
     [{ examOffset: 13, seenTodayCount: 29 }, '1 new'],
     [{ examOffset: 13, dayOffset: 2 }, '38 new'],
-    [{ examOffset: 13, unlockAll: false }, '5 new'],
+    [{ examOffset: 13, unlockAll: false }, '10 new'],
     [{ examOffset: 7 }, '50 new'],
     [{ examOffset: 4 }, '75 new'],
     [{ knownCount: 297 }, '3 new'],
@@ -95,8 +95,8 @@ describe('a heavy day', () => {
   });
 
   it.each([
-    [{ dueCount: 120 }, ['80 review', '9 new']],
-    [{ dueCount: 40, reviewedTodayCount: 80 }, ['9 new']],
+    [{ dueCount: 120 }, ['80 review', '10 new']],
+    [{ dueCount: 40, reviewedTodayCount: 80 }, ['10 new']],
     [{ dueCount: 40, reviewedTodayCount: 80, seenTodayCount: 10 }, []],
   ])('before an exam keeps a share for new questions: %j gives %j', (options, expectedSteps) => {
     expect(getPlan({ examOffset: 23, ...options }).steps).toEqual(expectedSteps);

@@ -27,8 +27,9 @@ type QuestionStepType = (typeof QUESTION_STEP_TYPES)[number];
 
 type StepCounts = Record<QuestionStepType, number>;
 
-export type PlanStep =
-  { type: QuestionStepType; questionCount: number } | { type: 'paper'; paperId: PaperId };
+export type QuestionStep = { type: QuestionStepType; questionCount: number };
+
+export type PlanStep = QuestionStep | { type: 'paper'; paperId: PaperId };
 
 export type DailyPlan = {
   /** 0 on exam day. Null without an exam date, and after it. */

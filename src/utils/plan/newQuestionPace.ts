@@ -22,8 +22,9 @@ export function calculateNewQuestionPace(
 }
 
 function calculateDailyCount(unseenCount: number, remainingDayCount: number | null): number {
-  if (remainingDayCount === null) return Math.min(unseenCount, NEW_SET_SIZE);
+  const singleSetCount = Math.min(unseenCount, NEW_SET_SIZE);
+  if (remainingDayCount === null) return singleSetCount;
   const regularCount = Math.ceil(unseenCount / Math.max(1, remainingDayCount - FINAL_DAY_COUNT));
   const minimumCount = Math.ceil(unseenCount / remainingDayCount);
-  return Math.max(minimumCount, Math.min(regularCount, MAX_REGULAR_DAILY_COUNT));
+  return Math.max(singleSetCount, minimumCount, Math.min(regularCount, MAX_REGULAR_DAILY_COUNT));
 }

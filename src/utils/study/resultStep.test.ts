@@ -10,8 +10,9 @@ import {
   TOMORROW,
   YESTERDAY,
 } from '../../../tests/support/testData';
+import type { PlanStep } from '../plan/dailyPlan';
 
-function getStepAfter(source: StudySource, snapshot: StudySnapshot) {
+function getStepAfter(source: StudySource, snapshot: StudySnapshot, planStep?: PlanStep) {
   const studySet = {
     source,
     isRetry: false,
@@ -20,7 +21,7 @@ function getStepAfter(source: StudySource, snapshot: StudySnapshot) {
     isFeedbackOpen: false,
     choiceOrder: [],
   };
-  return getResultStep(studySet, snapshot, fullBank);
+  return getResultStep(studySet, snapshot, fullBank, planStep);
 }
 
 /** Every question of `chapterIds` is seen, and none is due. */
@@ -115,5 +116,27 @@ describe('getResultStep', () => {
     const snapshot = createStudySnapshot(createFinishedStates([1, 2, 3, 4, 5, 6]), { bank });
 
     expect(getStepAfter({ type: 'bookmarks' }, snapshot).type).toBe(expectedType);
+  });
+});
+
+describe('getResultStep with a plan step', () => {
+  const snapshot = createStudySnapshot([createReviewState('c1-001')]);
+
+  it('leaves the reviews that the plan defers for its new questions', () => {
+    const step = getStepAfter({ type: 'review' }, snapshot, { type: 'new', questionCount: 4 });
+
+    expect(step).toEqual({ type: 'set', source: { type: 'new', chapterId: 1 }, questionCount: 4 });
+  });
+
+  it('leads to a planned paper', () => {
+    const step = getStepAfter({ type: 'review' }, snapshot, { type: 'paper', paperId: 1 });
+
+    expect(step).toEqual({ type: 'exam' });
+  });
+
+  it("keeps the sequence of a set that is not the plan's", () => {
+    const step = getStepAfter(LAST_FREE_TOPIC, snapshot, { type: 'review', questionCount: 1 });
+
+    expect(step.type).toBe('topic');
   });
 });

@@ -1,9 +1,9 @@
 import { findFinishedChapter } from './milestones';
 import type { StudySet } from './studySet';
 import {
-  getUnseenIds,
   findNextChapterId,
   getReviewSetIds,
+  getUnseenIds,
   getWeakIds,
   NEW_SET_SIZE,
   WEAK_SET_SIZE,
@@ -12,12 +12,15 @@ import {
 } from './studySource';
 import { findChapter, type Bank, type Chapter, type Topic } from '../content/bank';
 import { findNextLesson, type Lesson } from '../content/lesson';
+import type { PlanStep } from '../plan/dailyPlan';
 
 type ContinuableSource = Extract<StudySource, { type: 'new' | 'review' | 'weak' }>;
 
+type SetStep = { type: 'set'; source: ContinuableSource; questionCount: number };
+
 /** Where Result's main button leads. */
 export type ResultStep =
-  | { type: 'set'; source: ContinuableSource; questionCount: number }
+  | SetStep
   | { type: 'chapter' | 'unlock'; chapter: Chapter }
   | { type: 'topic'; topic: Topic }
   | { type: 'lesson'; lesson: Lesson }
@@ -28,11 +31,16 @@ export function getResultStep(
   studySet: StudySet,
   snapshot: StudySnapshot,
   fullBank: Bank,
+  planStep: PlanStep | undefined,
 ): ResultStep {
   const finishedChapter = findFinishedChapter(studySet, snapshot.bank);
   if (finishedChapter) return getChapterStep(snapshot, fullBank, finishedChapter.id);
+  const { source } = studySet;
+  const plannedStep = planStep && findPlannedStep(planStep, snapshot);
+  if (plannedStep && isPlanSource(source, planStep, snapshot)) return plannedStep;
   return (
-    findSourceStep(studySet.source, snapshot, fullBank) ??
+    findSourceStep(source, snapshot, fullBank) ??
+    plannedStep ??
     findSetStep({ type: 'review' }, snapshot) ??
     findNewQuestionsStep(snapshot) ??
     findSetStep({ type: 'weak' }, snapshot) ??
@@ -46,6 +54,23 @@ export function listUnfinishedChapters(snapshot: StudySnapshot, fullBank: Bank):
     ({ id: chapterId }) =>
       isChapterLocked(chapterId, snapshot) || getUnseenIds(snapshot, chapterId).length > 0,
   );
+}
+
+/** False for a source that the user chose in place of `planStep`, which keeps its own sequence. */
+function isPlanSource(source: StudySource, planStep: PlanStep, snapshot: StudySnapshot): boolean {
+  if (source.type === 'new') {
+    const hasUnseenQuestions = getUnseenIds(snapshot, source.chapterId).length > 0;
+    return hasUnseenQuestions && (planStep.type === 'new' || planStep.type === 'paper');
+  }
+  if (source.type === 'weak') return planStep.type !== 'review';
+  return source.type === 'review' && source.chapterId === undefined;
+}
+
+function findPlannedStep(planStep: PlanStep, snapshot: StudySnapshot): ResultStep | undefined {
+  if (planStep.type === 'paper') return { type: 'exam' };
+  const { type, questionCount } = planStep;
+  const step = type === 'new' ? findNewQuestionsStep(snapshot) : findSetStep({ type }, snapshot);
+  return step && { ...step, questionCount: Math.min(step.questionCount, questionCount) };
 }
 
 function findSourceStep(
@@ -95,12 +120,12 @@ function getChapterStep(
   return { type: isChapterLocked(chapter.id, snapshot) ? 'unlock' : 'chapter', chapter };
 }
 
-function findNewQuestionsStep(snapshot: StudySnapshot): ResultStep | undefined {
+function findNewQuestionsStep(snapshot: StudySnapshot): SetStep | undefined {
   const chapterId = findNextChapterId(snapshot);
   return chapterId === undefined ? undefined : findSetStep({ type: 'new', chapterId }, snapshot);
 }
 
-function findSetStep(source: ContinuableSource, snapshot: StudySnapshot): ResultStep | undefined {
+function findSetStep(source: ContinuableSource, snapshot: StudySnapshot): SetStep | undefined {
   const questionCount = countNextSetQuestions(source, snapshot);
   return questionCount > 0 ? { type: 'set', source, questionCount } : undefined;
 }
@@ -115,9 +140,7 @@ function countNextSetQuestions(source: ContinuableSource, snapshot: StudySnapsho
       // A second answer on one day does not bring a weak question closer to known.
       const { histories, today } = snapshot;
       const weakIds = getWeakIds(snapshot).slice(0, WEAK_SET_SIZE);
-      return weakIds.some((id) => histories.get(id)?.lastAnsweredDay !== today)
-        ? weakIds.length
-        : 0;
+      return weakIds.filter((id) => histories.get(id)?.lastAnsweredDay !== today).length;
     }
   }
 }

@@ -27,8 +27,13 @@ export type StudySet = {
   choiceOrder: number[];
 };
 
-/** `retryIds` replaces the questions that `source` would draw. */
-export type SetRequest = { source: StudySource; retryIds?: string[] };
+export type SetRequest = {
+  source: StudySource;
+  /** Replaces the questions that `source` would draw. */
+  retryIds?: string[];
+  /** Shortens the set that `source` would draw. */
+  maxQuestionCount?: number;
+};
 
 /** The questions missed on the first pass. A repeat at the end of the set does not count. */
 export function getMissedIds({ questionIds, answers }: StudySet): string[] {
