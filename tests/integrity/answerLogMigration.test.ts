@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { openStores } from './headlessApp';
+import { readFixture } from './readFixture';
 import { createTestDevice } from '../support/testDevice';
 
 function createDeviceV1() {
-  const databaseBytes = readFileSync(require.resolve('../fixtures/database-v1.db'));
+  const databaseBytes = readFixture('database-v1.db');
   return createTestDevice({ databaseBytes });
 }
 

@@ -1,12 +1,11 @@
-import { readFileSync } from 'node:fs';
-
 import { openStores } from './headlessApp';
+import { readFixture } from './readFixture';
 import { getCurrentIndex, isSetFinished } from '../../src/utils/study/studySet';
 import { createTestDevice } from '../support/testDevice';
 
 /** Opens a version 1 database whose set has one correct answer, to c1-001. */
 async function openSetV1(questionIds: string[]) {
-  const databaseBytes = readFileSync(require.resolve('../fixtures/database-v1.db'));
+  const databaseBytes = readFixture('database-v1.db');
   const device = await createTestDevice({ databaseBytes });
   const answer = { questionId: 'c1-001', chosenIndex: 2, isCorrect: true, isFirstAttempt: false };
   device.database.sqlite.run('UPDATE StudySet SET questionIds = ?, answers = ?', [

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-
 import { openStores } from './headlessApp';
+import { readFixture } from './readFixture';
 import { bundledContent } from '../../src/state/services/bundledContent';
 import { getTestBank, setTestContent } from '../support/testContent';
 import { createTestDevice } from '../support/testDevice';
@@ -43,7 +42,7 @@ const topics = getTestBank().chapters.flatMap((chapter) => chapter.topics);
 describe('a topic set in a version 1 database', () => {
   it.each(TOPIC_IDS_V1)('opens as a set of the same topic: %s', async (topicId) => {
     const { id: expectedId, chapterId } = topics[TOPIC_IDS_V1.indexOf(topicId)]!;
-    const databaseBytes = readFileSync(require.resolve('../fixtures/database-v1.db'));
+    const databaseBytes = readFixture('database-v1.db');
     const device = await createTestDevice({ databaseBytes });
     device.database.sqlite.run('UPDATE StudySet SET source = ?', [
       JSON.stringify({ type: 'topic', chapterId, topicId }),

@@ -1,9 +1,6 @@
-// The fixtures are files of a released format. Never regenerate them: a new format adds new files.
-
-import { readFileSync } from 'node:fs';
-
 import { EXPECTED_STUDY_DATA, EXPECTED_UNFINISHED_EXAM } from './formatV1Values';
 import { importFileText, openStores } from './headlessApp';
+import { readFixture } from './readFixture';
 import { recordAnswer } from '../../src/state/actions/studySet';
 import { selectMockExam } from '../../src/state/database/mockExam';
 import { readStudyData } from '../../src/state/database/studyData';
@@ -17,10 +14,6 @@ import { createTestDatabase } from '../support/TestDatabase';
 import { createTestDevice } from '../support/testDevice';
 
 setTestContent(bundledContent);
-
-function readFixture(fileName: string) {
-  return readFileSync(require.resolve(`../fixtures/${fileName}`));
-}
 
 async function openDatabaseFixture() {
   return openStores(await createTestDevice({ databaseBytes: readFixture('database-v1.db') }));
