@@ -5,6 +5,9 @@ import { ISO_DATE_REGEX, ISO_TIMESTAMP_REGEX } from 'valibot';
 
 const QUESTION_ID_REGEX = /^[\w.-]{1,64}$/;
 const SHORTEST_MONTH_LENGTH = 28;
+/** The output of toISOString for days 1 to 28. A match is valid with no further check. */
+const COMMON_TIMESTAMP_REGEX =
+  /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d\d\dZ$/;
 
 export function isQuestionId(value: unknown): value is string {
   return typeof value === 'string' && QUESTION_ID_REGEX.test(value);
@@ -23,8 +26,9 @@ export function isLocalDay(value: unknown): value is string {
 }
 
 export function isTimestamp(value: unknown): value is string {
+  if (typeof value !== 'string') return false;
+  if (COMMON_TIMESTAMP_REGEX.test(value)) return true;
   return (
-    typeof value === 'string' &&
     ISO_TIMESTAMP_REGEX.test(value) &&
     startsWithCalendarDate(value) &&
     !Number.isNaN(Date.parse(value))
