@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ExamSummary } from './ExamSummary';
@@ -44,8 +44,6 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
   const hasFilter = missedOrFlaggedItems.length > 0;
   const listedItems = hasFilter && !shouldShowAll ? missedOrFlaggedItems : allItems;
   const openQuestion = useOpenQuestion(listedItems.map(({ question }) => question));
-  // The list's header fills the viewport, so its rows follow the first frame.
-  const hasRows = useDeferredValue(true, false);
 
   function retryMisses(): Promise<void> {
     const retryIds = misses.map(({ id }) => id);
@@ -105,7 +103,7 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
       overlay={missedIds.length === 0 && <Confetti />}
     >
       <CardList
-        items={hasRows ? listedItems : []}
+        items={listedItems}
         header={listHeader}
         footer={<AdBanner />}
         renderRow={(item) => <ResultItemRow item={item} onPress={openQuestion} />}
