@@ -147,6 +147,16 @@ describe('a paper', () => {
     expect(plan.steps).toEqual(['30 review', 'paper 1']);
   });
 
+  it('is left out of the first day after a lapse when it is overdue', () => {
+    const plan = getPlan({ examOffset: 16, dueCount: 80, knownCount: 220, isLapsed: true });
+
+    expect(plan).toMatchObject({
+      steps: ['80 review'],
+      deferredSteps: ['paper 1'],
+      catchUpCause: 'lapse',
+    });
+  });
+
   it('is left out of a heavy day when it is overdue', () => {
     const plan = getPlan({ examOffset: 16, dueCount: 300 });
 

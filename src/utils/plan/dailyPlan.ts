@@ -20,6 +20,8 @@ const MAX_QUESTION_COUNT = 112;
 /** 40 minutes. Every limit is a multiple of the largest set size, so that it splits no set. */
 const OVERLOADED_DAY_LIMIT = 5 * REVIEW_SET_SIZE;
 const PAPER_DAY_LIMIT = REVIEW_SET_SIZE;
+/** This many days without an answer are a lapse. */
+const LAPSE_DAY_COUNT = 3;
 
 const QUESTION_STEP_TYPES = ['review', 'weak', 'new'] as const;
 
@@ -59,13 +61,13 @@ export function calculateDailyPlan(input: PlanInput): DailyPlan {
   const { today } = snapshot;
   if (examDate === today) return EXAM_DAY_PLAN;
   const remainingDayCount = examDate && examDate > today ? countDaysBetween(today, examDate) : null;
-  const { steps, deferredSteps, isOverloaded } = selectSteps(input, remainingDayCount);
+  const { steps, deferredSteps, isBehind } = selectSteps(input, remainingDayCount);
   return {
     remainingDayCount,
     steps,
     minuteCount: Math.ceil(sumNumbers(steps.map(estimateSeconds)) / 60),
     deferredSteps,
-    catchUpCause: findCatchUpCause(input, remainingDayCount, isOverloaded),
+    catchUpCause: findCatchUpCause(input, remainingDayCount, isBehind),
     fullBankDailyCount: calculateFullBankDailyCount(input, remainingDayCount),
   };
 }
@@ -73,7 +75,7 @@ export function calculateDailyPlan(input: PlanInput): DailyPlan {
 function selectSteps(
   input: PlanInput,
   remainingDayCount: number | null,
-): Pick<DailyPlan, 'steps' | 'deferredSteps'> & { isOverloaded: boolean } {
+): Pick<DailyPlan, 'steps' | 'deferredSteps'> & { isBehind: boolean } {
   const { snapshot, examResults } = input;
   const paper = schedulePapers(input).find(({ day }) => day === snapshot.today);
   const sitting = findLatestSitting(examResults);
@@ -84,7 +86,11 @@ function selectSteps(
   const pace = calculateNewQuestionPace(snapshot.bank.questions, snapshot, remainingDayCount);
   const newCount = Math.max(0, pace.dailyCount - pace.seenTodayCount);
   const pendingCounts = { review: dueCount, weak: weakCount, new: newCount };
-  const isOverloaded = answeredCount + dueCount + weakCount + newCount > MAX_QUESTION_COUNT;
+  const totalCount = answeredCount + dueCount + weakCount + newCount;
+  const isOverloaded = totalCount > MAX_QUESTION_COUNT;
+  const isBehind =
+    isOverloaded ||
+    (paper?.isOverdue === true && totalCount > PAPER_DAY_LIMIT && isAfterLapse(input));
 
   let counts = pendingCounts;
   if (isPaperDay) {
@@ -102,10 +108,17 @@ function selectSteps(
   if (paper) {
     const paperStep: PlanStep = { type: 'paper', paperId: paper.paperId };
     if (isPaperDay) steps.unshift(paperStep);
-    else if (isOverloaded) deferredSteps.push(paperStep);
+    else if (isBehind) deferredSteps.push(paperStep);
     else steps.push(paperStep);
   }
-  return { steps, deferredSteps, isOverloaded };
+  return { steps, deferredSteps, isBehind };
+}
+
+function isAfterLapse({ snapshot, answerCountsByDay }: PlanInput): boolean {
+  const previousDays = Array.from({ length: LAPSE_DAY_COUNT }, (_, dayIndex) =>
+    addLocalDays(snapshot.today, -1 - dayIndex),
+  );
+  return !previousDays.some((day) => answerCountsByDay.has(day));
 }
 
 /** Counts each question once: as due, else as answered today, else as weak. */
@@ -151,13 +164,12 @@ function estimateSeconds(step: PlanStep): number {
 }
 
 function findCatchUpCause(
-  { snapshot, answerCountsByDay }: PlanInput,
+  input: PlanInput,
   remainingDayCount: number | null,
-  isOverloaded: boolean,
+  isBehind: boolean,
 ): DailyPlan['catchUpCause'] {
-  if (getFirstStudyDay(snapshot) < snapshot.today) {
-    const isLapse = isOverloaded && !answerCountsByDay.has(addLocalDays(snapshot.today, -1));
-    return isLapse ? 'lapse' : null;
+  if (getFirstStudyDay(input.snapshot) < input.snapshot.today) {
+    return isBehind && isAfterLapse(input) ? 'lapse' : null;
   }
   return remainingDayCount !== null && remainingDayCount <= FINAL_DAY_COUNT ? 'lateStart' : null;
 }
