@@ -5,7 +5,7 @@ import { listIdRange } from '../../../tests/support/fixedContent';
 import { createHistory, createReviewState, TODAY } from '../../../tests/support/testData';
 
 /** 00:30 today in Tokyo, which is still yesterday in UTC. */
-const ANSWERED_TODAY = { lastAnsweredAt: '2027-10-09T15:30:00.000Z' };
+const ANSWERED_TODAY = { lastAnsweredAt: '2027-10-09T15:30:00.000Z', firstAnsweredDay: TODAY };
 
 describe('ANSWER_MODE_BY_SOURCE_TYPE', () => {
   it.each([
@@ -36,6 +36,15 @@ describe('findNextChapterId', () => {
     ]);
 
     expect(findNextChapterId(snapshot)).toBe(4);
+  });
+
+  it('ignores a later review in another chapter', () => {
+    const snapshot = createStudySnapshot([
+      createReviewState('c2-001'),
+      createReviewState('c5-001', { ...ANSWERED_TODAY, firstAnsweredDay: '2027-10-01' }),
+    ]);
+
+    expect(findNextChapterId(snapshot)).toBe(2);
   });
 
   it('skips a more recently studied chapter that has no unseen question', () => {

@@ -10,7 +10,7 @@ import {
   type Question,
 } from '../content/bank';
 import { getLessonQuestions } from '../content/lesson';
-import type { LocalDay } from '../localDay';
+import { getLocalDay, type LocalDay } from '../localDay';
 import { shuffleArray, type RandomSource } from '../random';
 
 export const NEW_SET_SIZE = 10;
@@ -85,17 +85,26 @@ export function getRandomPoolIds(bank: Bank, chapterIds: readonly number[]): str
   return getIds(bank.questions.filter(({ chapter }) => chapterIds.includes(chapter)));
 }
 
-/** Returns the most recently studied chapter with unseen questions, else the first with some. */
+/**
+ * Returns the most recently studied chapter with unseen questions, else the first with some. Only
+ * first answers count, so that reviews, which span the chapters, do not change it.
+ */
 export function findNextChapterId(snapshot: StudySnapshot): number | undefined {
-  const getLastAnswerTime = (chapterId: number): number => {
+  const getLatestFirstAnswerKey = (chapterId: number): string => {
     const questions = getChapterQuestions(snapshot.bank, chapterId);
     const states = findReviewStates(questions, snapshot.reviewStates);
-    return Math.max(0, ...states.map((state) => Date.parse(state.lastAnsweredAt)));
+    return states.map(getFirstAnswerSortKey).sort().at(-1) ?? '';
   };
   return snapshot.bank.chapters
-    .map((chapter) => chapter.id)
-    .filter((chapterId) => getUnseenIds(snapshot, chapterId).length > 0)
-    .sort((first, second) => getLastAnswerTime(second) - getLastAnswerTime(first))[0];
+    .filter(({ id }) => getUnseenIds(snapshot, id).length > 0)
+    .map(({ id }) => ({ id, sortKey: getLatestFirstAnswerKey(id) }))
+    .sort((first, second) => compareIsoDates(second.sortKey, first.sortKey))[0]?.id;
+}
+
+/** Once a question is answered on a later day, only the day of its first answer is known. */
+function getFirstAnswerSortKey({ firstAnsweredDay, lastAnsweredAt }: ReviewState): string {
+  const isTimeKnown = getLocalDay(new Date(lastAnsweredAt)) === firstAnsweredDay;
+  return isTimeKnown ? `${firstAnsweredDay} ${lastAnsweredAt}` : firstAnsweredDay;
 }
 
 /** Orders the weak questions: those not yet answered today first, then the most missed. */
