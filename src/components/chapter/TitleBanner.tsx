@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { estimateMaxPhraseWidth } from '../../utils/content/figureLayout';
@@ -16,6 +16,8 @@ type TitleBannerProps = {
   caption: string;
   title: string;
   renderArt: (size: number) => ReactElement;
+  /** Shown under the title and art, at the banner's width. */
+  children?: ReactNode;
 };
 
 /** The title of a chapter or lesson, on the chapter's color. */
@@ -24,6 +26,7 @@ export function TitleBanner({
   caption,
   title,
   renderArt,
+  children,
 }: TitleBannerProps): ReactElement {
   const { colors, typography, fontScale, isCompact, isLargeText } = useTheme();
   const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - TOTAL_PADDING;
@@ -36,27 +39,30 @@ export function TitleBanner({
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[getChapterColorName(chapterId)] }]}>
-      <View style={styles.text}>
-        <Text variant="caption" color="textMuted">
-          {caption}
-        </Text>
-        <Text role="heading" aria-label={title} variant={variant}>
-          {insertLineBreaks(title, titleWidth / fontSize)}
-        </Text>
+      <View style={styles.titleRow}>
+        <View style={styles.text}>
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+          <Text role="heading" aria-label={title} variant={variant}>
+            {insertLineBreaks(title, titleWidth / fontSize)}
+          </Text>
+        </View>
+        {!isLargeText && renderArt(artSize)}
       </View>
-      {!isLargeText && renderArt(artSize)}
+      {children && <View style={styles.details}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
+  banner: { gap: spacing.xs, paddingVertical: spacing.lg, borderRadius: radius.hero },
+  titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.xl,
     paddingRight: spacing.xs,
-    paddingVertical: spacing.lg,
-    borderRadius: radius.hero,
   },
+  details: { gap: spacing.sm, paddingHorizontal: spacing.xl },
   text: { flex: 1, gap: 2, paddingRight: spacing.xs },
 });

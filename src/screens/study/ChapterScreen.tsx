@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ChapterBanner } from '../../components/chapter/ChapterBanner';
 import { ChapterFinishedNotice } from '../../components/chapter/ChapterFinishedNotice';
 import { TopicRow } from '../../components/chapter/TopicRow';
-import { MasteryCard } from '../../components/mastery/MasteryCard';
 import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { Screen } from '../../components/primitives/Screen';
@@ -11,7 +10,12 @@ import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { StatRow } from '../../components/primitives/StatRow';
 import { useTranslation } from '../../components/translation';
 import { useStudySnapshot } from '../../state/hooks';
-import { findChapter, getReviewableQuestions, getTopicQuestions } from '../../utils/content/bank';
+import {
+  findChapter,
+  getChapterLessons,
+  getReviewableQuestions,
+  getTopicQuestions,
+} from '../../utils/content/bank';
 import { countMastery } from '../../utils/study/mastery';
 import { TopicLessons } from '../lesson/TopicLessons';
 import type { ScreenProps } from '../navigation/routes';
@@ -57,10 +61,13 @@ export function ChapterScreen({ navigation, route }: ScreenProps<'Chapter'>): Re
   );
 
   return (
-    <Screen header={<ScreenHeader />} footer={footer}>
-      <ChapterBanner chapter={chapter} />
+    <Screen header={<ScreenHeader title={t('chapter.number', { chapterId })} />} footer={footer}>
+      <ChapterBanner
+        chapter={chapter}
+        lessonCount={getChapterLessons(bank, chapterId).length}
+        counts={counts}
+      />
       <ResumeSetCard chapterId={chapterId} />
-      <MasteryCard counts={counts} />
       <StatRow
         stats={[
           { label: t('stats.seenInChapter'), value: `${seenCount}`, suffix: `/${totalCount}` },
