@@ -9,6 +9,7 @@ import { MAX_CONTENT_WIDTH, spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import { useFullBank } from '../../state/hooks';
 import { findChapter, getChapterLessons } from '../../utils/content/bank';
+import { insertLineBreaks } from '../../utils/content/lineBreaks';
 
 /** The next lesson's drawing is cut off at this width, to show that the row scrolls. */
 const CLIPPED_ITEM_WIDTH = 32;
@@ -16,11 +17,12 @@ const CLIPPED_ITEM_WIDTH = 32;
 /** One scrolling row, so that a chapter of any length leaves the products in view. */
 export function LockedLessons({ chapterId }: { chapterId: number }): ReactElement {
   const { t, language } = useTranslation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, typography, fontScale } = useTheme();
   const bank = useFullBank();
   const lessons = getChapterLessons(bank, chapterId);
   const rowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - spacing.xl;
   const itemWidth = (rowWidth - CLIPPED_ITEM_WIDTH) / (isLargeText ? 1 : 3);
+  const titleWidthEm = (itemWidth - spacing.md) / (typography.small.fontSize * fontScale);
   return (
     <View style={styles.container}>
       <SplitLine>
@@ -42,7 +44,7 @@ export function LockedLessons({ chapterId }: { chapterId: number }): ReactElemen
         renderItem={({ item: lesson }) => (
           <View style={[styles.lesson, { width: itemWidth }]}>
             <LessonArt lesson={lesson} size={64} />
-            <Text variant="small">{lesson.title[language]}</Text>
+            <Text variant="small">{insertLineBreaks(lesson.title[language], titleWidthEm)}</Text>
           </View>
         )}
       />
@@ -54,5 +56,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   list: { marginHorizontal: -spacing.xl },
   listContent: { paddingLeft: spacing.xl },
-  lesson: { gap: 6, paddingRight: 6 },
+  lesson: { gap: 6, paddingRight: spacing.md },
 });

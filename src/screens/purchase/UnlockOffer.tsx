@@ -126,8 +126,8 @@ export function UnlockOffer({ chapterId }: { chapterId?: number }): ReactElement
           {t('unlock.aiDisclosure')}
         </Text>
       )}
-      {isShortScreen && <View>{restoreButton}</View>}
       {!unlockAll && isShortScreen && <UnlockBenefits />}
+      {isShortScreen && <View>{restoreButton}</View>}
       {!unlockAll && <LockedExams />}
       {isConfirming && pendingPurchase && (
         <PendingPurchaseDialog
