@@ -27,7 +27,7 @@ export function ScoreSummary({
     <View style={styles.summary}>
       <ProgressRing
         ratio={calculateRatio(correctCount, totalCount)}
-        size={isSuccess ? 184 : 156}
+        size={isSuccess ? 184 : 168}
         color={isSuccess ? 'success' : 'accent'}
         label={t('result.scoreLabel', { correctCount, totalCount })}
       >
@@ -58,8 +58,8 @@ const styles = StyleSheet.create({
   summary: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingTop: spacing.xxl,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  headline: { marginTop: spacing.md },
+  headline: { marginTop: spacing.sm },
 });

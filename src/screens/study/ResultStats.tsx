@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StreakIcon } from '../../components/home/StreakIcon';
 import { StatRow } from '../../components/primitives/StatRow';
 import { useTranslation } from '../../components/translation';
-import { useCurrentStreak } from '../../state/hooks';
+import { useCurrentStreak, useFullBank } from '../../state/hooks';
 import { getReviewableQuestions } from '../../utils/content/bank';
 import { addLocalDays } from '../../utils/localDay';
 import { findStreakMilestone } from '../../utils/study/milestones';
@@ -21,6 +21,7 @@ type ResultStatsProps = {
 export function ResultStats({ studySet, snapshot, scoreText }: ResultStatsProps): ReactElement {
   const { t } = useTranslation();
   const streak = useCurrentStreak();
+  const totalCount = useFullBank().questions.length;
   const milestone = findStreakMilestone(studySet, streak);
   const { bank, reviewStates, today } = snapshot;
   const questions = getReviewableQuestions(bank);
@@ -30,13 +31,16 @@ export function ResultStats({ studySet, snapshot, scoreText }: ResultStatsProps)
     ({ questionId, isFirstAttempt }) =>
       isFirstAttempt && !bank.questionsById.get(questionId)?.paperId,
   ).length;
-  const seenText = newlySeenCount > 0 ? `+${newlySeenCount}` : `${seenCount}`;
+  const seenFigure =
+    newlySeenCount > 0
+      ? { value: `+${newlySeenCount}` }
+      : { value: `${seenCount}`, suffix: `/${totalCount}` };
   return (
     <StatRow
       stats={[
         scoreText
           ? { label: t('milestones.setScore'), value: scoreText }
-          : { label: t('stats.seen'), value: seenText },
+          : { label: t('stats.seen'), ...seenFigure },
         {
           label: milestone ? t(`milestones.streakLabels.${milestone}`) : t('stats.streak'),
           value: `${streak}`,
