@@ -2,7 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { StudyData } from '../../src/utils/study/studyData';
 import { createAnswers } from '../support/answerHistory';
-import { getDisplayedQuestion, pressButton, queryButton } from '../support/interactions';
+import {
+  getDisplayedQuestion,
+  pressButton,
+  pressRadio,
+  queryButton,
+} from '../support/interactions';
 import { renderApp, restartApp, waitForIdle } from '../support/renderApp';
 import { typeQuery } from '../support/search';
 import { buyProduct, getOpenChapterCount, revokePurchase } from '../support/serviceInteractions';
@@ -144,6 +149,7 @@ describe('a relock', () => {
     await pressButton(/^Start/);
     await revokePurchase(device, 'unlock_all');
     await pressButton('Mock exam');
+    await pressRadio(/^Short exam/);
 
     await pressButton(/^Start/);
 

@@ -1,21 +1,23 @@
 import { allowConsoleOutput } from '../support/consoleGuard';
-import { answerQuestion, getButton, pressButton } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
-import { getHeading, getStat, typeMemo } from '../support/studyLoop';
+import { getButton, pressButton } from '../support/interactions';
+import { getHeading, getStat, renderAnsweredQuestion, typeMemo } from '../support/studyLoop';
+import { getQuestion } from '../support/testContent';
 
-/** The second question throws while rendering, which is when Quiz shuffles its choices. */
+const { title: topicTitle } = getQuestion('c1-002').topic;
+
+/** The second question throws while rendering, when Quiz reads the title of its topic. */
 async function renderFailedQuestion(firstMemoText = '') {
   allowConsoleOutput(/Injected render fault/);
-  const random = jest.fn(() => 0.5);
-  const device = await renderApp({ services: { random } });
-  await pressButton('Start new');
-  await answerQuestion('correct');
+  const device = await renderAnsweredQuestion();
   typeMemo(firstMemoText);
-  random.mockImplementation(() => {
-    throw new Error('Injected render fault');
+  const { en: value } = topicTitle;
+  Object.defineProperty(topicTitle, 'en', {
+    get() {
+      throw new Error('Injected render fault');
+    },
   });
   await pressButton('Next');
-  random.mockImplementation(() => 0.5);
+  Object.defineProperty(topicTitle, 'en', { value });
   return device;
 }
 
