@@ -19,6 +19,15 @@ describe.each(['en', 'ja'] as const)('searching the content in %s', (language) =
       .map(getEntryId);
   }
 
+  it.each(['koji', 'こうじ'])(
+    'lists compounds of 麹 before foods made with it, for %s',
+    (query) => {
+      const expectedEntry = { term: { text: expect.stringContaining('麹') } };
+
+      expect(searchEntries(index, query).slice(0, 10)).toMatchObject(Array(10).fill(expectedEntry));
+    },
+  );
+
   describe.each([
     ['みそ', '味噌'],
     ['miso', '味噌'],

@@ -77,7 +77,7 @@ function GroupOverview({ groups, query, footer, onSelectGroup }: GroupOverviewPr
       )}
       {groups.map(({ type, entries }) => (
         <Fragment key={type}>
-          <GroupHeader type={type} entries={entries} />
+          <SectionHeader title={t(`search.groups.${type}`)} />
           <RowCard>
             {entries.slice(0, OVERVIEW_ROW_COUNT).map((entry, rowIndex) => (
               <SearchResultRow key={rowIndex} entry={entry} groupEntries={entries} query={query} />
@@ -133,20 +133,15 @@ function WholeGroup({ group, query, footer, onClose }: WholeGroupProps): ReactEl
         renderRow={(entry) => (
           <SearchResultRow entry={entry} groupEntries={group.entries} query={query} />
         )}
-        header={<GroupHeader {...group} />}
+        header={
+          <SectionHeader
+            title={t(`search.groups.${group.type}`)}
+            detail={t('search.resultCount', { count: group.entries.length })}
+          />
+        }
         footer={footer}
       />
     </>
-  );
-}
-
-function GroupHeader({ type, entries }: SearchGroup): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <SectionHeader
-      title={t(`search.groups.${type}`)}
-      detail={t('search.resultCount', { count: entries.length })}
-    />
   );
 }
 

@@ -83,10 +83,11 @@ function matchEntry(
 /** Scores are comparable within one group only. */
 function calculateScore({ entry, titleMatchCount }: Match, namedTerms: readonly Term[]): number {
   if (entry.type === 'term') {
+    const { term } = entry;
+    if (namedTerms.includes(term)) return titleMatchCount + 2;
+    const isCompound = namedTerms.some(({ text }) => term.text.includes(text));
     // Of the names that contain the query, a shorter one is closer to it.
-    return namedTerms.includes(entry.term)
-      ? titleMatchCount + 2
-      : titleMatchCount / entry.term.kana.length;
+    return (isCompound ? 1 : 0) + titleMatchCount / term.kana.length;
   }
   if (entry.type !== 'lesson') return titleMatchCount;
   const { section } = entry;
