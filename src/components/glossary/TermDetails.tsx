@@ -57,7 +57,7 @@ export function TermDetails({ term, language }: TermProps): ReactElement {
               <Text variant="caption" color="textMuted" style={!isLargeText && styles.inlineLabel}>
                 {label}
               </Text>
-              <Text style={styles.value}>{value}</Text>
+              <Text style={!isLargeText && styles.inlineValue}>{value}</Text>
             </View>
           ))}
         </RowCard>
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   fact: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   inlineFact: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   inlineLabel: { width: '32%' },
-  value: { flexShrink: 1 },
+  inlineValue: { flex: 1 },
 });
