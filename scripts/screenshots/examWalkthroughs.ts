@@ -33,12 +33,10 @@ export const examWalkthroughs: Record<string, Walkthrough> = {
   },
 
   async captureShortExam(app, captureState) {
-    const { t, page } = app;
+    const { t } = app;
     await app.launchApp({ adStatus: 'house' });
     await app.pressButton(t('exam.title'));
-    await app.pressControl(page.getByRole('radio', { name: t('exam.types.full') }));
     await captureState('exam-setup-locked');
-    await app.pressControl(page.getByRole('radio', { name: t('exam.types.short') }));
     await app.pressButton(t('exam.start'));
     await app.answerQuestions(3, false);
     await app.answerQuestions(16, true);

@@ -131,7 +131,7 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await page.getByRole('textbox').fill(terms.map((term) => term.text).join(' → '));
     await page.getByRole('textbox').blur();
     await captureState('question');
-    await app.pressButton(t('question.otherChoices'));
+    await app.pressButton(t('quiz.otherThree'));
     await captureState('question-other-choices');
     await app.goBack();
     await app.goBack();

@@ -160,11 +160,11 @@ describe('HouseAdSlot', () => {
   beforeEach(() => renderApp({ studyData, components: { AdSlot: HouseAdSlot } }));
 
   it('is labelled as an ad', () => {
-    expect(getButton('Study without banners')).toHaveTextContent(/Ad · Kamosu/);
+    expect(getButton('Study without ads')).toHaveTextContent(/Ad · Kamosu/);
   });
 
   it('leads to Unlock', async () => {
-    await pressButton('Study without banners');
+    await pressButton('Study without ads');
 
     expect(screen.getByRole('radio', { name: /^All questions, no ads/ })).toBeChecked();
   });

@@ -153,6 +153,17 @@ describe('"Question language" in Settings', () => {
 });
 
 describe('Japanese questions with English explanations', () => {
+  it('show the English stem only after the answer', async () => {
+    await renderApp();
+    await selectDefaultLanguage('Japanese + English');
+    await pressButton('Start new');
+    expect(screen.queryByText(question.en.stem)).toBeNull();
+
+    await answerQuestion('wrong');
+
+    expect(screen.getByText(question.en.stem)).toBeOnTheScreen();
+  });
+
   it('are restored by switching twice', async () => {
     await renderApp();
     await selectDefaultLanguage('Japanese + English');

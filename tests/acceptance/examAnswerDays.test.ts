@@ -60,7 +60,7 @@ describe('an exam answered on 2 March', () => {
     const { database } = await answerExamOnMarch2('wrong');
     await resumeAppAt('2028-03-03T07:00');
     await answerQuestion('correct');
-    await pressButton('Back');
+    await pressButton('Previous');
     await pressButton('Flag to check later');
 
     await submitExam();

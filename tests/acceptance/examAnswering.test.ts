@@ -34,7 +34,7 @@ describe('answering in a mock exam', () => {
   it('lets an earlier answer be changed', async () => {
     await renderExam({ wrongCount: 1, currentIndex: 1 });
 
-    await pressButton('Back');
+    await pressButton('Previous');
     await answerQuestion('correct');
 
     expect(getDisplayedQuestion().id).toBe('c1-001');
@@ -54,7 +54,7 @@ describe('answering in a mock exam', () => {
   it('disables "Back" on the first question', async () => {
     await renderExam();
 
-    expect(getButton('Back')).toBeDisabled();
+    expect(getButton('Previous')).toBeDisabled();
   });
 
   it('replaces "Next" with "Submit" on the last question', async () => {

@@ -83,7 +83,7 @@ describe('the open grid', () => {
     tapControl(getButton('Submit'));
     await waitForIdle();
 
-    expect(queryButton('Answer them')).toBeNull();
+    expect(queryButton('Answer now')).toBeNull();
     expect(getButton('Submit exam')).toBeOnTheScreen();
   });
 
@@ -98,7 +98,7 @@ describe('the open grid', () => {
   });
 });
 
-describe('"Answer them" with questions 16, 18 and 19 blank', () => {
+describe('"Answer now" with questions 16, 18 and 19 blank', () => {
   beforeEach(async () => {
     await renderExam({ correctCount: 15, currentIndex: 16 });
     await answerQuestions(1, 'correct');
@@ -106,7 +106,7 @@ describe('"Answer them" with questions 16, 18 and 19 blank', () => {
     await pressButton('Next');
     await answerQuestion('correct');
     await pressButton('Submit');
-    await pressButton('Answer them');
+    await pressButton('Answer now');
   });
 
   it('skips the answered questions', async () => {
@@ -121,7 +121,7 @@ describe('"Answer them" with questions 16, 18 and 19 blank', () => {
     await answerQuestion('correct');
     await pressButton('Next blank');
 
-    await pressButton('Back');
+    await pressButton('Previous');
 
     expect(getDisplayedQuestion().id).toBe('c1-016');
   });

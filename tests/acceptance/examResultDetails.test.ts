@@ -31,7 +31,7 @@ describe('what a result says of a drawn exam', () => {
     await pressButton(/^Short exam/);
 
     expect(screen.getByText('You passed')).toBeOnTheScreen();
-    expect(screen.queryByText(/practiced|new to you|First sitting/)).toBeNull();
+    expect(screen.queryByText(/practiced|new to you|First score/)).toBeNull();
   });
 
   it('says that time ran out, and how many questions were blank', async () => {

@@ -47,11 +47,11 @@ describe('submitting a mock exam with blanks', () => {
     expect(database.getRows('ExamResult')).toEqual([]);
   });
 
-  it('returns to the first blank on "Answer them"', async () => {
+  it('returns to the first blank on "Answer now"', async () => {
     await renderExam({ correctCount: 17 });
     await submitExam();
 
-    await pressButton('Answer them');
+    await pressButton('Answer now');
 
     expect(getDisplayedQuestion().id).toBe('c1-018');
   });

@@ -18,7 +18,7 @@ import type { TestDevice } from '../support/testDevice';
 /** Starts and ends on Home. */
 async function switchToJapanese() {
   await pressButton('Settings');
-  await pressButton(/^Language/);
+  await pressButton(/^App language/);
   await pressRadio('日本語');
   await pressButton('戻る');
 }
@@ -66,7 +66,7 @@ describe('the device language', () => {
 
     await pressRadio('端末に合わせる');
 
-    expect(getButton(/^Language/)).toHaveTextContent(/Same as device/);
+    expect(getButton(/^App language/)).toHaveTextContent(/Same as device/);
   });
 });
 
@@ -150,7 +150,7 @@ describe('switching the language during a set', () => {
     await pressButton(/^続きから/);
 
     expect(screen.getByText(getQuestion('c1-003').ja.stem)).toBeOnTheScreen();
-    expect(screen.getByText('トピック1A')).toBeOnTheScreen();
+    expect(getButton(/^トピック1A/)).toBeOnTheScreen();
   });
 });
 

@@ -72,6 +72,16 @@ describe('Quiz', () => {
     expect(listChoiceLabels()).toEqual(expectedLabels);
   });
 
+  it('does not offer the lesson that the setup card has opened', async () => {
+    await renderApp();
+    await pressButton(/^Read the first lesson/);
+    await pressButton('Go back');
+
+    await pressButton('Start new');
+
+    expect(queryButton(OFFER_LABEL)).toBeNull();
+  });
+
   it("offers no lesson at the topic's second question", async () => {
     await renderNewSet();
 

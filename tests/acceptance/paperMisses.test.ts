@@ -101,6 +101,15 @@ describe('the misses of a paper', () => {
     expect(screen.getAllByText(/^Stem p1-/)).toHaveLength(2);
   });
 
+  it("are counted apart from the chapters' weak questions on Progress", async () => {
+    await openHomeOnNextDay();
+
+    await pressButton('Progress');
+
+    expect(screen.getByText('0 weak')).toBeOnTheScreen();
+    expect(screen.getByText('Plus 2 weak spots from exam papers')).toBeOnTheScreen();
+  });
+
   it('can be bookmarked', async () => {
     await submitPaperWithTwoMisses();
     await pressButton(/^Question 100/);

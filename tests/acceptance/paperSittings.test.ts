@@ -67,7 +67,6 @@ describe('the papers on Mock exam', () => {
   it('lead a free user to Unlock', async () => {
     const { database } = await renderApp();
     await pressButton('Mock exam');
-    await pressRadio('Paper 1, Unopened, locked');
 
     await pressButton('Unlock the exam papers');
 
@@ -88,7 +87,7 @@ describe('an unfinished paper', () => {
   async function replaceWithShortExam() {
     await pressRadio(/^Short exam/);
     await pressButton('Start exam');
-    await pressButton('Start over');
+    await pressButton('New exam');
     await pressButton('Close');
   }
 
@@ -100,7 +99,7 @@ describe('an unfinished paper', () => {
     await submitWithBlanks();
 
     expect(screen.getByLabelText('2 of 100 correct')).toBeOnTheScreen();
-    expect(screen.getByText('First sitting')).toBeOnTheScreen();
+    expect(screen.getByText('First score')).toBeOnTheScreen();
   });
 
   it('is not called unopened once abandoned', async () => {
@@ -119,14 +118,14 @@ describe('an unfinished paper', () => {
     await replaceWithShortExam();
     await pressRadio(/^Paper 1/);
     await pressButton('Start Paper 1');
-    await pressButton('Start over');
+    await pressButton('New exam');
 
     await submitWithBlanks();
 
     expect(
       screen.getByText('You had seen 3 questions in an unfinished attempt.'),
     ).toBeOnTheScreen();
-    expect(screen.queryByText('First sitting')).toBeNull();
+    expect(screen.queryByText('First score')).toBeNull();
   });
 
   it('cannot be resumed after a relock', async () => {
@@ -148,7 +147,7 @@ describe('a submitted paper', () => {
     await submitWithBlanks();
 
     expect(screen.getByText('Retake')).toBeOnTheScreen();
-    expect(screen.queryByText('First sitting')).toBeNull();
+    expect(screen.queryByText('First score')).toBeNull();
   });
 
   it('keeps its score and misses after a restart', async () => {

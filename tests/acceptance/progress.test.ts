@@ -72,7 +72,7 @@ describe('the study calendar', () => {
   it('shows the longest streak after the current one has lapsed', async () => {
     await renderProgress({ streak: { current: 2, longest: 9, lastStudyDay: '2027-09-01' } });
 
-    expect(screen.getByText('Longest streak 9')).toBeOnTheScreen();
+    expect(screen.getByText('Longest streak: 9')).toBeOnTheScreen();
   });
 
   it('gains today with the first answer', async () => {
@@ -169,6 +169,6 @@ describe('the mock exam scores', () => {
 
     await pressButton(/Your scores will show here/);
 
-    expect(screen.getByRole('heading', { name: 'Choose a length' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Mock exam' })).toBeOnTheScreen();
   });
 });

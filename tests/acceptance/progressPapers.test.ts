@@ -24,6 +24,16 @@ describe('Progress before any paper', () => {
     expect(getHeading('Mock exam')).toBeOnTheScreen();
   });
 
+  it("names the first paper's planned day, as Mock exam does", async () => {
+    await renderApp({ ownedProductId: 'unlock_all', studyData: { examDate: '2027-12-19' } });
+    await pressButton('Progress');
+    expect(screen.getByText('Paper 1 · planned for Dec 2')).toBeOnTheScreen();
+
+    await pressButton('Choose a paper');
+
+    expect(screen.getByText('Unopened · planned for Dec 2')).toBeOnTheScreen();
+  });
+
   it('leads a free user to Unlock', async () => {
     await renderApp();
     await pressButton('Progress');
@@ -35,6 +45,20 @@ describe('Progress before any paper', () => {
 });
 
 describe('Progress after a paper', () => {
+  it('has no legend entry for exams that the chart lacks', async () => {
+    await renderProgress([createPaperResult(2, 63)]);
+
+    expect(screen.queryByText('Practice exams and retakes')).toBeNull();
+  });
+
+  it('leads to a list that has each result once', async () => {
+    await renderProgress([createPaperResult(2, 63), createPaperResult(2, 98)]);
+
+    await pressButton(/^Take a mock exam/);
+
+    expect(screen.getAllByRole('button', { name: /^Paper 2/ })).toHaveLength(2);
+  });
+
   it('leads with the first sitting, not with a retake or a drawn exam', async () => {
     await renderProgress([createPaperResult(2, 63), createPaperResult(2, 98), createExamResult()]);
 
@@ -56,7 +80,7 @@ describe('Progress after a paper', () => {
   it('does not call the questions unseen after an abandoned attempt', async () => {
     await renderProgress([createPaperResult(1, 80, { practicedCount: 12 })]);
 
-    expect(getPaperScore()).toHaveTextContent(/^First sitting, with 12 seen before/);
+    expect(getPaperScore()).toHaveTextContent(/^First score, with 12 seen before/);
   });
 
   it('tells first sittings from the other exams in the score chart', async () => {

@@ -22,7 +22,7 @@ describe('Question View', () => {
   it('shows the notes on the three wrong choices on request', async () => {
     await renderQuestionView('c1-001');
 
-    await pressButton('Why not the other choices?');
+    await pressButton('Why not the other three?');
 
     expect(question.en.choiceNotes.filter((note) => note && screen.queryByText(note))).toHaveLength(
       3,

@@ -35,7 +35,7 @@ describe('Restore purchases', () => {
     ['No purchases found for this store account.', { status: 'success', purchases: [] }],
     [OFFLINE_MESSAGE, { status: 'error', isStoreUnreachable: true }],
     [
-      "The store couldn't restore purchases. Please try again.",
+      "The store couldn't restore purchases. Try again.",
       { status: 'error', isStoreUnreachable: false },
     ],
   ])('says "%s" for the result %j', async (expectedMessage, result) => {

@@ -17,7 +17,7 @@ describe('the reminder toggle in Settings', () => {
     await pressButton('Settings');
 
     expect(isReminderToggleOn()).toBe(false);
-    expect(getButton('Time')).toHaveTextContent(/20:00/);
+    expect(getButton('Reminder time')).toHaveTextContent(/20:00/);
     expect(screen.queryByText('Notifications are off for Kamosu')).toBeNull();
   });
 

@@ -67,7 +67,7 @@ describe('the set-up card', () => {
   it('stays hidden after a restart', async () => {
     const device = await renderApp();
 
-    await pressButton('Hide set-up');
+    await pressButton('Hide setup');
     await restartApp(device);
 
     expect(queryButton(LESSON_STEP)).toBeNull();
@@ -104,9 +104,7 @@ describe('setting the exam date', () => {
 
       await pickValue(/exam date/i, '2027-10-23T00:00');
 
-      expect(screen.getByRole('alert')).toHaveTextContent(
-        /real exam is drawn from an official textbook/,
-      );
+      expect(screen.getByRole('alert')).toHaveTextContent(/exam follows an official textbook/);
     },
   );
 });

@@ -97,7 +97,7 @@ describe('an unsuccessful purchase', () => {
     await buyBundle('error');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
-      "The store couldn't complete the purchase. Please try again.",
+      "The store couldn't complete the purchase. Try again.",
     );
   });
 

@@ -5,7 +5,7 @@ import { test } from './fixtures';
 test('a change of language reaches the screen under Settings', async ({ app, page }) => {
   await app.launchApp();
   await app.pressButton('Settings');
-  await app.pressRow('Language');
+  await app.pressRow('App language');
 
   await app.pressControl(page.getByRole('radio', { name: '日本語' }));
   await app.pressButton('戻る');

@@ -12,7 +12,7 @@ import { TODAY, TOMORROW } from '../support/testData';
 const isIos = Platform.OS === 'ios';
 
 async function confirmTime(time: string) {
-  await pressButton('Time');
+  await pressButton('Reminder time');
   await confirmPickerValue(`${TODAY}T${time}`);
 }
 
@@ -32,7 +32,7 @@ describe('the reminder time picker', () => {
   it('is the inline wheel on iOS and the system dialog on Android', async () => {
     await renderSettings();
 
-    await pressButton('Time');
+    await pressButton('Reminder time');
 
     expect(screen.UNSAFE_queryAllByType(IosDateTimePicker)).toHaveLength(isIos ? 1 : 0);
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(isIos ? 0 : 1);
@@ -42,7 +42,7 @@ describe('the reminder time picker', () => {
     await renderSettings();
     await confirmTime('07:05');
 
-    await pressButton('Time');
+    await pressButton('Reminder time');
 
     expect(getPickerProps()).toMatchObject({ mode: 'time', value: new Date(`${TODAY}T07:05`) });
   });
@@ -68,17 +68,17 @@ describe('the reminder time picker', () => {
     await restartApp(device);
     await pressButton('Settings');
 
-    expect(getButton('Time')).toHaveTextContent(/07:05/);
+    expect(getButton('Reminder time')).toHaveTextContent(/07:05/);
   });
 
   it('keeps the previous time when cancelled', async () => {
     const { reminders } = await renderApp();
     await enableReminder();
-    await pressButton('Time');
+    await pressButton('Reminder time');
 
     await cancelPicker('07:05');
 
-    expect(getButton('Time')).toHaveTextContent(/20:00/);
+    expect(getButton('Reminder time')).toHaveTextContent(/20:00/);
     expect(reminders.schedule?.reminderTime).toBe('20:00');
   });
 

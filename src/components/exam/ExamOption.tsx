@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatExamTitle } from './formatExamTitle';
 import type { ExamId } from '../../utils/exam/mockExam';
-import { Icon, type IconName } from '../primitives/Icon';
+import type { IconName } from '../primitives/Icon';
 import { IconTile } from '../primitives/IconTile';
 import { SelectionMark } from '../primitives/SelectionMark';
 import { Text } from '../primitives/Text';
@@ -17,7 +17,6 @@ type ExamOptionProps = {
   description: string;
   icon?: IconName;
   isSelected: boolean;
-  isLocked: boolean;
   onSelect: (examId: ExamId) => void;
 };
 
@@ -27,18 +26,15 @@ export function ExamOption({
   description,
   icon,
   isSelected,
-  isLocked,
   onSelect,
 }: ExamOptionProps): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const styles = useStyles();
-  const title = formatExamTitle(examId, t);
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={isLocked ? t('exam.lockedOption', { title, description }) : undefined}
       onPress={() => onSelect(examId)}
       style={[styles.row, isSelected && styles.selected]}
     >
@@ -50,12 +46,11 @@ export function ExamOption({
         />
       )}
       <View style={styles.body}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label">{formatExamTitle(examId, t)}</Text>
         <Text variant="caption" color="textMuted">
           {description}
         </Text>
       </View>
-      {isLocked && <Icon name="lock-closed" color="textMuted" size={18} />}
       <SelectionMark isSelected={isSelected} />
     </Touchable>
   );

@@ -25,6 +25,7 @@ const APPEARANCE_BY_STATUS: Record<ChoiceStatus, ChoiceAppearance> = {
     border: 'border',
     badge: 'surfaceMuted',
     onBadge: 'textMuted',
+    icon: 'close',
   },
   selected: {
     background: 'primaryMuted',

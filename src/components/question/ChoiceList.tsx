@@ -8,7 +8,7 @@ import { isCorrectChoice } from '../../utils/study/answer';
 import { LayoutTransition } from '../primitives/LayoutTransition';
 import { useTranslation } from '../translation';
 
-export const CHOICE_LETTERS = 'ABCD';
+const CHOICE_LETTERS = 'ABCD';
 
 /** Each `choiceIndex` is an index in the bank. */
 type ChoiceListProps = {

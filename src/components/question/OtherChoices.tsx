@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CHOICE_LETTERS, getGradedStatus } from './ChoiceList';
+import { getGradedStatus } from './ChoiceList';
 import { QuestionChoice } from './QuestionChoice';
 import type { Question } from '../../utils/content/bank';
 import { FadeIn } from '../primitives/FadeIn';
@@ -11,7 +11,11 @@ import { Touchable } from '../primitives/Touchable';
 import { MIN_TARGET_SIZE, spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
-type OtherChoicesProps = { question: Question; choiceOrder: number[]; chosenIndex: number | null };
+type OtherChoicesProps = {
+  question: Question;
+  choiceOrder: readonly number[];
+  chosenIndex: number | null;
+};
 
 /** One row that expands to the wrong choices that were not chosen, with their notes. */
 export function OtherChoices({
@@ -46,7 +50,6 @@ export function OtherChoices({
                 status="dimmed"
                 question={question}
                 choiceIndex={choiceIndex}
-                letter={CHOICE_LETTERS[choiceOrder.indexOf(choiceIndex)]}
               />
             ))}
           </View>

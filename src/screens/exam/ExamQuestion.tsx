@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/primitives/Button';
 import { ChoiceList } from '../../components/question/ChoiceList';
 import { QuestionCounter } from '../../components/question/QuestionCounter';
 import { QuestionStem } from '../../components/question/QuestionStem';
+import { useTheme } from '../../components/theme/theme';
 import { useTranslation } from '../../components/translation';
 import { updateExamItem } from '../../state/actions/mockExam';
 import { useCurrentExamQuestion } from '../../state/examHooks';
@@ -19,6 +20,7 @@ export function ExamQuestion({
   isExpired,
 }: ExamQuestionProps): ReactElement | null {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const stores = useStores();
   const question = useCurrentExamQuestion();
   const item = items[currentIndex];
@@ -33,7 +35,9 @@ export function ExamQuestion({
           height={8}
         />
       </QuestionToolbar>
-      <QuestionStem question={question} />
+      <View style={styles.stem}>
+        <QuestionStem question={question} variant={isCompact ? 'heading' : 'title'} />
+      </View>
       <ChoiceList
         key={currentIndex}
         question={question}
@@ -57,3 +61,6 @@ export function ExamQuestion({
     </>
   );
 }
+
+// The stem takes the spare height, so that the choices stay next to the footer, as in Quiz.
+const styles = StyleSheet.create({ stem: { flexGrow: 1, justifyContent: 'center' } });

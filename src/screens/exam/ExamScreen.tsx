@@ -31,7 +31,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
     (state) => state.exam !== null && state.elapsedMs >= getTimeLimitMs(state.exam.type),
   );
   const [overviewStep, setOverviewStep] = useState<OverviewStep | null>(null);
-  // Set by "Answer them": Back and Next then visit only these items.
+  // Set by "Answer now": Previous and Next then visit only these items.
   const [blankIndexes, setBlankIndexes] = useState<number[] | null>(null);
 
   const submitAndShowResult = useCallback(async () => {
@@ -108,15 +108,20 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
 
   if (overviewStep) {
     const step = resolveOverviewStep(exam, overviewStep);
-    const hasBlanksWarning = step === 'confirmBlanks';
-    const actions = (
-      <ConfirmActions
-        cancelLabel={hasBlanksWarning ? t('exam.answerBlanks') : t('exam.keepGoing')}
-        confirmLabel={hasBlanksWarning ? t('exam.submitAnyway') : t('exam.submitExam')}
-        onCancel={hasBlanksWarning ? answerBlanks : () => setOverviewStep(null)}
-        onConfirm={requestSubmit}
-      />
-    );
+    const actions =
+      step === 'confirmBlanks' ? (
+        <ButtonRow>
+          <Button variant="secondary" label={t('exam.submitAnyway')} onPress={requestSubmit} />
+          <Button label={t('exam.answerBlanks')} onPress={answerBlanks} />
+        </ButtonRow>
+      ) : (
+        <ConfirmActions
+          cancelLabel={t('exam.keepGoing')}
+          confirmLabel={t('exam.submitExam')}
+          onCancel={() => setOverviewStep(null)}
+          onConfirm={requestSubmit}
+        />
+      );
     return (
       <Screen isScrollable={false} header={header} footer={actions}>
         <ExamOverview exam={exam} step={step} onSelect={selectGridItem} />
@@ -125,7 +130,7 @@ export function ExamScreen({ navigation }: ScreenProps<'Exam'>): ReactElement | 
   }
 
   const footer = (
-    <ButtonRow>
+    <ButtonRow hasShortLabels>
       <Button
         variant="secondary"
         label={t('exam.back')}

@@ -27,10 +27,16 @@ import {
   type ExamId,
   type ExamResult,
 } from '../../utils/exam/mockExam';
-import { chooseExamId, findFirstSitting, listUnsatPaperIds } from '../../utils/exam/papers';
+import {
+  chooseExamId,
+  findFirstSitting,
+  isRetake,
+  listUnsatPaperIds,
+} from '../../utils/exam/papers';
 import type { ScreenProps } from '../navigation/routes';
 import { ResumeExamCard } from '../shared/ResumeExamCard';
 import { ScreenHeader } from '../shared/ScreenHeader';
+import { UnlockLink } from '../shared/UnlockLink';
 
 export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +52,7 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
     unlockAll,
   );
   const firstSittings = PAPER_IDS.flatMap((paperId) => findFirstSitting(results, paperId) ?? []);
+  const otherResults = results.filter((result) => !result.paperId || isRetake(result, results));
   const unsatPaperIds = listUnsatPaperIds(results);
   const openResult = (result: ExamResult): void => navigation.navigate('ExamResult', { result });
 
@@ -68,7 +75,8 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
           ))}
         </RowCard>
       )}
-      {unsatPaperIds.length > 0 && (
+      {!unlockAll && <UnlockLink title={t('exam.unlockPapers')} />}
+      {unlockAll && unsatPaperIds.length > 0 && (
         <View role="radiogroup" aria-label={t('exam.papers')} style={styles.options}>
           {unsatPaperIds.map((paperId) => (
             <PaperOption
@@ -84,18 +92,18 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
       <SectionHeader title={t('exam.drawnExams')} />
       <View role="radiogroup" aria-label={t('exam.drawnExams')}>
         <RowCard>
-          {EXAM_TYPES.map((type) => (
+          {EXAM_TYPES.filter((type) => !isExamLocked(type, unlockAll)).map((type) => (
             <ExamOption
               key={type}
               examId={type}
-              description={t('exam.format', EXAM_FORMATS[type])}
+              description={t(unlockAll ? 'exam.format' : 'exam.freeFormat', EXAM_FORMATS[type])}
               isSelected={type === selectedExamId}
-              isLocked={isExamLocked(type, unlockAll)}
               onSelect={setPressedExamId}
             />
           ))}
         </RowCard>
       </View>
+      {!unlockAll && <UnlockLink title={t('exam.unlockFull')} />}
       <QuestionLanguageCard />
       <SectionHeader title={t('exam.rulesTitle')} />
       <CheckList
@@ -105,7 +113,7 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
           t('exam.ruleTimer'),
         ]}
       />
-      {results.length > 0 && <SectionHeader title={t('exam.pastResults')} />}
+      {otherResults.length > 0 && <SectionHeader title={t('exam.pastResults')} />}
     </>
   );
 
@@ -123,7 +131,7 @@ export function ExamSetupScreen({ navigation }: ScreenProps<'ExamSetup'>): React
   return (
     <Screen isScrollable={false} header={<ScreenHeader title={t('exam.title')} />} footer={footer}>
       <CardList
-        items={[...results].reverse()}
+        items={[...otherResults].reverse()}
         header={listHeader}
         renderRow={(result) => <ExamResultRow result={result} onPress={() => openResult(result)} />}
       />

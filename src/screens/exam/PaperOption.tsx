@@ -3,13 +3,10 @@ import type { ReactElement } from 'react';
 import { ExamOption } from '../../components/exam/ExamOption';
 import { RowCard } from '../../components/primitives/Card';
 import { useTranslation } from '../../components/translation';
-import { useDateFormatter } from '../../components/useDateFormatter';
 import { useViewedQuestionCount } from '../../state/examHooks';
-import { useEntitlementFlags } from '../../state/hooks';
-import { usePlanInput } from '../../state/usePlanInput';
 import type { PaperId } from '../../utils/content/bank';
-import { isExamLocked, type ExamId } from '../../utils/exam/mockExam';
-import { schedulePapers } from '../../utils/plan/paperSchedule';
+import type { ExamId } from '../../utils/exam/mockExam';
+import { usePaperSchedule } from '../shared/usePaperSchedule';
 
 type PaperOptionProps = {
   paperId: PaperId;
@@ -25,20 +22,14 @@ export function PaperOption({
   ...optionProps
 }: PaperOptionProps): ReactElement {
   const { t } = useTranslation();
-  const { unlockAll } = useEntitlementFlags();
   const viewedCount = useViewedQuestionCount(paperId);
-  const { formatDay } = useDateFormatter();
-  const planInput = usePlanInput();
-  const { today } = planInput.snapshot;
-  const plannedDay = schedulePapers(planInput).find((paper) => paper.paperId === paperId)?.day;
+  const { plannedPapers, appendPlannedDay } = usePaperSchedule();
+  const plannedPaper = plannedPapers.find((paper) => paper.paperId === paperId);
 
   function describeStatus(): string {
     if (isInProgress) return t('exam.inProgress');
     const status = viewedCount > 0 ? t('exam.opened', { count: viewedCount }) : t('exam.unopened');
-    if (!plannedDay) return status;
-    return plannedDay === today
-      ? t('plan.plannedForToday', { status })
-      : t('plan.plannedFor', { status, day: formatDay(plannedDay, today) });
+    return plannedPaper ? appendPlannedDay(status, plannedPaper) : status;
   }
 
   return (
@@ -47,7 +38,6 @@ export function PaperOption({
         examId={paperId}
         description={describeStatus()}
         icon={viewedCount > 0 ? 'mail-open-outline' : 'mail-outline'}
-        isLocked={isExamLocked(paperId, unlockAll)}
         {...optionProps}
       />
     </RowCard>

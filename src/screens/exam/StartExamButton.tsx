@@ -7,13 +7,13 @@ import { useTranslation } from '../../components/translation';
 import { startExam } from '../../state/actions/mockExam';
 import { useEntitlementFlags } from '../../state/hooks';
 import { useScreenStore, useStores } from '../../state/storesContext';
-import { isExamLocked, isPaperId, type ExamId } from '../../utils/exam/mockExam';
+import { isExamLocked, type ExamId } from '../../utils/exam/mockExam';
 import { findFirstSitting } from '../../utils/exam/papers';
 import { useStackNavigation } from '../navigation/routes';
 
 type StartExamButtonProps = { examId: ExamId; label: string; variant?: 'secondary' };
 
-/** Asks before it replaces an unfinished exam. A locked exam leads to Unlock. */
+/** Asks before it replaces an unfinished exam. A locked paper leads to Unlock. */
 export function StartExamButton({ examId, label, variant }: StartExamButtonProps): ReactElement {
   const { t } = useTranslation();
   const stores = useStores();
@@ -33,7 +33,7 @@ export function StartExamButton({ examId, label, variant }: StartExamButtonProps
   function getButtonProps(): { label: string; onPress: () => void } {
     if (isExamLocked(examId, unlockAll)) {
       return {
-        label: isPaperId(examId) ? t('exam.unlockPapers') : t('exam.unlockFull'),
+        label: t('exam.unlockPapers'),
         onPress: () => navigation.navigate('Unlock'),
       };
     }

@@ -4,7 +4,7 @@ import { useContentLanguage } from '../../components/contentLanguage';
 import { LessonRow } from '../../components/lesson/LessonRow';
 import { RowCard } from '../../components/primitives/Card';
 import { useTranslation } from '../../components/translation';
-import { useStudySnapshot } from '../../state/hooks';
+import { useSettings, useStudySnapshot } from '../../state/hooks';
 import { getTopicQuestions, type Question } from '../../utils/content/bank';
 import { calculateReadingMinutes } from '../../utils/content/lesson';
 import { useLessonNavigation } from '../shared/useLessonNavigation';
@@ -15,11 +15,13 @@ export function LessonOffer({ question }: { question: Question }): ReactElement 
   const { explanationLanguage: language } = useContentLanguage();
   const { openLesson } = useLessonNavigation();
   const { bank, reviewStates } = useStudySnapshot();
+  const { isFirstLessonOpened } = useSettings();
   const lesson = bank.sectionsById.get(question.sectionId)?.lesson;
   const isTopicStarted = getTopicQuestions(bank, question.topic.id).some(({ id }) =>
     reviewStates.has(id),
   );
-  if (!lesson || isTopicStarted) return null;
+  const isLessonOpened = isFirstLessonOpened && lesson?.id === bank.lessons[0]?.id;
+  if (!lesson || isTopicStarted || isLessonOpened) return null;
   return (
     <RowCard>
       <LessonRow

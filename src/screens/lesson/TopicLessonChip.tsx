@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipButton } from '../../components/primitives/Chip';
+import { useTheme } from '../../components/theme/theme';
 import { getChapterColorName } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import { useUnlockedBank } from '../../state/hooks';
@@ -12,6 +13,7 @@ import { useLessonNavigation } from '../shared/useLessonNavigation';
 export function TopicLessonChip({ question }: { question: Question }): ReactElement | null {
   const { t, language } = useTranslation();
   const { openLesson } = useLessonNavigation();
+  const { isLargeText } = useTheme();
   const lesson = useUnlockedBank().sectionsById.get(question.sectionId)?.lesson;
   if (!lesson) return null;
   const topic = question.topic.title[language];
@@ -19,7 +21,8 @@ export function TopicLessonChip({ question }: { question: Question }): ReactElem
     <View style={styles.container}>
       <ChipButton
         icon="book-outline"
-        label={topic}
+        // At large text sizes a topic title wraps to three lines, which hides the choices.
+        label={isLargeText ? t('quiz.lesson') : topic}
         aria-label={t('quiz.topicLesson', { topic })}
         background={getChapterColorName(question.chapter)}
         onPress={() => openLesson(lesson.id)}

@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { QuestionSources } from './QuestionSources';
 import { QuestionStepper } from './QuestionStepper';
 import { QuestionMastery } from '../../components/mastery/QuestionMastery';
 import { Card } from '../../components/primitives/Card';
-import { Disclosure } from '../../components/primitives/Disclosure';
 import { Screen } from '../../components/primitives/Screen';
 import { StatRow } from '../../components/primitives/StatRow';
 import { Text } from '../../components/primitives/Text';
-import { ChoiceNote } from '../../components/question/ChoiceNote';
+import { OtherChoices } from '../../components/question/OtherChoices';
 import { QuestionChoice } from '../../components/question/QuestionChoice';
 import { QuestionExplanation } from '../../components/question/QuestionExplanation';
 import { QuestionStem } from '../../components/question/QuestionStem';
 import { QuestionTag } from '../../components/question/QuestionTag';
+import { StemTranslation } from '../../components/question/StemTranslation';
+import { spacing } from '../../components/theme/tokens';
 import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { useStudySnapshot } from '../../state/hooks';
@@ -67,25 +69,31 @@ export function QuestionScreen({
       <QuestionToolbar>
         <QuestionTag question={question} />
       </QuestionToolbar>
-      <QuestionStem question={question} />
-      <QuestionChoice
-        role="group"
-        status="correct"
-        question={question}
-        choiceIndex={question.correctIndex}
-      />
-      <Card>
-        <Text role="heading" variant="heading">
-          {t('question.explanation')}
-        </Text>
-        <QuestionExplanation question={question} />
-      </Card>
+      <View style={styles.stem}>
+        <QuestionStem question={question} />
+        <StemTranslation question={question} />
+      </View>
+      <View>
+        <QuestionChoice
+          role="group"
+          status="correct"
+          question={question}
+          choiceIndex={question.correctIndex}
+        />
+        <OtherChoices
+          key={questionId}
+          question={question}
+          choiceOrder={CHOICE_INDEXES}
+          chosenIndex={null}
+        />
+        <Card>
+          <Text role="heading" variant="heading">
+            {t('question.explanation')}
+          </Text>
+          <QuestionExplanation question={question} />
+        </Card>
+      </View>
       <SectionLink question={question} />
-      <Disclosure key={questionId} title={t('question.otherChoices')}>
-        {CHOICE_INDEXES.map((choiceIndex) => (
-          <ChoiceNote key={choiceIndex} question={question} choiceIndex={choiceIndex} />
-        ))}
-      </Disclosure>
       <QuestionMemo questionId={questionId} />
       {isAnswered && findNextStep(questionId, snapshot)?.type !== 'review' && (
         <Card>
@@ -110,3 +118,5 @@ export function QuestionScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stem: { gap: spacing.xs } });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/primitives/Button';
-import { spacing } from '../../components/theme/tokens';
+import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { useTranslation } from '../../components/translation';
 
 type QuestionStepperProps = {
@@ -18,25 +17,17 @@ export function QuestionStepper({
 }: QuestionStepperProps): ReactElement {
   const { t } = useTranslation();
   const renderButton = (label: string, questionId: string | undefined): ReactElement => (
-    <View style={styles.cell}>
-      <Button
-        variant="secondary"
-        label={label}
-        isDisabled={!questionId}
-        onPress={() => questionId && onSelect(questionId)}
-      />
-    </View>
+    <Button
+      variant="secondary"
+      label={label}
+      isDisabled={!questionId}
+      onPress={() => questionId && onSelect(questionId)}
+    />
   );
   return (
-    <View style={styles.row}>
+    <ButtonRow hasShortLabels>
       {renderButton(t('questionList.previous'), previousId)}
       {renderButton(t('questionList.next'), nextId)}
-    </View>
+    </ButtonRow>
   );
 }
-
-// Unlike a ButtonRow, this never stacks: both labels fit at the largest text size.
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '40%' },
-});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { MasteryLegend } from '../../components/mastery/MasteryLegend';
 import { Card } from '../../components/primitives/Card';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
+import { Text } from '../../components/primitives/Text';
 import { ChapterMasteryRow } from '../../components/progress/ChapterMasteryRow';
 import { PracticeEstimateNote } from '../../components/progress/PracticeEstimateNote';
 import { useTranslation } from '../../components/translation';
@@ -10,7 +11,7 @@ import { useFullBank } from '../../state/hooks';
 import { findChapter, getReviewableQuestions } from '../../utils/content/bank';
 import { calculatePracticeEstimate } from '../../utils/progress/practiceEstimate';
 import { countMastery } from '../../utils/study/mastery';
-import type { StudySnapshot } from '../../utils/study/studySource';
+import { getWeakIds, type StudySnapshot } from '../../utils/study/studySource';
 import { useStackNavigation } from '../navigation/routes';
 
 export function ChapterMastery({ snapshot }: { snapshot: StudySnapshot }): ReactElement {
@@ -18,11 +19,13 @@ export function ChapterMastery({ snapshot }: { snapshot: StudySnapshot }): React
   const navigation = useStackNavigation();
   const fullBank = useFullBank();
   const { bank } = snapshot;
+  const counts = countMastery(bank.questions, snapshot);
+  const paperWeakCount = getWeakIds(snapshot).length - counts.weakCount;
   return (
     <>
       <SectionHeader title={t('progress.mastery')} />
       <Card>
-        <MasteryLegend counts={countMastery(bank.questions, snapshot)} />
+        <MasteryLegend counts={counts} />
         {fullBank.chapters.map((chapter) => {
           const isLocked = !findChapter(bank, chapter.id);
           return (
@@ -37,6 +40,11 @@ export function ChapterMastery({ snapshot }: { snapshot: StudySnapshot }): React
             />
           );
         })}
+        {paperWeakCount > 0 && (
+          <Text variant="caption" color="textMuted">
+            {t('progress.paperWeakSpots', { count: paperWeakCount })}
+          </Text>
+        )}
         <PracticeEstimateNote
           estimate={calculatePracticeEstimate(snapshot, fullBank)}
           chapterCount={fullBank.chapters.length}

@@ -47,6 +47,10 @@ export function MockScores(): ReactElement {
       color: firstSittings.includes(result) ? FIRST_SITTING_COLOR : OTHER_EXAM_COLOR,
     };
   });
+  const legendEntries = [
+    { label: t('progress.firstSittings'), color: FIRST_SITTING_COLOR },
+    { label: t('progress.otherExams'), color: OTHER_EXAM_COLOR },
+  ] as const;
   return (
     <>
       <SectionHeader
@@ -57,10 +61,7 @@ export function MockScores(): ReactElement {
         <Card>
           <BarChart bars={bars} maxValue={100} plotHeight={110} thresholdValue={PASS_PERCENT} />
           <Legend
-            entries={[
-              { label: t('progress.firstSittings'), color: FIRST_SITTING_COLOR },
-              { label: t('progress.otherExams'), color: OTHER_EXAM_COLOR },
-            ]}
+            entries={legendEntries.filter(({ color }) => bars.some((bar) => bar.color === color))}
           />
         </Card>
       )}

@@ -12,6 +12,7 @@ import { useScreenStore, useStores } from '../../state/storesContext';
 import { calculateScore, EXAM_FORMATS, PASS_PERCENT } from '../../utils/exam/mockExam';
 import { listFirstSittings, type PaperResult } from '../../utils/exam/papers';
 import { useStackNavigation } from '../navigation/routes';
+import { usePaperSchedule } from '../shared/usePaperSchedule';
 
 /** The latest first sitting of a paper, or the way to sit one. */
 export function PaperScoreCard(): ReactElement {
@@ -25,6 +26,7 @@ export function PaperScoreCard(): ReactElement {
       ) : (
         <PaperPrompt />
       )}
+      <NextPaperCaption />
     </View>
   );
 }
@@ -101,6 +103,18 @@ function PaperPrompt(): ReactElement {
         />
       )}
     </>
+  );
+}
+
+function NextPaperCaption(): ReactElement | null {
+  const { t } = useTranslation();
+  const { plannedPapers, appendPlannedDay } = usePaperSchedule();
+  const [nextPaper] = plannedPapers;
+  if (!nextPaper) return null;
+  return (
+    <Text variant="caption" color="onHeroMuted">
+      {appendPlannedDay(t('exam.paper', { paperId: nextPaper.paperId }), nextPaper)}
+    </Text>
   );
 }
 

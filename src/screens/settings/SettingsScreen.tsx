@@ -28,10 +28,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ReminderTimeRow />
         <ExamDateRow />
         {examDate !== null && <RemoveExamDateRow />}
+      </RowCard>
+      {notificationPermission === 'denied' && <ReminderDeniedNotice />}
+      <GroupTitle title={t('settings.languages')} />
+      <RowCard>
         <LanguageRow />
         <ContentLanguageRow />
       </RowCard>
-      {notificationPermission === 'denied' && <ReminderDeniedNotice />}
       <GroupTitle title={t('settings.purchases')} />
       <RowCard>
         <UnlockRow />

@@ -6,6 +6,7 @@ import { LayoutTransition } from '../../components/primitives/LayoutTransition';
 import { ChoiceList, getGradedStatus } from '../../components/question/ChoiceList';
 import { DrawingSpacer } from '../../components/question/DrawingSpacer';
 import { QuestionStem } from '../../components/question/QuestionStem';
+import { StemTranslation } from '../../components/question/StemTranslation';
 import { useTheme } from '../../components/theme/theme';
 import { spacing } from '../../components/theme/tokens';
 import type { Question } from '../../utils/content/bank';
@@ -48,8 +49,9 @@ export function QuizQuestion({
       </View>
       {isTallWindow && lessonOffer}
       {!answer && <DrawingSpacer chapterId={question.chapter} />}
-      <LayoutTransition>
+      <LayoutTransition style={styles.stem}>
         <QuestionStem question={question} variant={answer || isCompact ? 'heading' : 'title'} />
+        {answer && <StemTranslation question={question} />}
       </LayoutTransition>
       {!answer && <View style={styles.spacer} />}
       <ChoiceList
@@ -75,4 +77,7 @@ export function QuizQuestion({
   );
 }
 
-const styles = StyleSheet.create({ spacer: { flexGrow: 1, marginTop: -spacing.sm } });
+const styles = StyleSheet.create({
+  stem: { gap: spacing.xs },
+  spacer: { flexGrow: 1, marginTop: -spacing.sm },
+});

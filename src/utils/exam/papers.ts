@@ -61,16 +61,17 @@ export function isRetake(result: ExamResult, results: readonly ExamResult[]): bo
   return result.paperId !== null && findFirstSitting(results, result.paperId) !== result;
 }
 
-/** Returns `preferredId` unless it is a submitted paper, else the next exam worth sitting. */
+/** Returns `preferredId` unless it is locked or a submitted paper, else the next exam worth sitting. */
 export function chooseExamId(
   preferredId: ExamId | null,
   results: readonly ExamResult[],
   unlockAll: boolean,
 ): ExamId {
+  if (!unlockAll) return 'short';
   const unsatPaperIds = listUnsatPaperIds(results);
   if (preferredId && (!isPaperId(preferredId) || unsatPaperIds.includes(preferredId)))
     return preferredId;
-  return unlockAll ? (unsatPaperIds[0] ?? 'full') : 'short';
+  return unsatPaperIds[0] ?? 'full';
 }
 
 function isPaperResult(result: ExamResult): result is PaperResult {
