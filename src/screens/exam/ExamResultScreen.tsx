@@ -92,12 +92,12 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
       header={<ScreenHeader title={formatExamTitle(getExamId(result), t)} />}
       footer={
         <ButtonRow>
+          {misses.length > 0 && <Button label={t('result.retryMissed')} onPress={retryMisses} />}
           <Button
             variant={misses.length > 0 ? 'secondary' : 'primary'}
             label={t('common.home')}
             onPress={navigation.popToTop}
           />
-          {misses.length > 0 && <Button label={t('result.retryMissed')} onPress={retryMisses} />}
         </ButtonRow>
       }
       overlay={missedIds.length === 0 && <Confetti />}
