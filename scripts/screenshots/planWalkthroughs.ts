@@ -65,6 +65,17 @@ export const planWalkthroughs: Record<string, Walkthrough> = {
     await captureState('sheet-key-points');
   },
 
+  async capturePlanAroundExam(app, captureState) {
+    const history = createSampleHistory(app.bank, 600, TODAY);
+    // With nothing due and chapter 1 seen, the weak spots are a free user's only step.
+    const reviewStates = history.reviewStates.map((state) => ({ ...state, dueDate: '2027-12-01' }));
+    await importStudyData(app, { ...history, reviewStates, examDate: '2027-10-23' }, {});
+    await captureState('plan-weak-spots');
+    await app.page.clock.fastForward(2 * 24 * 60 * 60 * 1000);
+    await app.launchApp();
+    await captureState('plan-after-exam');
+  },
+
   async capturePlanFreeSheet(app, captureState) {
     const { t } = app;
     const bookmarks = getChapterQuestions(app.bank, 2)

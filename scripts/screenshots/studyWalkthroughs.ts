@@ -100,7 +100,9 @@ export const studyWalkthroughs: Record<string, Walkthrough> = {
     await app.launchApp({ ownedProductId: 'unlock_all', sampleAnswerCount: 486 });
     await app.pressButton(t('bookmarks.title'));
     await captureState('bookmarks');
-    const stems = app.bank.questions.map((question) => stripMarkup(question[app.language].stem));
+    const stems = [...app.bank.questionsById.values()].map((question) =>
+      stripMarkup(question[app.language].stem),
+    );
     const buttons = page.getByRole('button');
     const rowIndex = (await buttons.allTextContents()).findIndex((text) =>
       stems.some((stem) => text.includes(stem)),

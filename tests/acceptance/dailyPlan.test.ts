@@ -13,7 +13,7 @@ import {
   renderReviewSet,
 } from '../support/studyLoop';
 import { getTestBank } from '../support/testContent';
-import { TODAY } from '../support/testData';
+import { TODAY, TOMORROW, YESTERDAY } from '../support/testData';
 import { getTextContent } from '../support/textContent';
 
 /** `questionCount` questions that were answered once, 20 days ago, and are all due. */
@@ -135,5 +135,29 @@ describe('Home after a lapse with 154 due', () => {
     expect(actions.map(getTextContent)).toEqual(['Review sheet', "Today's review"]);
     expect(getHeading('One last look')).toBeOnTheScreen();
     expect(screen.queryByText(/reviews|Welcome back/)).toBeNull();
+  });
+});
+
+describe('Home around the exam', () => {
+  it('names no next review once the day before it is done', async () => {
+    const history = replayAnswers(createAnswers(listIdRange(1, 1, 50), 'correct', [0]));
+
+    await renderApp({ studyData: { examDate: TOMORROW, ...history } });
+
+    expect(screen.getByText('Get a good sleep tonight')).toBeOnTheScreen();
+    expect(screen.queryByText(/Next review/)).toBeNull();
+  });
+
+  it('demands no reviews after it', async () => {
+    await renderOwnerHome(YESTERDAY, createLapsedHistory(154));
+
+    expect(getHeading('Time for a rest')).toBeOnTheScreen();
+    expect(screen.queryByText(/reviews|Welcome back/)).toBeNull();
+  });
+
+  it('returns to the plan with the first answer after it', async () => {
+    await renderOwnerHome(YESTERDAY, createAnswers(['c1-001'], 'correct', [0]));
+
+    expect(getHeading('9 new questions')).toBeOnTheScreen();
   });
 });

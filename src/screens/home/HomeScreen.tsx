@@ -20,6 +20,7 @@ import { useAnswerCount, useCurrentStreak } from '../../state/hooks';
 import { usePlanInput } from '../../state/usePlanInput';
 import { findChapter, getChapterLessons, getReviewableQuestions } from '../../utils/content/bank';
 import { calculateDailyPlan } from '../../utils/plan/dailyPlan';
+import { isIdleAfterExam } from '../../utils/plan/planInput';
 import { countMastery } from '../../utils/study/mastery';
 import { countQuestions } from '../../utils/study/reviewState';
 import { GlossaryLink } from '../glossary/GlossaryLink';
@@ -70,7 +71,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   return (
     <Screen header={header}>
       <TodayCard planInput={planInput} plan={plan} counts={counts} />
-      <CatchUpNotice plan={plan} />
+      {!isIdleAfterExam(planInput) && <CatchUpNotice plan={plan} />}
       <ResumeSetCard />
       <ResumeExamCard />
       {examDate !== null && examDate < today && (

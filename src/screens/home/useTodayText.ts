@@ -5,7 +5,7 @@ import { useTranslation } from '../../components/translation';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { getReviewableQuestions } from '../../utils/content/bank';
 import type { DailyPlan, PlanStep } from '../../utils/plan/dailyPlan';
-import type { PlanInput } from '../../utils/plan/planInput';
+import { isIdleAfterExam, type PlanInput } from '../../utils/plan/planInput';
 import { findEarliestDueDate, findReviewStates } from '../../utils/study/reviewState';
 import { NEW_SET_SIZE } from '../../utils/study/studySource';
 
@@ -40,9 +40,14 @@ export function useTodayText(planInput: PlanInput, plan: DailyPlan): TodayText {
     if (remainingDayCount === 0) {
       return { headline: t('plan.examDay'), captions: [t('plan.examDayAdvice')] };
     }
+    if (isIdleAfterExam(planInput)) {
+      return { headline: t('plan.afterExam'), captions: [t('plan.afterExamAdvice')] };
+    }
     if (!nextStep) {
+      const headline = answerCountsByDay.has(today) ? t('home.doneForToday') : t('home.nothingDue');
+      if (remainingDayCount === 1) return { headline, captions: [t('plan.examEveAdvice')] };
       return {
-        headline: answerCountsByDay.has(today) ? t('home.doneForToday') : t('home.nothingDue'),
+        headline,
         captions: hasDeferredReviews ? [] : [t('question.nextReview', { day: nextDueDay })],
       };
     }

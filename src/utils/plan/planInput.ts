@@ -21,3 +21,9 @@ export function getFirstStudyDay({ reviewStates, today }: StudySnapshot): LocalD
   });
   return firstDay;
 }
+
+/** True from the day after the exam until the user answers a question again. */
+export function isIdleAfterExam({ snapshot, examDate, answerCountsByDay }: PlanInput): boolean {
+  if (examDate === null || examDate >= snapshot.today) return false;
+  return [...answerCountsByDay.keys()].every((day) => day <= examDate);
+}
