@@ -54,6 +54,7 @@ describe('the new questions', () => {
 describe('fullBankDailyCount', () => {
   it.each([
     [{ examOffset: 14, unlockAll: false, knownCount: 50 }, 23],
+    [{ examOffset: 90, unlockAll: false, knownCount: 50 }, 3],
     [{ examOffset: 14, unlockAll: false, knownCount: 300 }, null],
     [{ examOffset: 14 }, null],
     [{ unlockAll: false }, null],

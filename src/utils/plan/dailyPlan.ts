@@ -183,5 +183,6 @@ function calculateFullBankDailyCount(
     ({ id }) => !snapshot.bank.questionsById.has(id) && !snapshot.reviewStates.has(id),
   );
   if (!hasLockedUnseenQuestion) return null;
-  return calculateNewQuestionPace(fullBank.questions, snapshot, remainingDayCount).dailyCount;
+  const pace = calculateNewQuestionPace(fullBank.questions, snapshot, remainingDayCount);
+  return pace.requiredDailyCount;
 }

@@ -7,9 +7,15 @@ export const FINAL_DAY_COUNT = 3;
 /** Rather than exceed this daily count, the plan uses the final days too. */
 export const MAX_REGULAR_DAILY_COUNT = 50;
 
-type NewQuestionPace = { dailyCount: number; seenTodayCount: number };
+type NewQuestionPace = {
+  /** What covers the unseen questions in time. 0 without an exam date. */
+  requiredDailyCount: number;
+  /** The plan's target, which is at least one set. */
+  dailyCount: number;
+  seenTodayCount: number;
+};
 
-/** `dailyCount` comes from the start of the day, so today's answers do not change it. */
+/** The daily counts come from the start of the day, so today's answers do not change them. */
 export function calculateNewQuestionPace(
   questions: readonly Question[],
   { reviewStates, today }: StudySnapshot,
@@ -18,13 +24,17 @@ export function calculateNewQuestionPace(
   const states = findReviewStates(questions, reviewStates);
   const seenTodayCount = states.filter((state) => state.firstAnsweredDay === today).length;
   const unseenCount = questions.length - states.length + seenTodayCount;
-  return { dailyCount: calculateDailyCount(unseenCount, remainingDayCount), seenTodayCount };
+  const requiredDailyCount = calculateRequiredDailyCount(unseenCount, remainingDayCount);
+  const dailyCount = Math.max(requiredDailyCount, Math.min(unseenCount, NEW_SET_SIZE));
+  return { requiredDailyCount, dailyCount, seenTodayCount };
 }
 
-function calculateDailyCount(unseenCount: number, remainingDayCount: number | null): number {
-  const singleSetCount = Math.min(unseenCount, NEW_SET_SIZE);
-  if (remainingDayCount === null) return singleSetCount;
+function calculateRequiredDailyCount(
+  unseenCount: number,
+  remainingDayCount: number | null,
+): number {
+  if (remainingDayCount === null) return 0;
   const regularCount = Math.ceil(unseenCount / Math.max(1, remainingDayCount - FINAL_DAY_COUNT));
   const minimumCount = Math.ceil(unseenCount / remainingDayCount);
-  return Math.max(singleSetCount, minimumCount, Math.min(regularCount, MAX_REGULAR_DAILY_COUNT));
+  return Math.max(minimumCount, Math.min(regularCount, MAX_REGULAR_DAILY_COUNT));
 }
