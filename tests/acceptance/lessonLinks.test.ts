@@ -10,6 +10,7 @@ import {
   queryButton,
 } from '../support/interactions';
 import { reportLayout } from '../support/layout';
+import { renderLesson } from '../support/lessons';
 import { renderExam } from '../support/mockExam';
 import { renderApp } from '../support/renderApp';
 import {
@@ -79,6 +80,15 @@ describe('Quiz', () => {
 
     await pressButton('Start new');
 
+    expect(queryButton(OFFER_LABEL)).toBeNull();
+  });
+
+  it('does not offer the lesson whose "Practice" started the set', async () => {
+    await renderLesson('Lesson 1-2');
+
+    await pressButton('Practice');
+
+    expect(getDisplayedQuestion().id).toBe('c1-011');
     expect(queryButton(OFFER_LABEL)).toBeNull();
   });
 

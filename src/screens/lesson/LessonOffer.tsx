@@ -5,6 +5,7 @@ import { LessonRow } from '../../components/lesson/LessonRow';
 import { RowCard } from '../../components/primitives/Card';
 import { useTranslation } from '../../components/translation';
 import { useSettings, useStudySnapshot } from '../../state/hooks';
+import { useScreenStore, useStores } from '../../state/storesContext';
 import { getTopicQuestions, type Question } from '../../utils/content/bank';
 import { calculateReadingMinutes } from '../../utils/content/lesson';
 import { useLessonNavigation } from '../shared/useLessonNavigation';
@@ -16,11 +17,13 @@ export function LessonOffer({ question }: { question: Question }): ReactElement 
   const { openLesson } = useLessonNavigation();
   const { bank, reviewStates } = useStudySnapshot();
   const { isFirstLessonOpened } = useSettings();
+  const sourceType = useScreenStore(useStores().studySet, (state) => state.studySet?.source.type);
   const lesson = bank.sectionsById.get(question.sectionId)?.lesson;
   const isTopicStarted = getTopicQuestions(bank, question.topic.id).some(({ id }) =>
     reviewStates.has(id),
   );
-  const isLessonOpened = isFirstLessonOpened && lesson?.id === bank.lessons[0]?.id;
+  const isLessonOpened =
+    sourceType === 'lesson' || (isFirstLessonOpened && lesson?.id === bank.lessons[0]?.id);
   if (!lesson || isTopicStarted || isLessonOpened) return null;
   return (
     <RowCard>
