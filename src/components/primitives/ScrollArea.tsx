@@ -62,7 +62,8 @@ export function ScrollArea({ pageIndex, children }: ScrollAreaProps): ReactEleme
       onScroll={(event) => {
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       }}
-      scrollEventThrottle={100}
+      // Above 16, Android drops the last events of a scroll, which leaves scrollOffsetRef stale.
+      scrollEventThrottle={16}
     >
       <RevealLayoutContext value={revealLayout}>{children}</RevealLayoutContext>
     </ScrollView>
