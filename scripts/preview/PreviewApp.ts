@@ -5,6 +5,7 @@ import type { Scenario } from '../../dev/scenario';
 import { loadBank } from '../../src/state/bank';
 import { createI18n } from '../../src/state/i18n';
 import { bundledContent } from '../../src/state/services/bundledContent';
+import { serializeBackup } from '../../src/utils/backup/backupFile';
 import {
   CHOICE_INDEXES,
   getChoiceText,
@@ -18,6 +19,7 @@ import {
   isWithinDoubleTapRadius,
   type Point,
 } from '../../src/utils/pressGuard';
+import type { StudyData } from '../../src/utils/study/studyData';
 
 /** Operates the browser preview by role and label, for the tests, screenshots and benchmark. */
 export class PreviewApp {
@@ -174,5 +176,20 @@ export class PreviewApp {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.pressRow(this.t('backup.load'));
     await (await fileChooser).setFiles(file);
+  }
+
+  /** Imports `studyData` as a backup, then launches again on Home. */
+  async launchWithStudyData(scenario: Partial<Scenario>, studyData: StudyData): Promise<void> {
+    const fileText = serializeBackup({ ...studyData, createdAt: '2027-01-01T00:00:00.000Z' });
+    await this.launchApp(scenario);
+    await this.pressButton(this.t('settings.title'));
+    await this.pickBackup({
+      name: 'backup.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(fileText),
+    });
+    await this.pressButton(this.t('backup.replace'));
+    await this.getText(this.t('backup.imported')).waitFor();
+    await this.launchApp();
   }
 }

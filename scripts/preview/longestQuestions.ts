@@ -1,9 +1,8 @@
 import type { PreviewApp } from './PreviewApp';
-import { serializeBackup } from '../../src/utils/backup/backupFile';
 import { CHOICE_INDEXES, getChoiceText, type Question } from '../../src/utils/content/bank';
 import { EMPTY_STUDY_DATA } from '../../src/utils/study/studyData';
 
-export type Miss = { question: Question; chosenIndex: number };
+type Miss = { question: Question; chosenIndex: number };
 
 /** Returns the miss with the longest stem and the one with the most text above the explanation. */
 export function listLongestMisses({ bank, language }: PreviewApp): Miss[] {
@@ -31,22 +30,11 @@ export function listLongestMisses({ bank, language }: PreviewApp): Miss[] {
 /** Launches the app and opens Quiz on `question`, through a backup that bookmarks it. */
 export async function launchQuiz(app: PreviewApp, question: Question): Promise<void> {
   const { t } = app;
-  const createdAt = '2027-01-01T00:00:00.000Z';
-  const fileText = serializeBackup({
-    ...EMPTY_STUDY_DATA,
-    bookmarks: [{ questionId: question.id, createdAt }],
-    createdAt,
-  });
-  await app.launchApp({ ownedProductId: 'unlock_all' });
-  await app.pressButton(t('settings.title'));
-  await app.pickBackup({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(fileText),
-  });
-  await app.pressButton(t('backup.replace'));
-  await app.getText(t('backup.imported')).waitFor();
-  await app.launchApp();
+  const bookmarks = [{ questionId: question.id, createdAt: '2027-01-01T00:00:00.000Z' }];
+  await app.launchWithStudyData(
+    { ownedProductId: 'unlock_all' },
+    { ...EMPTY_STUDY_DATA, bookmarks },
+  );
   await app.pressButton(t('bookmarks.title'));
   await app.pressButton(t('bookmarks.study'));
 }

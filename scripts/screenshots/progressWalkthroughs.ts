@@ -1,6 +1,5 @@
 import type { Walkthrough } from './walkthrough';
 import { createSampleHistory } from '../../dev/sampleHistory';
-import { serializeBackup } from '../../src/utils/backup/backupFile';
 import { getPaperQuestions, type Bank, type PaperId } from '../../src/utils/content/bank';
 import type { ExamResult } from '../../src/utils/exam/mockExam';
 
@@ -24,21 +23,7 @@ export const progressWalkthroughs: Record<string, Walkthrough> = {
       ...history.examResults.slice(-3),
       createPaperResult(bank, 2, 74, '2027-10-22'),
     ];
-    const fileText = serializeBackup({
-      ...history,
-      examResults,
-      createdAt: '2027-10-22T00:00:00.000Z',
-    });
-    await app.launchApp({ ownedProductId: 'unlock_all' });
-    await app.pressButton(t('settings.title'));
-    await app.pickBackup({
-      name: 'backup.json',
-      mimeType: 'application/json',
-      buffer: Buffer.from(fileText),
-    });
-    await app.pressButton(t('backup.replace'));
-    await app.getText(t('backup.imported')).waitFor();
-    await app.launchApp();
+    await app.launchWithStudyData({ ownedProductId: 'unlock_all' }, { ...history, examResults });
     await app.pressButton(t('progress.title'));
     await captureState('progress-papers');
   },
