@@ -4,7 +4,7 @@ import { createPaperExam } from '../src/utils/exam/papers';
 import { addLocalDays, type LocalDay } from '../src/utils/localDay';
 import type { RandomSource } from '../src/utils/random';
 
-export type SampleExam = { exam: MockExam; localDay: LocalDay };
+type SampleExam = { exam: MockExam; localDay: LocalDay };
 
 const ANSWERS_PER_SHORT_EXAM = 120;
 const MAX_SHORT_EXAM_COUNT = 50;

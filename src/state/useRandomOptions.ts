@@ -12,7 +12,7 @@ const optionsSchema = v.object({
   excludedChapterIds: v.array(v.number()),
 });
 
-export type RandomOptions = v.InferOutput<typeof optionsSchema>;
+type RandomOptions = v.InferOutput<typeof optionsSchema>;
 
 const DEFAULT_OPTIONS: RandomOptions = { setSize: 10, excludedChapterIds: [] };
 

@@ -13,7 +13,7 @@ import type { ProgressListener } from '../utils/backup/progressListener';
 
 export type StartupFailureCause = 'openFailed' | 'newerDatabase';
 
-export type Startup =
+type Startup =
   | { status: 'loading' }
   | { status: 'corrupt' }
   | { status: 'ready'; stores: Stores }

@@ -1,7 +1,7 @@
 import { findSpellingIndex, type SearchText, type Spelling } from './contentSearch/spelling';
 
 /** Offsets into the original text; `end` is exclusive. */
-export type MatchRange = { start: number; end: number };
+type MatchRange = { start: number; end: number };
 
 /** One CHARACTER_TO_NORMALIZE: its range in the original text and in the folded text. */
 type Replacement = MatchRange & { foldedStart: number; foldedEnd: number };

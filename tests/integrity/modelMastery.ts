@@ -1,7 +1,7 @@
 // Part of the oracle of the model-based test: it imports nothing from src.
 
 /** One answer to a question. `epochDay` counts local days from 1970-01-01. */
-export type DatedAnswer = { isCorrect: boolean; isSuperseded: boolean; epochDay: number };
+type DatedAnswer = { isCorrect: boolean; isSuperseded: boolean; epochDay: number };
 
 /** Replays one question's answers in the order in which they were given. `answers` must not be empty. */
 export function replayMastery(answers: DatedAnswer[], todayEpochDay: number, isDue: boolean) {

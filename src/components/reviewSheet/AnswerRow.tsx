@@ -29,7 +29,7 @@ export function AnswerRow({ question, memoText, onOpen }: AnswerRowProps): React
   const [hiddenIndexes, revealIndex] = useHiddenIndexes([ANSWER_INDEX]);
   const { questionLanguage, explanationLanguage } = useContentLanguage();
   const { stem } = question[questionLanguage];
-  const answer = stripMarkup(getChoiceText(question[questionLanguage], question.correctIndex));
+  const answer = getChoiceText(question[questionLanguage], question.correctIndex);
   const isHidden = hiddenIndexes.includes(ANSWER_INDEX);
   // The answer to a negated stem can be a false statement, which must not be memorized alone.
   const isNegated = parseMarkup(stem).some(({ isKey }) => isKey);

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 
 import { backupSchemaV1, type BackupV1 } from './backupSchemaV1';
+import { isQuestionId } from './valuePredicatesV1';
 import type { ExamResult } from '../exam/mockExam';
 
-export const questionIdsSchema = v.array(v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/)));
+export const questionIdsSchema = v.array(v.custom<string>(isQuestionId));
 
 export const examResultSchemaV2: v.GenericSchema<unknown, ExamResult> = v.pipe(
   v.object({

@@ -1,5 +1,5 @@
 /** A run of text in one style. `termId` is set when the run is a glossary link. */
-export type Span = { text: string; termId?: string };
+type Span = { text: string; termId?: string };
 
 /** Either a key phrase, or the text between two of them. */
 export type Phrase = { isKey: boolean; spans: Span[] };

@@ -3,7 +3,7 @@ import type { PlayResponseCode, PlayStoreModule } from '../../../../modules/stor
 
 export const CONNECTION_TIMEOUT_MS = 15_000;
 
-export type PlayConnection = { ensureConnected(): Promise<PlayResponseCode> };
+type PlayConnection = { ensureConnected(): Promise<PlayResponseCode> };
 
 /**
  * Callers share one attempt, because startConnection closes the previous connection. After one
