@@ -1,7 +1,6 @@
 import type { Walkthrough } from './walkthrough';
 import { createSampleHistory } from '../../dev/sampleHistory';
 import type { Scenario } from '../../dev/scenario';
-import { serializeBackup } from '../../src/utils/backup/backupFile';
 import { getChapterQuestions } from '../../src/utils/content/bank';
 import { EMPTY_STUDY_DATA, type StudyData } from '../../src/utils/study/studyData';
 import type { PreviewApp } from '../preview/PreviewApp';
@@ -90,23 +89,12 @@ export const planWalkthroughs: Record<string, Walkthrough> = {
   },
 };
 
-/** Ends on Home, after a restart. */
 async function importStudyData(
   app: PreviewApp,
   studyData: StudyData,
   scenario: Partial<Scenario> = { ownedProductId: 'unlock_all_no_ads' },
 ): Promise<void> {
-  const fileText = serializeBackup({ ...studyData, createdAt: `${TODAY}T00:00:00.000Z` });
-  await app.launchApp(scenario);
-  await app.pressButton(app.t('settings.title'));
-  await app.pickBackup({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(fileText),
-  });
-  await app.pressButton(app.t('backup.replace'));
-  await app.getText(app.t('backup.imported')).waitFor();
-  await app.launchApp();
+  await app.launchWithStudyData(scenario, studyData);
 }
 
 function selectSheet(app: PreviewApp, name: string): Promise<void> {
