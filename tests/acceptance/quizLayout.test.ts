@@ -94,7 +94,8 @@ describe('the transition to the feedback', () => {
   it.each([
     ['does not scroll if the explanation is in view', 300, []],
     ['scrolls to the start of the explanation', 368, [20]],
-    ['scrolls no further than the stem', 900, [44]],
+    ['scrolls no further than the stem while the verdict is in view', 440, [44]],
+    ['scrolls past the stem to a verdict that would be out of view', 900, [44, 488]],
   ])('%s', async (_name, feedbackOffset, expectedOffsets) => {
     await renderAnsweredQuestion();
     await reportLayout(findAncestor(getHeading('Correct'), ScrollView)!, 0, 500);

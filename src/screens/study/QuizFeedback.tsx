@@ -14,7 +14,9 @@ import type { SetAnswer } from '../../utils/study/studySet';
 import { SectionLink } from '../lesson/SectionLink';
 import { QuestionMemo } from '../shared/QuestionMemo';
 
-/** The row of the other choices, the verdict and two lines of the explanation. */
+/** The row of the other choices, and the verdict. */
+const VERDICT_HEIGHT = 76;
+/** The same, with two lines of the explanation. */
 const REVEALED_HEIGHT = 140;
 
 type QuizFeedbackProps = {
@@ -43,6 +45,8 @@ export function QuizFeedback({
   useEffect(() => {
     if (initialOffset === undefined) return;
     revealLayout?.({ y: stemOffset, height: initialOffset + REVEALED_HEIGHT - stemOffset });
+    // Where the stem and the choices fill the viewport, the verdict takes priority over the stem.
+    revealLayout?.({ y: initialOffset, height: VERDICT_HEIGHT });
   }, [initialOffset, stemOffset, revealLayout]);
 
   return (
