@@ -96,6 +96,6 @@ function SectionContent({ section, lesson, language }: SectionContentProps): Rea
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.md },
-  section: { gap: spacing.md, paddingTop: 2 * spacing.md },
+  section: { gap: spacing.md, marginTop: spacing.md, paddingTop: spacing.md },
   ending: { gap: spacing.md, paddingTop: spacing.md },
 });
