@@ -143,9 +143,15 @@ describe('a paper', () => {
   });
 
   it('follows the questions when it is overdue', () => {
-    const plan = getPlan({ examOffset: 16, dueCount: 30, knownCount: 270 });
+    const plan = getPlan({ examOffset: 16, dueCount: 20, knownCount: 280 });
 
-    expect(plan.steps).toEqual(['30 review', 'paper 1']);
+    expect(plan.steps).toEqual(['20 review', 'paper 1']);
+  });
+
+  it('limits the questions of its day when it is overdue', () => {
+    const plan = getPlan({ examOffset: 16, dueCount: 100, knownCount: 200 });
+
+    expect(plan).toMatchObject({ minuteCount: 68, deferredSteps: ['80 review'] });
   });
 
   it('is left out of the first day after a lapse when it is overdue', () => {

@@ -80,7 +80,6 @@ function selectSteps(
   const paper = schedulePapers(input).find(({ day }) => day === snapshot.today);
   const sitting = findLatestSitting(examResults);
   const satPaperId = sitting?.day === snapshot.today ? sitting.paperId : null;
-  const isPaperDay = satPaperId !== null || paper?.isOverdue === false;
 
   const { answeredCount, dueCount, weakCount } = countSeenQuestions(snapshot, satPaperId);
   const pace = calculateNewQuestionPace(snapshot.bank.questions, snapshot, remainingDayCount);
@@ -91,6 +90,7 @@ function selectSteps(
   const isBehind =
     isOverloaded ||
     (paper?.isOverdue === true && totalCount > PAPER_DAY_LIMIT && isAfterLapse(input));
+  const isPaperDay = satPaperId !== null || (paper && !(paper.isOverdue && isBehind));
 
   let counts = pendingCounts;
   if (isPaperDay) {
@@ -107,7 +107,7 @@ function selectSteps(
   const deferredSteps = listQuestionSteps((type) => pendingCounts[type] - counts[type]);
   if (paper) {
     const paperStep: PlanStep = { type: 'paper', paperId: paper.paperId };
-    if (isPaperDay) steps.unshift(paperStep);
+    if (!paper.isOverdue) steps.unshift(paperStep);
     else if (isBehind) deferredSteps.push(paperStep);
     else steps.push(paperStep);
   }
