@@ -50,9 +50,9 @@ describe('findMatchRanges', () => {
   });
 
   it('merges overlapping matches', () => {
-    expect(findMatchRanges('fermentation', ['ferment', 'mentation'].map(createTypedSpelling))).toEqual(
-      [{ start: 0, end: 12 }],
-    );
+    expect(
+      findMatchRanges('fermentation', ['ferment', 'mentation'].map(createTypedSpelling)),
+    ).toEqual([{ start: 0, end: 12 }]);
   });
 
   it('does not match a kana whose voicing mark is a separate character', () => {
