@@ -56,7 +56,7 @@ describe('retrying a blank of a paper', () => {
 
     await answerQuestions(1, 'correct');
 
-    expect(screen.getByLabelText('0 reached')).toBeOnTheScreen();
+    expect(screen.getByLabelText('0/300 reached')).toBeOnTheScreen();
   });
 });
 

@@ -20,7 +20,7 @@ async function submitAfterAttempts(attempts: Attempt[]) {
     if (mode === 'exam') {
       await updateExamItem(stores, 0, { chosenIndex });
     } else {
-      await startStudySet(stores, { type: 'weak' }, [question.id]);
+      await startStudySet(stores, { source: { type: 'weak' }, retryIds: [question.id] });
       await recordAnswer(stores, 0, chosenIndex);
     }
   }
