@@ -30,6 +30,8 @@ function createProject(displayName, platform, testMatch) {
 }
 
 module.exports = {
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     createProject('unit', 'ios', UNIT_TESTS),
