@@ -42,7 +42,7 @@ export const lessonWalkthroughs: Record<string, Walkthrough> = {
         displayedLesson = lesson;
       }
       await app
-        .getText(text)
+        .getText(createWrappedTextPattern(text))
         .first()
         .evaluate(
           (element, marginPx) => {
@@ -91,3 +91,11 @@ export const lessonWalkthroughs: Record<string, Walkthrough> = {
     await captureState('term');
   },
 };
+
+/** A figure can break Japanese `text` with a newline between any two characters. */
+function createWrappedTextPattern(text: string): RegExp {
+  const escapedCharacters = Array.from(text, (character) =>
+    character.replace(/[.*+?^${}()|[\]\\]/, '\\$&'),
+  );
+  return new RegExp(`^${escapedCharacters.join('\\n?')}$`);
+}
