@@ -1,10 +1,9 @@
 import { findSpellingIndex, type SearchText, type Spelling } from './contentSearch/spelling';
+import type { TextRange } from './textRange';
 
 /** Offsets into the original text; `end` is exclusive. */
-type MatchRange = { start: number; end: number };
-
 /** One CHARACTER_TO_NORMALIZE: its range in the original text and in the folded text. */
-type Replacement = MatchRange & { foldedStart: number; foldedEnd: number };
+type Replacement = TextRange & { foldedStart: number; foldedEnd: number };
 
 const ACCENTED_LATIN = /[\u0300-\u036f\u00c0-\u024f\u1e00-\u1eff]+/g;
 const DIACRITICS = /[\u0300-\u036f]/g;
@@ -44,13 +43,13 @@ export function splitSearchWords(query: string): string[] {
 }
 
 /** Finds `spellings` in the original `text`. Ranges are sorted and do not overlap. */
-export function findMatchRanges(text: string, spellings: readonly Spelling[]): MatchRange[] {
+export function findMatchRanges(text: string, spellings: readonly Spelling[]): TextRange[] {
   const { foldedText, replacements } = foldTextWithOffsets(text);
   const foldedRanges = spellings
     .flatMap((spelling) => findOccurrences(foldedText, spelling))
     .sort((first, second) => first.start - second.start);
 
-  const ranges: MatchRange[] = [];
+  const ranges: TextRange[] = [];
   for (const foldedRange of foldedRanges) {
     const { start } = findOriginalRange(foldedRange.start, replacements);
     const { end } = findOriginalRange(foldedRange.end - 1, replacements);
@@ -64,8 +63,8 @@ export function findMatchRanges(text: string, spellings: readonly Spelling[]): M
   return ranges;
 }
 
-function findOccurrences(text: SearchText, spelling: Spelling): MatchRange[] {
-  const ranges: MatchRange[] = [];
+function findOccurrences(text: SearchText, spelling: Spelling): TextRange[] {
+  const ranges: TextRange[] = [];
   let start = findSpellingIndex(text, spelling, 0);
   while (start !== -1) {
     const end = start + spelling.text.length;
@@ -76,7 +75,7 @@ function findOccurrences(text: SearchText, spelling: Spelling): MatchRange[] {
 }
 
 /** Returns the range of the original character that was folded to `foldedOffset`. */
-function findOriginalRange(foldedOffset: number, replacements: Replacement[]): MatchRange {
+function findOriginalRange(foldedOffset: number, replacements: Replacement[]): TextRange {
   const replacement = replacements.filter(({ foldedStart }) => foldedStart <= foldedOffset).at(-1);
   if (replacement && foldedOffset < replacement.foldedEnd) return replacement;
   const start = foldedOffset + (replacement ? replacement.end - replacement.foldedEnd : 0);

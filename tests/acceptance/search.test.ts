@@ -24,6 +24,7 @@ setTestContent(
     'c1-014': { en: { explanation: 'Aspergillus sojae' } },
     'c1-019': { en: { explanation: 'Aspergillus luchuensis' } },
     'c1-020': { en: { explanation: 'Aspergillus niger' } },
+    'c1-030': { en: { stem: 'Which is **NOT** a pickle?' } },
     'c1-033': { en: { stem: 'Why does the marinade (salted) soften meat?' } },
     'c1-046': {
       en: { stem: 'What makes the holes in Emmental?' },
@@ -125,6 +126,14 @@ describe('searching', () => {
     await typeQuery(query);
 
     expect(screen.getByText(expectedText)).toHaveStyle(HIGHLIGHT_STYLE);
+  });
+
+  it("emphasizes the negation in a result's stem", async () => {
+    await renderSearch();
+
+    await typeQuery('pickle');
+
+    expect(screen.getByText('NOT')).toHaveStyle({ textDecorationLine: 'underline' });
   });
 
   it('keeps the typed query when the text size changes', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { HighlightedText } from './HighlightedText';
 import { MatchDetail } from './MatchDetail';
+import { findKeyPhraseRanges } from '../../utils/content/markup';
 import { getEntryTitle, type QuestionEntry } from '../../utils/contentSearch/searchEntry';
 import type { SearchQuery } from '../../utils/contentSearch/searchQuery';
 import { useContentLanguage } from '../contentLanguage';
@@ -14,7 +15,7 @@ type QuestionResultRowProps = {
 };
 
 export function QuestionResultRow({ entry, query, onPress }: QuestionResultRowProps): ReactElement {
-  const { contentLanguage } = useContentLanguage();
+  const { contentLanguage, questionLanguage } = useContentLanguage();
   return (
     <QuestionRow
       question={entry.question}
@@ -23,6 +24,7 @@ export function QuestionResultRow({ entry, query, onPress }: QuestionResultRowPr
           variant="bodyMedium"
           text={getEntryTitle(entry, contentLanguage)}
           query={query}
+          negationRanges={findKeyPhraseRanges(entry.question[questionLanguage].stem)}
         />
       }
       onPress={onPress}

@@ -1,4 +1,4 @@
-import { listLinkedTermIds, parseMarkup, stripMarkup } from './markup';
+import { findKeyPhraseRanges, listLinkedTermIds, parseMarkup, stripMarkup } from './markup';
 
 describe('parseMarkup', () => {
   it('separates a key phrase from the text around it', () => {
@@ -23,6 +23,12 @@ describe('parseMarkup', () => {
 describe('stripMarkup', () => {
   it('removes both marks', () => {
     expect(stripMarkup('**[Koji](koji)** makes [miso](miso)')).toBe('Koji makes miso');
+  });
+});
+
+describe('findKeyPhraseRanges', () => {
+  it('counts no character of a mark', () => {
+    expect(findKeyPhraseRanges('[Koji](koji) is **NOT** yeast')).toEqual([{ start: 8, end: 11 }]);
   });
 });
 

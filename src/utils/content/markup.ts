@@ -1,3 +1,5 @@
+import type { TextRange } from '../textRange';
+
 /** A run of text in one style. `termId` is set when the run is a glossary link. */
 type Span = { text: string; termId?: string };
 
@@ -22,6 +24,18 @@ export function getPhraseText({ spans }: Phrase): string {
 
 export function stripMarkup(markup: string): string {
   return markup.replace(TERM_LINK, '$1').replaceAll(KEY_PHRASE_DELIMITER, '');
+}
+
+/** The ranges count the characters of `stripMarkup(markup)`. */
+export function findKeyPhraseRanges(markup: string): TextRange[] {
+  const ranges: TextRange[] = [];
+  let start = 0;
+  for (const phrase of parseMarkup(markup)) {
+    const end = start + getPhraseText(phrase).length;
+    if (phrase.isKey) ranges.push({ start, end });
+    start = end;
+  }
+  return ranges;
 }
 
 /** Inserts a newline at each of `offsets`, which count the characters of `stripMarkup(markup)`. */
