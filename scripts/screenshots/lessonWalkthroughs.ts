@@ -4,11 +4,12 @@ import type { Lesson } from '../../src/utils/content/lesson';
 import { stripMarkup } from '../../src/utils/content/markup';
 import type { PreviewApp } from '../preview/PreviewApp';
 
-const FIGURE_TYPES = [
+const BLOCK_TYPES = [
   'drawing',
   'steps',
   'table',
   'comparison',
+  'keyPoints',
   'barChart',
   'timeline',
   'regionDiagram',
@@ -32,7 +33,7 @@ function findFirstBlock(
 export const lessonWalkthroughs: Record<string, Walkthrough> = {
   async captureLessonFigures(app, captureState) {
     let displayedLesson: Lesson | undefined;
-    for (const blockType of FIGURE_TYPES) {
+    for (const blockType of BLOCK_TYPES) {
       const { lesson, text } = findFirstBlock(app, blockType);
       if (lesson !== displayedLesson) {
         await app.launchApp({ ownedProductId: 'unlock_all' });
