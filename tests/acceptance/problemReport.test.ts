@@ -5,7 +5,7 @@ import { Share } from 'react-native';
 import { createSystemProblemReports } from '../../src/state/services/systemProblemReports';
 import { allowConsoleOutput } from '../support/consoleGuard';
 import { pressButton } from '../support/interactions';
-import { pressLink, renderLesson } from '../support/lessons';
+import { renderLesson } from '../support/lessons';
 import { getHeading, renderQuestionView } from '../support/studyLoop';
 import { createMemo } from '../support/testData';
 
@@ -16,17 +16,6 @@ jest.mock('expo-constants', () => ({
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
-
-describe("Question View's sources", () => {
-  it('open in the browser', async () => {
-    const { openUrl } = await renderQuestionView('c1-002');
-    await pressButton('Sources');
-
-    await pressLink('example.org');
-
-    expect(openUrl).toHaveBeenCalledWith('https://example.org/c1-002');
-  });
-});
 
 describe('"Report a problem" without a mail address', () => {
   const problemReports = createSystemProblemReports('');

@@ -5,36 +5,49 @@ import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { MIN_TARGET_SIZE, spacing } from '../../components/theme/tokens';
+import { useTranslation } from '../../components/translation';
 import { openSourceUrl } from '../../state/actions/sources';
 import { useStores } from '../../state/storesContext';
-import { splitSourceUrl } from '../../utils/content/sourceUrl';
+import { findReferenceWorkId, splitSourceUrl } from '../../utils/content/sourceUrl';
 
-/** Links that open in the browser. The path tells apart pages of one site. */
+/** Links that open in the browser. */
 export function SourceLinks({ urls }: { urls: readonly string[] }): ReactElement {
-  const stores = useStores();
   return (
     <View>
-      {urls.map((url) => {
-        const { host, path } = splitSourceUrl(url);
-        return (
-          <Touchable
-            key={url}
-            role="link"
-            aria-label={host}
-            onPress={() => openSourceUrl(stores, url)}
-            style={styles.link}
-          >
-            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.address}>
-              <Text variant="captionStrong" color="primary">
-                {host}
-              </Text>
-              {path}
-            </Text>
-            <Icon name="open-outline" color="textMuted" size={16} />
-          </Touchable>
-        );
-      })}
+      {urls.map((url) => (
+        <SourceLink key={url} url={url} />
+      ))}
     </View>
+  );
+}
+
+/** Shows a reference work's title, or else the host and the path that tells its pages apart. */
+function SourceLink({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation();
+  const stores = useStores();
+  const { host, path } = splitSourceUrl(url);
+  const workId = findReferenceWorkId(url);
+  const label = workId ? t(`referenceWorks.${workId}`) : host;
+  return (
+    <Touchable
+      role="link"
+      aria-label={label}
+      onPress={() => openSourceUrl(stores, url)}
+      style={styles.link}
+    >
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={workId ? undefined : 1}
+        style={styles.address}
+      >
+        <Text variant="captionStrong" color="primary">
+          {label}
+        </Text>
+        {!workId && path}
+      </Text>
+      <Icon name="open-outline" color="textMuted" size={16} />
+    </Touchable>
   );
 }
 
