@@ -19,7 +19,7 @@ const BACKGROUNDS_BY_TEXT_COLOR: [ColorName, ColorName[]][] = [
   ['textMuted', [...NEUTRAL_BACKGROUNDS, ...TINTED_BACKGROUNDS]],
   ['primary', [...NEUTRAL_BACKGROUNDS, 'primaryMuted', 'accentMuted', 'successMuted']],
   ['success', ['surface', 'successMuted']],
-  ['danger', [...NEUTRAL_BACKGROUNDS, 'dangerMuted']],
+  ['danger', [...NEUTRAL_BACKGROUNDS, 'dangerMuted', 'accentMuted']],
   ['accent', ['hero']],
   ['accentText', ['accentMuted']],
   ['onPrimary', ['primary', 'success', 'danger']],
