@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { REVIEW_SHEET_TYPES, type ReviewSheetType } from '../../utils/study/reviewSheet';
-import { ChipButton } from '../primitives/Chip';
+import { ChipRadioGroup } from '../primitives/ChipRadioGroup';
 import { useTranslation } from '../translation';
 
 type SheetTypeChipsProps = {
@@ -13,19 +12,14 @@ type SheetTypeChipsProps = {
 export function SheetTypeChips({ selectedType, onSelect }: SheetTypeChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('reviewSheet.typeLabel')} style={styles.chips}>
-      {REVIEW_SHEET_TYPES.map((sheetType) => (
-        <ChipButton
-          key={sheetType}
-          label={t(`reviewSheet.${sheetType}.title`)}
-          isSelected={sheetType === selectedType}
-          onPress={() => onSelect(sheetType)}
-        />
-      ))}
-    </View>
+    <ChipRadioGroup
+      label={t('reviewSheet.typeLabel')}
+      options={REVIEW_SHEET_TYPES.map((value) => ({
+        value,
+        label: t(`reviewSheet.${value}.title`),
+      }))}
+      selectedValue={selectedType}
+      onSelect={onSelect}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SEARCH_FILTERS, type SearchFilter } from '../../utils/contentSearch/searchContent';
-import { ChipButton } from '../primitives/Chip';
+import { ChipRadioGroup } from '../primitives/ChipRadioGroup';
 import { spacing } from '../theme/tokens';
 import { useTranslation } from '../translation';
 
@@ -11,19 +11,15 @@ type FilterChipsProps = { selectedFilter: SearchFilter; onSelect: (filter: Searc
 export function FilterChips({ selectedFilter, onSelect }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('search.filterLabel')} style={styles.chips}>
-      {SEARCH_FILTERS.map((filter) => (
-        <ChipButton
-          key={filter}
-          label={t(`search.filters.${filter}`)}
-          isSelected={filter === selectedFilter}
-          onPress={() => onSelect(filter)}
-        />
-      ))}
+    <View style={styles.container}>
+      <ChipRadioGroup
+        label={t('search.filterLabel')}
+        options={SEARCH_FILTERS.map((value) => ({ value, label: t(`search.filters.${value}`) }))}
+        selectedValue={selectedFilter}
+        onSelect={onSelect}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingLeft: spacing.lg },
-});
+const styles = StyleSheet.create({ container: { paddingLeft: spacing.lg } });

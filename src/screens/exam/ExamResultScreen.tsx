@@ -11,7 +11,7 @@ import { Button } from '../../components/primitives/Button';
 import { ButtonRow } from '../../components/primitives/ButtonRow';
 import { RowCard } from '../../components/primitives/Card';
 import { CardList } from '../../components/primitives/CardList';
-import { ChipButton } from '../../components/primitives/Chip';
+import { ChipRadioGroup } from '../../components/primitives/ChipRadioGroup';
 import { Screen } from '../../components/primitives/Screen';
 import { SectionHeader } from '../../components/primitives/SectionHeader';
 import { Confetti } from '../../components/result/Confetti';
@@ -70,16 +70,18 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
       <LockedCountLink type="misses" count={lockedMissCount} />
       {allItems.length > 0 && <SectionHeader title={t('exam.answers')} />}
       {hasFilter && (
-        <View role="radiogroup" aria-label={t('exam.answers')} style={styles.filters}>
-          <ChipButton
-            label={t('exam.missedOrFlagged', { itemCount: missedOrFlaggedItems.length })}
-            isSelected={!shouldShowAll}
-            onPress={() => setShouldShowAll(false)}
-          />
-          <ChipButton
-            label={t('exam.allItems', { itemCount: allItems.length })}
-            isSelected={shouldShowAll}
-            onPress={() => setShouldShowAll(true)}
+        <View style={styles.filters}>
+          <ChipRadioGroup
+            label={t('exam.answers')}
+            options={[
+              {
+                value: false,
+                label: t('exam.missedOrFlagged', { itemCount: missedOrFlaggedItems.length }),
+              },
+              { value: true, label: t('exam.allItems', { itemCount: allItems.length }) },
+            ]}
+            selectedValue={shouldShowAll}
+            onSelect={setShouldShowAll}
           />
         </View>
       )}
@@ -112,11 +114,4 @@ export function ExamResultScreen({ navigation, route }: ScreenProps<'ExamResult'
   );
 }
 
-const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginVertical: -spacing.sm,
-  },
-});
+const styles = StyleSheet.create({ filters: { marginVertical: -spacing.sm } });
